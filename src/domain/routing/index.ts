@@ -1,0 +1,14 @@
+export { getBearingDegrees, getDistanceMeters, toLatLng, toPlanarPoint } from './geometry';
+export { buildGraph, type RoutingGraph } from './graph';
+export { getGuidance, getPointAlongRoute, type Guidance } from './guidance';
+export { findNearest, rankByWalk, type NearestResult, type RankedPoi } from './nearest';
+export { planRoute, type RouteResult } from './planRoute';
+export { describePosition, getMetersFromVenue, isAccuracyPoor, isFarFromVenue } from './position';
+export {
+  confirmLevelChange,
+  INITIAL_PROGRESS,
+  updateProgress,
+  type RouteProgress,
+} from './progress';
+export type * from './types';
+export { createWalk, getWalkingMinutes } from './walk';
