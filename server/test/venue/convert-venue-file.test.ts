@@ -2,7 +2,14 @@ import { describe, expect, it } from 'vitest';
 
 import { convertVenueFile } from '../../src/venue/import/convert-venue-file.js';
 import type { VenueMap } from '../../src/venue/import/venue-map.js';
-import { createAreaFeature, createConnectorFeature, createFeature, createPathFeature, createPoiFeature, createVenueFile } from './venue-file.factory.js';
+import {
+  createAreaFeature,
+  createConnectorFeature,
+  createFeature,
+  createPathFeature,
+  createPoiFeature,
+  createVenueFile,
+} from './venue-file.factory.js';
 
 const landmark = { type: 'landmark', order: 1, story: 'Built in 1913.', image: 'tower.webp' };
 
@@ -28,7 +35,9 @@ describe('convertVenueFile', () => {
   });
 
   it('does not join a tunnel to a path that ends above it', () => {
-    const map = convertFeatures(createPathFeature('tunnel', [100, -20], [100, 20], { type: 'tunnel' }));
+    const map = convertFeatures(
+      createPathFeature('tunnel', [100, -20], [100, 20], { type: 'tunnel' }),
+    );
 
     expect(getEdgeMeters(map, 'tunnel')).toEqual([40]);
   });
@@ -87,14 +96,24 @@ describe('convertVenueFile errors', () => {
     ['an unknown pathId', createPoiFeature('bad', [0, 5], { pathId: 'missing' }), '"missing"'],
     ['an unknown poiId', createAreaFeature('bad', { poiId: 'missing' }), '"missing"'],
     ['a connector without a path', createConnectorFeature('bad', [0, 0], 'stairs'), 'level 2'],
-    ['accessible steps', createPathFeature('bad', [0, 0], [0, 9], { type: 'steps', accessible: true }), 'properties.accessible'],
-    ['an image outside the directory', createPoiFeature('bad', [0, 5], { ...landmark, image: '../tower.webp' }), 'properties.image'],
+    [
+      'accessible steps',
+      createPathFeature('bad', [0, 0], [0, 9], { type: 'steps', accessible: true }),
+      'properties.accessible',
+    ],
+    [
+      'an image outside the directory',
+      createPoiFeature('bad', [0, 5], { ...landmark, image: '../tower.webp' }),
+      'properties.image',
+    ],
   ])('names the feature that has %s', (_description, feature, expectedText) => {
     expect(() => convertFeatures(feature)).toThrow(new RegExp(`feature "bad": .*${expectedText}`));
   });
 
   it('rejects a duplicate id', () => {
-    expect(() => convertFeatures(createPoiFeature('gate', [0, 5]))).toThrow('feature "gate": id is not unique');
+    expect(() => convertFeatures(createPoiFeature('gate', [0, 5]))).toThrow(
+      'feature "gate": id is not unique',
+    );
   });
 
   it('rejects a duplicate tour order', () => {

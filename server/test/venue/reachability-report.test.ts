@@ -1,8 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
 import { convertVenueFile } from '../../src/venue/import/convert-venue-file.js';
-import { createReachabilityReport, formatReachabilityReport } from '../../src/venue/import/reachability-report.js';
-import { createConnectorFeature, createPathFeature, createPoiFeature, createVenueFile } from './venue-file.factory.js';
+import {
+  createReachabilityReport,
+  formatReachabilityReport,
+} from '../../src/venue/import/reachability-report.js';
+import {
+  createConnectorFeature,
+  createPathFeature,
+  createPoiFeature,
+  createVenueFile,
+} from './venue-file.factory.js';
 
 const upperLevelFeatures = [
   createPathFeature('terrace', [0, 0], [100, 0], { level: 2 }),
@@ -22,13 +30,17 @@ describe('reachability report', () => {
   });
 
   it('lists a POI on a level without a connector', () => {
-    expect(getFindings(...upperLevelFeatures)).toEqual(['POI "section" (Section 214) is not connected to the main path network']);
+    expect(getFindings(...upperLevelFeatures)).toEqual([
+      'POI "section" (Section 214) is not connected to the main path network',
+    ]);
   });
 
   it('lists a section that only stairs lead to', () => {
     const stairs = createConnectorFeature('stairs', [50, 0], 'stairs');
 
-    expect(getFindings(...upperLevelFeatures, stairs)).toEqual(['Section "section" (Section 214) has no step-free route from a gate']);
+    expect(getFindings(...upperLevelFeatures, stairs)).toEqual([
+      'Section "section" (Section 214) has no step-free route from a gate',
+    ]);
   });
 
   it('is empty when an elevator leads to the section', () => {

@@ -29,7 +29,10 @@ describe('Larkspur Downs', () => {
   it('measures one mile along the inner rail, within 5 m', () => {
     const rail = map.shapes.find((shape) => shape.id === 'area-inner-rail')?.rings[0] ?? [];
 
-    const meters = getConsecutivePairs([...rail, ...rail.slice(0, 1)]).reduce((sum, [from, to]) => sum + getDistanceMeters(from, to), 0);
+    const meters = getConsecutivePairs([...rail, ...rail.slice(0, 1)]).reduce(
+      (sum, [from, to]) => sum + getDistanceMeters(from, to),
+      0,
+    );
 
     expect(meters).toBeCloseTo(METERS_PER_MILE, -1);
   });

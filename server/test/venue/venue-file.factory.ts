@@ -1,6 +1,6 @@
 const METERS_PER_DEGREE = 111_195;
 
-/** Meters east and north of latitude 0, longitude 0, where a degree is equally long on both axes. */
+/** Meters east and north of [0, 0], where a degree is equally long on both axes. */
 type Position = [x: number, y: number];
 
 function toCoordinates([x, y]: Position): number[] {
@@ -19,7 +19,12 @@ export function createPoiFeature(id: string, position: Position, properties: obj
   );
 }
 
-export function createPathFeature(id: string, start: Position, end: Position, properties: object = {}): object {
+export function createPathFeature(
+  id: string,
+  start: Position,
+  end: Position,
+  properties: object = {},
+): object {
   return createFeature(
     id,
     { kind: 'path', type: 'walkway', name: id, level: 1, ...properties },
@@ -36,7 +41,13 @@ export function createConnectorFeature(id: string, position: Position, type: str
 }
 
 export function createAreaFeature(id: string, properties: object = {}): object {
-  const ring: Position[] = [[0, 0], [20, 0], [20, 10], [0, 10], [0, 0]];
+  const ring: Position[] = [
+    [0, 0],
+    [20, 0],
+    [20, 10],
+    [0, 10],
+    [0, 0],
+  ];
   return createFeature(
     id,
     { kind: 'area', type: 'section', ...properties },

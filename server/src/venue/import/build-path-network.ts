@@ -27,7 +27,7 @@ const DEFAULT_METERS_PER_LEVEL: Record<ConnectorType, number> = {
 export interface PathNetwork {
   nodes: MapNode[];
   edges: MapEdge[];
-  nodeIdByPoiId: Map<string, string>;
+  poiNodes: { poi: PoiFeature; nodeId: string }[];
 }
 
 interface PathPoint {
@@ -70,18 +70,18 @@ export function buildPathNetwork(file: VenueFile): PathNetwork {
   );
 
   const edges = [...pathEdges, ...connectorEdges];
-  const nodeIdByPoiId = new Map<string, string>();
+  const poiNodes: PathNetwork['poiNodes'] = [];
   for (const { poi, link } of poiLinks) {
     const point = poi.geometry.coordinates;
     if (link && getDistanceMeters(point, link.junction) <= JOIN_TOLERANCE_METERS) {
-      nodeIdByPoiId.set(poi.id, link.junction.id);
+      poiNodes.push({ poi, nodeId: link.junction.id });
       continue;
     }
     const node = addNode(nodes, point, poi.properties.level);
-    nodeIdByPoiId.set(poi.id, node.id);
+    poiNodes.push({ poi, nodeId: node.id });
     if (link) edges.push(createEdge(link.junction, node, link.path));
   }
-  return { nodes, edges, nodeIdByPoiId };
+  return { nodes, edges, poiNodes };
 }
 
 function assertConnectorsTouchPaths({ connectors, paths }: VenueFile): void {

@@ -15,7 +15,7 @@ const CONNECTOR_WIDTH_METERS = 4;
 /** Converts the parsed JSON of a venue file into map data. Throws `VenueFileError`. */
 export function convertVenueFile(json: unknown): VenueMap {
   const file = parseVenueFile(json);
-  const { nodes, edges, nodeIdByPoiId } = buildPathNetwork(file);
+  const { nodes, edges, poiNodes } = buildPathNetwork(file);
   const shapes = file.areas.map(toMapShape);
   return {
     name: file.name,
@@ -24,7 +24,7 @@ export function convertVenueFile(json: unknown): VenueMap {
     nodes,
     edges,
     paths: [...file.paths.map(toMapPath), ...file.connectors.map(toConnectorMapPath)],
-    pois: file.pois.map((poi) => toMapPoi(poi, nodeIdByPoiId.get(poi.id)!)),
+    pois: poiNodes.map(({ poi, nodeId }) => toMapPoi(poi, nodeId)),
     shapes,
     labels: [...file.labels.map(toMapLabel), ...file.areas.flatMap(getAreaLabels)],
     trees: file.trees.flatMap((feature) => feature.geometry.coordinates),
@@ -60,7 +60,17 @@ function toConnectorMapPath(connector: ConnectorFeature): MapPath {
 
 function toMapPoi({ id, properties, geometry }: PoiFeature, nodeId: string): MapPoi {
   const { type, name, description = null, level, accessible, family } = properties;
-  return { id, type, name, description, ...geometry.coordinates, level, nodeId, accessible, family };
+  return {
+    id,
+    type,
+    name,
+    description,
+    ...geometry.coordinates,
+    level,
+    nodeId,
+    accessible,
+    family,
+  };
 }
 
 function toMapShape({ id, properties, geometry }: AreaFeature): MapShape {

@@ -63,5 +63,8 @@ export function roundPoint({ lat, lng }: LatLng): LatLng {
 
 /** `[a, b, c]` gives `[[a, b], [b, c]]`. */
 export function getConsecutivePairs<Item>(items: Item[]): [Item, Item][] {
-  return items.slice(1).map((item, index) => [items[index]!, item]);
+  return items.flatMap((item, index): [Item, Item][] => {
+    const next = items[index + 1];
+    return next === undefined ? [] : [[item, next]];
+  });
 }

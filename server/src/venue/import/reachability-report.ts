@@ -49,7 +49,7 @@ function buildAdjacency(edges: MapEdge[]): Adjacency {
 
 function findConnectedNodeIds(adjacency: Adjacency, startNodeIds: string[]): Set<string> {
   const nodeIds = new Set(startNodeIds);
-  // Iterating a Set also visits the entries added meanwhile, which makes this a breadth-first search.
+  // A Set's iterator also visits entries added meanwhile, so this is a breadth-first search.
   for (const nodeId of nodeIds) {
     for (const neighborId of adjacency.get(nodeId) ?? []) nodeIds.add(neighborId);
   }
@@ -58,12 +58,11 @@ function findConnectedNodeIds(adjacency: Adjacency, startNodeIds: string[]): Set
 
 function findMainNetworkPois(adjacency: Adjacency, pois: MapPoi[]): MapPoi[] {
   let mainNetworkPois: MapPoi[] = [];
-  let remainingPois = pois;
-  while (remainingPois.length > mainNetworkPois.length) {
-    const nodeIds = findConnectedNodeIds(adjacency, [remainingPois[0]!.nodeId]);
-    const connectedPois = remainingPois.filter((poi) => nodeIds.has(poi.nodeId));
+  for (const { nodeId } of pois) {
+    if (mainNetworkPois.some((poi) => poi.nodeId === nodeId)) continue;
+    const nodeIds = findConnectedNodeIds(adjacency, [nodeId]);
+    const connectedPois = pois.filter((poi) => nodeIds.has(poi.nodeId));
     if (connectedPois.length > mainNetworkPois.length) mainNetworkPois = connectedPois;
-    remainingPois = remainingPois.filter((poi) => !nodeIds.has(poi.nodeId));
   }
   return mainNetworkPois;
 }

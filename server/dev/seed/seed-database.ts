@@ -1,0 +1,26 @@
+import type { INestApplicationContext } from '@nestjs/common';
+import { Clock } from '../../src/config/clock.js';
+import { Database } from '../../src/database/database.js';
+import { seedEvents } from './seed-events.js';
+import { seedTickets } from './seed-tickets.js';
+import { seedUsers } from './seed-users.js';
+import { seedVenueSettings } from './seed-venue-settings.js';
+import { seedVenue } from './seed-venue.js';
+
+/** Adds whatever sample data is missing at the current time, and keeps what is there. */
+export async function seedDatabase(
+  app: INestApplicationContext,
+  standInUrl: string,
+): Promise<void> {
+  const context = {
+    app,
+    database: app.get<Database>(Database),
+    now: app.get(Clock).getTime(),
+    standInUrl,
+  };
+  await seedVenueSettings(context);
+  await seedVenue(context);
+  await seedUsers(context);
+  await seedEvents(context);
+  await seedTickets(context);
+}

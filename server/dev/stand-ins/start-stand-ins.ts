@@ -1,0 +1,63 @@
+import cors from '@fastify/cors';
+import Fastify from 'fastify';
+import getPort from 'get-port';
+import type { Clock } from '../../src/config/clock.js';
+import type { EnvironmentVariables } from '../../src/config/environment.js';
+import { MailInbox, type ReceivedMail } from './mail-inbox.js';
+import { StandInPaymentGateway } from './payment-gateway.js';
+import { addPaymentGatewayRoutes, PAYMENT_GATEWAY_API_KEY } from './payment-gateway.routes.js';
+
+export interface StandInOptions {
+  clock: Clock;
+  /** The address that the app's device reaches this machine at. Defaults to loopback. */
+  publicHost?: string;
+  /** An omitted port is any free one. */
+  httpPort?: number;
+  mailWebPort?: number;
+  onMail?: (mail: ReceivedMail) => void;
+}
+
+export interface StandIns {
+  url: string;
+  mailInbox: MailInbox;
+  paymentGateway: StandInPaymentGateway;
+  /** The settings that point the server at these stand-ins. */
+  variables: EnvironmentVariables;
+  stop: () => Promise<void>;
+}
+
+/** Starts a local replacement for each outside service. */
+export async function startStandIns(options: StandInOptions): Promise<StandIns> {
+  const mailInbox = new MailInbox({
+    smtpPort: await getPort(),
+    webPort: options.mailWebPort ?? (await getPort()),
+    onMail: options.onMail,
+  });
+  await mailInbox.start();
+
+  const port = options.httpPort ?? (await getPort());
+  const url = `http://${options.publicHost ?? '127.0.0.1'}:${port}`;
+  const server = Fastify({ forceCloseConnections: true });
+  await server.register(cors);
+
+  const paymentGateway = new StandInPaymentGateway(options.clock);
+  addPaymentGatewayRoutes(server, paymentGateway);
+
+  await server.listen({ port, host: options.publicHost ? '0.0.0.0' : '127.0.0.1' });
+  return {
+    url,
+    mailInbox,
+    paymentGateway,
+    variables: {
+      AUTH_SECRET: 'development-secret-for-local-use-only',
+      SMTP_URL: mailInbox.smtpUrl,
+      MAIL_FROM: 'Homestretch <tickets@larkspur-downs.example>',
+      PAYMENT_GATEWAY_URL: `http://127.0.0.1:${port}`,
+      PAYMENT_GATEWAY_API_KEY,
+    },
+    stop: async () => {
+      await server.close();
+      await mailInbox.stop();
+    },
+  };
+}

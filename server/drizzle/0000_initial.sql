@@ -1,0 +1,191 @@
+CREATE TYPE "public"."seat_state" AS ENUM('free', 'held', 'sold');--> statement-breakpoint
+CREATE TYPE "public"."failure_reason" AS ENUM('cancelled', 'declined', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."purchase_kind" AS ENUM('ticket');--> statement-breakpoint
+CREATE TYPE "public"."purchase_state" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."scan_result" AS ENUM('admitted', 'already_admitted', 'expired_code', 'invalid_signature', 'unknown_ticket', 'wrong_event', 'transfer_pending', 'void');--> statement-breakpoint
+CREATE TYPE "public"."ticket_state" AS ENUM('active', 'transfer_pending', 'used', 'void');--> statement-breakpoint
+CREATE TYPE "public"."staff_role" AS ENUM('admin', 'gate', 'concessions', 'guest_services', 'editor');--> statement-breakpoint
+CREATE TYPE "public"."poi_type" AS ENUM('parking', 'restroom', 'atm', 'wager_window', 'concession', 'landmark', 'seat_section', 'gate');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"code_length" integer NOT NULL,
+	"code_hash" text,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"image_id" uuid,
+	"gates_open_at" timestamp with time zone NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"on_sale" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_types" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"section" text NOT NULL,
+	"seat_poi_id" text NOT NULL,
+	"gate_poi_id" text NOT NULL,
+	"is_standing" boolean DEFAULT false NOT NULL,
+	"is_accessible" boolean DEFAULT false NOT NULL,
+	"price_cents" integer NOT NULL,
+	"capacity" integer DEFAULT 0 NOT NULL,
+	"sold_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "ticket_types_not_oversold" CHECK ("ticket_types"."sold_count" between 0 and "ticket_types"."capacity")
+);
+--> statement-breakpoint
+CREATE TABLE "seats" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ticket_type_id" uuid NOT NULL,
+	"sort_order" integer NOT NULL,
+	"row" text,
+	"seat" text,
+	"state" "seat_state" DEFAULT 'free' NOT NULL,
+	"purchase_id" uuid,
+	"held_until" timestamp with time zone,
+	CONSTRAINT "seats_ticketTypeId_sortOrder_unique" UNIQUE("ticket_type_id","sort_order")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"content_type" text NOT NULL,
+	"byte_length" integer NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"idempotency_key" uuid NOT NULL,
+	"kind" "purchase_kind" NOT NULL,
+	"description" text NOT NULL,
+	"total_cents" integer NOT NULL,
+	"tax_cents" integer NOT NULL,
+	"currency" text DEFAULT 'USD' NOT NULL,
+	"state" "purchase_state" DEFAULT 'pending' NOT NULL,
+	"failure_reason" "failure_reason",
+	"refund_reason" text,
+	"payment_ref" text,
+	"checkout_url" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"settled_at" timestamp with time zone,
+	CONSTRAINT "purchases_userId_idempotencyKey_unique" UNIQUE("user_id","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "scans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"staff_user_id" uuid,
+	"idempotency_key" uuid NOT NULL,
+	"ticket_id" uuid,
+	"gate_poi_id" text NOT NULL,
+	"result" "scan_result" NOT NULL,
+	"scanned_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "scans_staffUserId_idempotencyKey_unique" UNIQUE("staff_user_id","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_reservations" (
+	"purchase_id" uuid PRIMARY KEY NOT NULL,
+	"ticket_type_id" uuid NOT NULL,
+	"quantity" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"purchase_id" uuid NOT NULL,
+	"ticket_type_id" uuid NOT NULL,
+	"seat_id" uuid NOT NULL,
+	"state" "ticket_state" DEFAULT 'active' NOT NULL,
+	"transfer_expires_at" timestamp with time zone,
+	"entry_secret" text NOT NULL,
+	"purchased_at" timestamp with time zone NOT NULL,
+	"admitted_at" timestamp with time zone,
+	"admitted_gate_poi_id" text
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"staff_roles" "staff_role"[] DEFAULT '{}' NOT NULL,
+	"staff_stand_poi_id" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "venue_settings" (
+	"is_singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"tax_rate_basis_points" integer NOT NULL,
+	"alcohol_minimum_age" integer NOT NULL,
+	"emergency_phone" text NOT NULL,
+	"flagship_race_name" text,
+	"wager_partner_name" text,
+	"wager_url_template" text,
+	"wager_minimum_age" integer NOT NULL,
+	"gambling_helpline_phone" text,
+	CONSTRAINT "venue_settings_single_row" CHECK ("venue_settings"."is_singleton")
+);
+--> statement-breakpoint
+CREATE TABLE "pois" (
+	"id" text PRIMARY KEY NOT NULL,
+	"type" "poi_type" NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"level" integer NOT NULL,
+	"open" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_seat_poi_id_pois_id_fk" FOREIGN KEY ("seat_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_gate_poi_id_pois_id_fk" FOREIGN KEY ("gate_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_staff_user_id_users_id_fk" FOREIGN KEY ("staff_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_gate_poi_id_pois_id_fk" FOREIGN KEY ("gate_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_reservations" ADD CONSTRAINT "ticket_reservations_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_reservations" ADD CONSTRAINT "ticket_reservations_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_seat_id_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."seats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_admitted_gate_poi_id_pois_id_fk" FOREIGN KEY ("admitted_gate_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_challenges_email_created_at_index" ON "sign_in_challenges" USING btree ("email","created_at");--> statement-breakpoint
+CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "ticket_types_event_id_index" ON "ticket_types" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "seats_free_index" ON "seats" USING btree ("ticket_type_id","sort_order") WHERE "seats"."state" = 'free';--> statement-breakpoint
+CREATE INDEX "seats_held_index" ON "seats" USING btree ("ticket_type_id","held_until") WHERE "seats"."state" = 'held';--> statement-breakpoint
+CREATE INDEX "seats_purchase_id_index" ON "seats" USING btree ("purchase_id") WHERE "seats"."purchase_id" is not null;--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "scans_ticket_id_index" ON "scans" USING btree ("ticket_id");--> statement-breakpoint
+CREATE INDEX "tickets_owner_id_index" ON "tickets" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "tickets_purchase_id_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_one_per_seat_index" ON "tickets" USING btree ("seat_id") WHERE "tickets"."state" <> 'void';

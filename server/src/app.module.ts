@@ -1,0 +1,44 @@
+import { type DynamicModule, Module, StandardSchemaSerializerInterceptor } from '@nestjs/common';
+import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { AuthModule } from './auth/auth.module.js';
+import { CheckoutModule } from './checkout/checkout.module.js';
+import type { Clock } from './config/clock.js';
+import { ConfigModule } from './config/config.module.js';
+import type { Environment } from './config/environment.js';
+import { DatabaseModule } from './database/database.module.js';
+import { EventsModule } from './events/events.module.js';
+import { HealthModule } from './health/health.module.js';
+import { LoggingModule } from './http/logging.module.js';
+import { ProblemFilter } from './http/problem.filter.js';
+import { createValidationPipe } from './http/validation.pipe.js';
+import { JobsModule } from './jobs/jobs.module.js';
+import { MediaModule } from './media/media.module.js';
+import { ScansModule } from './scans/scans.module.js';
+import { TicketsModule } from './tickets/tickets.module.js';
+import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
+
+@Module({
+  imports: [
+    AuthModule,
+    CheckoutModule,
+    DatabaseModule,
+    EventsModule,
+    HealthModule,
+    JobsModule,
+    LoggingModule,
+    MediaModule,
+    ScansModule,
+    TicketsModule,
+    VenueSettingsModule,
+  ],
+  providers: [
+    { provide: APP_FILTER, useClass: ProblemFilter },
+    { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
+    { provide: APP_PIPE, useFactory: createValidationPipe },
+  ],
+})
+export class AppModule {
+  static register(environment: Environment, clock: Clock): DynamicModule {
+    return { module: AppModule, imports: [ConfigModule.register(environment, clock)] };
+  }
+}

@@ -1,0 +1,102 @@
+import { Injectable } from '@nestjs/common';
+import { UnauthorizedProblem } from '../auth/unauthorized.problem.js';
+import { addMilliseconds, MINUTE_MS } from '../common/time.js';
+import { Clock } from '../config/clock.js';
+import { Database, type Transaction } from '../database/database.js';
+import { ConflictProblem } from '../http/problem.js';
+import { PaymentGateway } from '../purchases/payment-gateway.js';
+import type { Price } from '../purchases/pricing.js';
+import { PurchasesRepository } from '../purchases/purchases.repository.js';
+import type { Purchase, PurchaseKind } from '../purchases/purchases.table.js';
+import { UsersRepository } from '../users/users.repository.js';
+import { FulfilmentRegistry } from './fulfilment-registry.js';
+import { SettlementService } from './settlement.service.js';
+
+const CHECKOUT_DURATION_MS = 10 * MINUTE_MS;
+
+interface CheckoutRequest {
+  userId: string;
+  idempotencyKey: string;
+  kind: PurchaseKind;
+  /** Validates and prices the goods. Throws a ConflictProblem when they cannot be sold. */
+  createQuote: (transaction: Transaction) => Promise<Price & { description: string }>;
+  /** Reserves the goods for the new purchase. Throwing rolls the purchase back. */
+  reserveGoods: (transaction: Transaction, purchase: Purchase) => Promise<void>;
+}
+
+@Injectable()
+export class CheckoutService {
+  constructor(
+    private readonly database: Database,
+    private readonly users: UsersRepository,
+    private readonly purchases: PurchasesRepository,
+    private readonly fulfilments: FulfilmentRegistry,
+    private readonly settlement: SettlementService,
+    private readonly gateway: PaymentGateway,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Creates a pending purchase and its payment, or resumes the one with this idempotency key. */
+  async startCheckout(request: CheckoutRequest): Promise<Purchase> {
+    this.gateway.assertConfigured();
+    const purchase = await this.database.transaction((transaction) =>
+      this.findOrCreatePurchase(transaction, request),
+    );
+    if (purchase.state !== 'pending' || purchase.checkoutUrl) return purchase;
+
+    const { id: paymentRef, checkoutUrl } = await this.gateway.createPayment(purchase);
+    return this.purchases.updatePurchase(this.database, purchase.id, { paymentRef, checkoutUrl });
+  }
+
+  /** Releases the goods at once. The payment can still complete, so reconciliation continues. */
+  cancelCheckout(purchaseId: string): Promise<Purchase> {
+    return this.database.transaction(async (transaction) => {
+      const purchase = await this.purchases.lockPurchase(transaction, purchaseId);
+      if (purchase.state !== 'pending') return purchase;
+      await this.releasePurchase(transaction, purchase);
+      return this.purchases.updatePurchase(transaction, purchaseId, {
+        state: 'failed',
+        failureReason: 'cancelled',
+      });
+    });
+  }
+
+  private async findOrCreatePurchase(
+    transaction: Transaction,
+    { userId, idempotencyKey, kind, createQuote, reserveGoods }: CheckoutRequest,
+  ): Promise<Purchase> {
+    if (!(await this.users.lockUser(transaction, userId))) throw new UnauthorizedProblem();
+    const existing = await this.purchases.findByIdempotencyKey(transaction, userId, idempotencyKey);
+    if (existing && existing.kind !== kind) {
+      throw new ConflictProblem('idempotency_key_reused', 'Start the checkout again.');
+    }
+    if (existing) return existing;
+
+    const quote = await createQuote(transaction);
+    // An account has one open checkout per kind, so it cannot hold more than one order's goods.
+    for (const abandoned of await this.purchases.cancelPendingPurchases(
+      transaction,
+      userId,
+      kind,
+    )) {
+      await this.releasePurchase(transaction, abandoned);
+    }
+    const now = this.clock.getTime();
+    const purchase = await this.purchases.insertPurchase(transaction, {
+      ...quote,
+      userId,
+      idempotencyKey,
+      kind,
+      createdAt: now,
+      expiresAt: addMilliseconds(now, CHECKOUT_DURATION_MS),
+    });
+    await this.settlement.scheduleReconciliation(transaction, purchase.id);
+    await reserveGoods(transaction, purchase);
+    return purchase;
+  }
+
+  private async releasePurchase(transaction: Transaction, purchase: Purchase): Promise<void> {
+    await this.fulfilments.getFulfilment(purchase.kind).releaseReservation(transaction, purchase);
+    await this.settlement.scheduleReconciliation(transaction, purchase.id, 0);
+  }
+}

@@ -1,0 +1,17 @@
+import { Injectable } from '@nestjs/common';
+import type { Fulfilment } from '../purchases/fulfilment.js';
+import type { PurchaseKind } from '../purchases/purchases.table.js';
+import { TicketFulfilment } from '../tickets/ticket-fulfilment.js';
+
+@Injectable()
+export class FulfilmentRegistry {
+  private readonly fulfilmentByKind: Record<PurchaseKind, Fulfilment>;
+
+  constructor(ticket: TicketFulfilment) {
+    this.fulfilmentByKind = { ticket };
+  }
+
+  getFulfilment(kind: PurchaseKind): Fulfilment {
+    return this.fulfilmentByKind[kind];
+  }
+}

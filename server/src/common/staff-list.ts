@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { createTextSchema } from './schemas.js';
+
+/** The query of every GET /staff/<resource>. A resource extends it with its own filters. */
+export const staffListQuerySchema = z.object({
+  page: z.coerce.number().int().min(1).max(100_000).default(1),
+  perPage: z.coerce.number().int().min(1).max(200).default(25),
+  search: createTextSchema(0, 254).optional(),
+});
+
+export type StaffListQuery = z.infer<typeof staffListQuerySchema>;
+
+export interface StaffList<Item> {
+  items: Item[];
+  total: number;
+}
+
+export function createStaffListSchema(itemSchema: z.ZodType, id: string): z.ZodType {
+  return z.object({ items: z.array(itemSchema), total: z.int() }).meta({ id });
+}
+
+export function getPageOffset({ page, perPage }: StaffListQuery): number {
+  return (page - 1) * perPage;
+}
+
+/** An ILIKE pattern that matches `search` literally, anywhere in the value. */
+export function createSearchPattern(search: string): string {
+  return `%${search.replace(/[\\%_]/g, '\\$&')}%`;
+}

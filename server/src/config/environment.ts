@@ -1,0 +1,48 @@
+import { Inject } from '@nestjs/common';
+import { z } from 'zod';
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z.url(),
+    DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
+    JOB_CONCURRENCY: z.coerce.number().int().min(0).default(8),
+
+    HOST: z.string().default('0.0.0.0'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PUBLIC_URL: z.url(),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+
+    AUTH_SECRET: z.string().min(32),
+
+    SMTP_URL: z.url(),
+    MAIL_FROM: z.string().min(3),
+
+    PAYMENT_GATEWAY_URL: z.url().optional(),
+    PAYMENT_GATEWAY_API_KEY: z.string().min(1).optional(),
+    PAYMENT_GATEWAY_TIMEOUT_MS: z.coerce.number().int().positive().default(5000),
+  })
+  .refine((values) => !values.PAYMENT_GATEWAY_URL || values.PAYMENT_GATEWAY_API_KEY, {
+    path: ['PAYMENT_GATEWAY_API_KEY'],
+    error: 'required when PAYMENT_GATEWAY_URL is set',
+  });
+
+export type Environment = z.infer<typeof environmentSchema>;
+export type EnvironmentVariables = Record<string, string | undefined>;
+
+export const ENVIRONMENT = Symbol('ENVIRONMENT');
+
+export function InjectEnvironment(): ParameterDecorator {
+  return Inject(ENVIRONMENT);
+}
+
+/** Throws one error that names every missing or invalid variable. */
+export function parseEnvironment(variables: EnvironmentVariables): Environment {
+  const result = environmentSchema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'required' : undefined),
+  });
+  if (!result.success) {
+    const issues = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(`Invalid environment (see .env.example). ${issues.join('; ')}`);
+  }
+  return result.data;
+}

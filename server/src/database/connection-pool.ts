@@ -1,0 +1,25 @@
+import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import pg from 'pg';
+import { type Environment, InjectEnvironment } from '../config/environment.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+@Injectable()
+export class ConnectionPool extends pg.Pool implements OnApplicationShutdown {
+  constructor(@InjectEnvironment() environment: Environment) {
+    super({
+      connectionString: environment.DATABASE_URL,
+      max: environment.DATABASE_POOL_SIZE,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
+    // Without listeners on the pool and on each client, a dropped connection ends the process.
+    const logger = new Logger(ConnectionPool.name);
+    const logError = (error: Error): void => logger.warn(`Connection lost: ${error.message}`);
+    this.on('error', logError);
+    this.on('connect', (client) => client.on('error', logError));
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.end();
+  }
+}

@@ -1,0 +1,79 @@
+import { Injectable } from '@nestjs/common';
+import { and, asc, eq, getTableColumns, gt, inArray, sql } from 'drizzle-orm';
+import type { Transaction } from '../database/database.js';
+import { purchases } from '../purchases/purchases.table.js';
+import { type Event, events, type TicketType, ticketTypes } from './events.table.js';
+import { seats } from './seats.table.js';
+
+export interface AvailableTicketType extends TicketType {
+  remaining: number;
+}
+
+/** A ticket type with the event it admits to. */
+export interface Offer {
+  event: Event;
+  ticketType: TicketType;
+}
+
+@Injectable()
+export class EventsRepository {
+  findUpcomingEvents(transaction: Transaction, now: Date): Promise<Event[]> {
+    return transaction
+      .select()
+      .from(events)
+      .where(gt(events.endsAt, now))
+      .orderBy(asc(events.startsAt));
+  }
+
+  async findEvent(transaction: Transaction, eventId: string): Promise<Event | undefined> {
+    const [event] = await transaction.select().from(events).where(eq(events.id, eventId));
+    return event;
+  }
+
+  /** Seats held by `viewerId` count as remaining, because their next checkout releases them. */
+  findAvailableTicketTypes(
+    transaction: Transaction,
+    eventIds: string[],
+    now: Date,
+    viewerId?: string,
+  ): Promise<AvailableTicketType[]> {
+    const isHeldByOther = viewerId
+      ? sql`${seats.purchaseId} not in (
+          select ${purchases.id} from ${purchases} where ${purchases.userId} = ${viewerId}
+        )`
+      : undefined;
+    const heldCount = transaction.$count(
+      seats,
+      and(
+        eq(seats.ticketTypeId, ticketTypes.id),
+        eq(seats.state, 'held'),
+        gt(seats.heldUntil, now),
+        isHeldByOther,
+      ),
+    );
+    const remaining = sql`${ticketTypes.capacity} - ${ticketTypes.soldCount} - ${heldCount}`;
+    return transaction
+      .select({ ...getTableColumns(ticketTypes), remaining: remaining.mapWith(Number) })
+      .from(ticketTypes)
+      .where(inArray(ticketTypes.eventId, eventIds))
+      .orderBy(asc(ticketTypes.priceCents), asc(ticketTypes.isAccessible), asc(ticketTypes.name));
+  }
+
+  async findOffer(transaction: Transaction, ticketTypeId: string): Promise<Offer | undefined> {
+    const [offer] = await transaction
+      .select({ event: events, ticketType: ticketTypes })
+      .from(ticketTypes)
+      .innerJoin(events, eq(events.id, ticketTypes.eventId))
+      .where(eq(ticketTypes.id, ticketTypeId));
+    return offer;
+  }
+
+  /** Serializes seat allocation for one ticket type, so that concurrent parties are not split. */
+  async lockTicketType(transaction: Transaction, ticketTypeId: string): Promise<void> {
+    await transaction
+      .select({ id: ticketTypes.id })
+      .from(ticketTypes)
+      .where(eq(ticketTypes.id, ticketTypeId))
+      .for('no key update');
+  }
+}

@@ -1,0 +1,4 @@
+/** Relative to the API address, so it stays valid behind any host name. */
+export function getMediaPath(mediaId: string | null): string | null {
+  return mediaId && `/media/${mediaId}`;
+}

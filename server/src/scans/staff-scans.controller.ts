@@ -1,0 +1,24 @@
+import { Body, Controller, Post } from '@nestjs/common';
+import { Access } from '../auth/access.decorator.js';
+import { CurrentUser } from '../auth/current-user.decorator.js';
+import { IdempotencyKey } from '../http/idempotency-key.decorator.js';
+import { RespondsWith } from '../http/responds-with.decorator.js';
+import type { User } from '../users/users.table.js';
+import { type ScanRequest, scanRequestSchema, type ScanResponse, scanSchema } from './scans.dto.js';
+import { ScansService } from './scans.service.js';
+
+@Controller('staff/scans')
+export class StaffScansController {
+  constructor(private readonly scans: ScansService) {}
+
+  @Post()
+  @Access('gate')
+  @RespondsWith(scanSchema, 201)
+  scanEntryCode(
+    @CurrentUser() user: User,
+    @IdempotencyKey() idempotencyKey: string,
+    @Body({ schema: scanRequestSchema }) body: ScanRequest,
+  ): Promise<ScanResponse> {
+    return this.scans.scanEntryCode(user.id, idempotencyKey, body);
+  }
+}

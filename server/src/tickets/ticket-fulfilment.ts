@@ -1,0 +1,91 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../config/clock.js';
+import type { Transaction } from '../database/database.js';
+import { EventsRepository } from '../events/events.repository.js';
+import { type HoldRequest, SeatsRepository } from '../events/seats.repository.js';
+import type { Seat } from '../events/seats.table.js';
+import type { Fulfilment, FulfilmentResult } from '../purchases/fulfilment.js';
+import type { Purchase } from '../purchases/purchases.table.js';
+import { createEntrySecret } from './entry-code.js';
+import { TicketsRepository } from './tickets.repository.js';
+import type { TicketReservation } from './tickets.table.js';
+
+@Injectable()
+export class TicketFulfilment implements Fulfilment {
+  constructor(
+    private readonly events: EventsRepository,
+    private readonly seats: SeatsRepository,
+    private readonly tickets: TicketsRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Returns the count of seats held. Below `quantity`, the caller rolls the transaction back. */
+  async reserveSeats(transaction: Transaction, request: HoldRequest): Promise<number> {
+    await this.tickets.insertReservation(transaction, request);
+    await this.events.lockTicketType(transaction, request.ticketTypeId);
+    return this.holdSeats(transaction, request);
+  }
+
+  async fulfilPurchase(transaction: Transaction, purchase: Purchase): Promise<FulfilmentResult> {
+    const now = this.clock.getTime();
+    const reservation = await this.tickets.getReservation(transaction, purchase.id);
+    const offer = await this.events.findOffer(transaction, reservation.ticketTypeId);
+    if (!offer || offer.event.endsAt <= now) {
+      return { isFulfilled: false, refundReason: 'The event ended before your payment arrived.' };
+    }
+
+    const soldSeats = await this.sellSeats(transaction, reservation);
+    if (soldSeats.length === 0) {
+      const refundReason = 'Your payment arrived after the hold ended, and the seats had sold out.';
+      return { isFulfilled: false, refundReason };
+    }
+    await this.tickets.insertTickets(
+      transaction,
+      soldSeats.map((seat) => ({
+        ownerId: purchase.userId,
+        purchaseId: purchase.id,
+        ticketTypeId: seat.ticketTypeId,
+        seatId: seat.id,
+        entrySecret: createEntrySecret(),
+        purchasedAt: now,
+      })),
+    );
+    return { isFulfilled: true };
+  }
+
+  releaseReservation(transaction: Transaction, purchase: Purchase): Promise<void> {
+    return this.seats.releaseHold(transaction, purchase.id);
+  }
+
+  async revokePurchase(transaction: Transaction, purchase: Purchase): Promise<void> {
+    const { ticketTypeId } = await this.tickets.getReservation(transaction, purchase.id);
+    const voidedTickets = await this.tickets.voidUnusedTickets(transaction, purchase.id);
+    const seatIds = voidedTickets.map(({ seatId }) => seatId);
+    await this.events.lockTicketType(transaction, ticketTypeId);
+    await this.seats.returnSoldSeats(transaction, ticketTypeId, seatIds);
+  }
+
+  /** Sells the held seats, or free ones when the hold is gone. Returns all seats or none. */
+  private async sellSeats(
+    transaction: Transaction,
+    reservation: TicketReservation,
+  ): Promise<Seat[]> {
+    const { ticketTypeId, purchaseId, quantity } = reservation;
+    await this.events.lockTicketType(transaction, ticketTypeId);
+    const soldSeats = await this.seats.sellHeldSeats(transaction, ticketTypeId, purchaseId);
+    if (soldSeats.length > 0) return soldSeats;
+
+    const request = { ...reservation, heldUntil: this.clock.getTime() };
+    if ((await this.holdSeats(transaction, request)) < quantity) {
+      await this.seats.releaseHold(transaction, purchaseId);
+      return [];
+    }
+    return this.seats.sellHeldSeats(transaction, ticketTypeId, purchaseId);
+  }
+
+  private async holdSeats(transaction: Transaction, request: HoldRequest): Promise<number> {
+    await this.seats.releaseExpiredHolds(transaction, request.ticketTypeId, this.clock.getTime());
+    const adjacentCount = await this.seats.holdAdjacentSeats(transaction, request);
+    return adjacentCount > 0 ? adjacentCount : this.seats.holdAnySeats(transaction, request);
+  }
+}

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { idSchema } from '../common/schemas.js';
+import { staffRoleEnum } from './users.table.js';
+
+export const userSchema = z
+  .object({
+    id: idSchema,
+    email: z.string(),
+    displayName: z.string(),
+    staffRoles: z.array(z.enum(staffRoleEnum.enumValues)),
+    staffStandPoiId: z.string().nullable(),
+  })
+  .meta({ id: 'User' });

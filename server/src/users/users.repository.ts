@@ -1,0 +1,26 @@
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { getOnlyRow, type Transaction } from '../database/database.js';
+import { type User, users } from './users.table.js';
+
+@Injectable()
+export class UsersRepository {
+  async findOrCreateUser(transaction: Transaction, email: string, now: Date): Promise<User> {
+    const rows = await transaction
+      .insert(users)
+      .values({ email, createdAt: now })
+      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .returning();
+    return getOnlyRow(rows);
+  }
+
+  /** Serializes one account's checkouts, transfer acceptances and deletion. */
+  async lockUser(transaction: Transaction, userId: string): Promise<User | undefined> {
+    const [user] = await transaction
+      .select()
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('no key update');
+    return user;
+  }
+}

@@ -1,0 +1,24 @@
+import { pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { timestamptz } from '../database/columns.js';
+
+export const staffRoleEnum = pgEnum('staff_role', [
+  'admin',
+  'gate',
+  'concessions',
+  'guest_services',
+  'editor',
+]);
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  /** Empty until the visitor gives a name. */
+  displayName: text().notNull().default(''),
+  staffRoles: staffRoleEnum().array().notNull().default([]),
+  /** The stand whose kitchen board a concessions staff member works. */
+  staffStandPoiId: text(),
+  createdAt: timestamptz().notNull(),
+});
+
+export type User = typeof users.$inferSelect;
+export type StaffRole = (typeof staffRoleEnum.enumValues)[number];

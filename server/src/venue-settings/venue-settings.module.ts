@@ -1,0 +1,12 @@
+import { Global, Module } from '@nestjs/common';
+import { VenueSettingsController } from './venue-settings.controller.js';
+import { VenueSettingsRepository } from './venue-settings.repository.js';
+import { VenueSettingsService } from './venue-settings.service.js';
+
+@Global()
+@Module({
+  controllers: [VenueSettingsController],
+  providers: [VenueSettingsRepository, VenueSettingsService],
+  exports: [VenueSettingsService],
+})
+export class VenueSettingsModule {}
