@@ -1,4 +1,5 @@
 import { toPlanarPoint, type PlanarPoint } from './geometry';
+import { getItem } from './getItem';
 import type {
   LatLng,
   NamedPath,
@@ -106,8 +107,8 @@ function isEdgePermitted(edge: PathEdge, restrictions: RouteRestrictions): boole
 function getNeighbors(nodeCount: number, edges: NodePair[]): GraphNode[][] {
   const neighbors = Array.from({ length: nodeCount }, (): GraphNode[] => []);
   for (const { from, to } of edges) {
-    neighbors[from.index]!.push(to);
-    neighbors[to.index]!.push(from);
+    getItem(neighbors, from.index).push(to);
+    getItem(neighbors, to.index).push(from);
   }
   return neighbors;
 }
@@ -121,7 +122,7 @@ function findComponents(nodes: GraphNode[], edges: NodePair[]): GraphNode[][] {
     visitedNodes.add(root);
     const component = [root];
     for (let index = 0; index < component.length; index++) {
-      for (const neighbor of neighbors[component[index]!.index]!) {
+      for (const neighbor of getItem(neighbors, getItem(component, index).index)) {
         if (visitedNodes.has(neighbor)) continue;
         visitedNodes.add(neighbor);
         component.push(neighbor);
@@ -144,7 +145,7 @@ function findDeadEndPoiNodes(
 ): Set<GraphNode> {
   const neighbors = getNeighbors(network.nodes.length, edges);
   const poiNodes = network.pois.flatMap((poi) => nodeById.get(poi.nodeId) ?? []);
-  return new Set(poiNodes.filter((node) => neighbors[node.index]!.length === 1));
+  return new Set(poiNodes.filter((node) => getItem(neighbors, node.index).length === 1));
 }
 
 function getHeuristicScale(edges: GraphEdge[]): number {

@@ -1,4 +1,5 @@
 import { interpolatePoint } from './geometry';
+import { getItem } from './getItem';
 import { getStepPoint, hasArrived, type RouteProgress } from './progress';
 import type { LevelPoint, Route, RouteStep, Walk } from './types';
 import { createWalk } from './walk';
@@ -22,11 +23,11 @@ export function getGuidance(route: Route, progress: RouteProgress): Guidance {
   const metersFromStart = isArrived ? route.meters : progress.metersFromStart;
   const stepIndex = isArrived ? progress.stepIndex : findBannerStepIndex(route, progress);
   return {
-    step: route.steps[stepIndex]!,
+    step: getItem(route.steps, stepIndex),
     stepIndex,
     metersToStep: Math.max(0, getStepPoint(route, stepIndex).metersFromStart - metersFromStart),
     remaining: createWalk(route.meters - metersFromStart),
-    levelToConfirm: route.steps[progress.stepIndex]!.targetLevel,
+    levelToConfirm: getItem(route.steps, progress.stepIndex).targetLevel,
     hasArrived: isArrived,
   };
 }
@@ -34,7 +35,7 @@ export function getGuidance(route: Route, progress: RouteProgress): Guidance {
 /** The point `meters` along the route. During a level change it is on the level being left. */
 export function getPointAlongRoute({ points }: Route, meters: number): LevelPoint {
   const endIndex = points.findIndex((point) => point.metersFromStart > meters);
-  const end = points[endIndex === -1 ? points.length - 1 : endIndex]!;
+  const end = getItem(points, endIndex === -1 ? points.length - 1 : endIndex);
   const start = endIndex > 0 ? points[endIndex - 1] : undefined;
   if (!start) return { lat: end.lat, lng: end.lng, level: end.level };
   const fraction = (meters - start.metersFromStart) / (end.metersFromStart - start.metersFromStart);
@@ -49,9 +50,10 @@ function findBannerStepIndex(route: Route, { stepIndex, metersFromStart }: Route
   const isPending = (index: number): boolean =>
     metersFromStart < getStepPoint(route, index).metersFromStart + STEP_DISPLAY_METERS;
   if (!isPending(stepIndex)) {
-    return route.steps[stepIndex]!.targetLevel === null ? stepIndex + 1 : stepIndex;
+    return getItem(route.steps, stepIndex).targetLevel === null ? stepIndex + 1 : stepIndex;
   }
   let index = stepIndex;
-  while (index > 0 && route.steps[index - 1]!.targetLevel === null && isPending(index - 1)) index--;
+  while (index > 0 && getItem(route.steps, index - 1).targetLevel === null && isPending(index - 1))
+    index--;
   return index;
 }

@@ -1,3 +1,4 @@
+import { getItem } from './getItem';
 import type { RoutingGraph } from './graph';
 import { getMetersFromVenue, isFarFromVenue } from './position';
 import { searchGraph, type SearchResult } from './search';
@@ -46,7 +47,7 @@ export function findNearest<Poi extends NearestCandidate>(
   const { reachedTargets, meters } = searchPois(graph, origin, usablePois, 1);
   const [node] = reachedTargets;
   const poi = usablePois.find(({ nodeId }) => nodeId === node?.id);
-  if (node && poi) return { status: 'found', poi, walk: createWalk(meters[node.index]!) };
+  if (node && poi) return { status: 'found', poi, walk: createWalk(getItem(meters, node.index)) };
   return { status: restrictions.accessibleOnly ? 'no_step_free_route' : 'no_route' };
 }
 
@@ -63,7 +64,7 @@ export function rankByWalk<Poi extends NetworkPoi>(
   const reachablePois = reachedTargets.flatMap((node) =>
     pois
       .filter((poi) => poi.nodeId === node.id)
-      .map((poi) => ({ poi, walk: createWalk(meters[node.index]!) })),
+      .map((poi) => ({ poi, walk: createWalk(getItem(meters, node.index)) })),
   );
   const unreachablePois = pois.filter((poi) => !reachedNodeIds.has(poi.nodeId));
   return [...reachablePois, ...unreachablePois.map((poi) => ({ poi, walk: null }))];

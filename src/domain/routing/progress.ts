@@ -1,4 +1,5 @@
 import { getDistanceMeters, projectOntoSegment, toPlanarPoint } from './geometry';
+import { getItem } from './getItem';
 import { isAccuracyPoor } from './position';
 import type { LevelPoint, PositionFix, Route, RoutePoint } from './types';
 
@@ -79,7 +80,7 @@ export function hasArrived(route: Route, progress: RouteProgress): boolean {
 }
 
 export function getStepPoint(route: Route, stepIndex: number): RoutePoint {
-  return route.points[route.steps[stepIndex]!.pointIndex]!;
+  return getItem(route.points, getItem(route.steps, stepIndex).pointIndex);
 }
 
 /**
@@ -90,13 +91,14 @@ function matchRoute(route: Route, stepIndex: number, point: LevelPoint): RouteMa
   const { points } = route;
   // The current step began up to STEP_ADVANCE_METERS early, so the previous one may still match.
   const previousStep = route.steps[stepIndex - 1];
-  const firstStep = previousStep?.targetLevel === null ? previousStep : route.steps[stepIndex]!;
+  const firstStep =
+    previousStep?.targetLevel === null ? previousStep : getItem(route.steps, stepIndex);
   let index = firstStep.pointIndex;
-  while (index < points.length && points[index]!.level !== point.level) index++;
+  while (index < points.length && getItem(points, index).level !== point.level) index++;
 
   let match: RouteMatch | null = null;
   for (; points[index]?.level === point.level; index++) {
-    const start = points[index]!;
+    const start = getItem(points, index);
     const next = points[index + 1];
     const end = next?.level === point.level ? next : start;
     const { fraction, distanceMeters } = projectOntoSegment(
@@ -122,7 +124,8 @@ function advanceStepIndex(
   let stepIndex = currentStepIndex;
   while (stepIndex < route.steps.length - 1) {
     const nextPoint = getStepPoint(route, stepIndex + 1);
-    const isPassed = isOnRoute && route.steps[stepIndex + 1]!.pointIndex <= match.pointIndex;
+    const isPassed =
+      isOnRoute && getItem(route.steps, stepIndex + 1).pointIndex <= match.pointIndex;
     const isReached =
       nextPoint.level === point.level && getDistanceMeters(point, nextPoint) <= STEP_ADVANCE_METERS;
     if (!isPassed && !isReached) break;

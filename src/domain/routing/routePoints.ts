@@ -1,4 +1,5 @@
 import { getDistanceMeters } from './geometry';
+import { getItem } from './getItem';
 import type { GraphNode, RoutingGraph } from './graph';
 import { getEdgesTo, searchGraph } from './search';
 import { findSnaps, getSnapEndpoints, getSnapPoint, type Snap } from './snap';
@@ -76,8 +77,8 @@ function findNetworkPoints(graph: RoutingGraph, start: Snap, target: GraphNode):
   const firstNode = edges[0]?.from ?? target;
   return [
     createPoint(getSnapPoint(start), start.distanceMeters),
-    createPoint(firstNode, result.meters[firstNode.index]!, start.edge.path),
-    ...edges.map(({ to, path }) => createPoint(to, result.meters[to.index]!, path)),
+    createPoint(firstNode, getItem(result.meters, firstNode.index), start.edge.path),
+    ...edges.map(({ to, path }) => createPoint(to, getItem(result.meters, to.index), path)),
   ];
 }
 

@@ -53,7 +53,7 @@ export function searchGraph(graph: RoutingGraph, query: SearchQuery): SearchResu
   const stopCount = Math.min(targetLimit, reachableTargetCount);
 
   for (const { node, meters: sourceMeters } of sources) {
-    if (sourceMeters >= meters[node.index]!) continue;
+    if (sourceMeters >= (meters[node.index] ?? Infinity)) continue;
     meters[node.index] = sourceMeters;
     queue.push(node, sourceMeters + heuristicScale * Math.hypot(node.x - goalX, node.y - goalY));
   }
@@ -67,13 +67,16 @@ export function searchGraph(graph: RoutingGraph, query: SearchQuery): SearchResu
     states[node.index] = IS_SETTLED;
 
     // Hermes has no JIT: an indexed loop and an inline heuristic avoid an iterator and a call.
-    const nodeMeters = meters[node.index]!;
+    const nodeMeters = meters[node.index] ?? Infinity;
     const { edges } = node;
     for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex++) {
-      const edge = edges[edgeIndex]!;
+      const edge = edges[edgeIndex];
+      if (!edge) break;
       const next = edge.to;
       const nextMeters = nodeMeters + edge.meters;
-      if (nextMeters >= meters[next.index]!) continue;
+      if (nextMeters >= (meters[next.index] ?? Infinity)) continue;
+      // Every POI beside a path is a dead end, which no route passes through.
+      if (next.edges.length === 1 && states[next.index] !== IS_TARGET) continue;
       meters[next.index] = nextMeters;
       incomingEdges[next.index] = edge;
       const deltaX = next.x - goalX;

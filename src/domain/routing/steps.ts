@@ -1,4 +1,5 @@
 import { findClosestOnLevel, getBearingDegrees, getTurnDegrees } from './geometry';
+import { getItem } from './getItem';
 import {
   describeArrival,
   describeDeparture,
@@ -38,8 +39,8 @@ export function buildSteps(
 
   const steps = runs.map((run, runIndex): RouteStep => {
     const pointIndex = runIndex === 0 ? 0 : run.startIndex;
-    const start = points[pointIndex]!;
-    const end = points[runIndex === runs.length - 1 ? lastIndex : run.endIndex]!;
+    const start = getItem(points, pointIndex);
+    const end = getItem(points, runIndex === runs.length - 1 ? lastIndex : run.endIndex);
     return {
       ...describeRun(points, run, runIndex === 0, destination, referencePois),
       pointIndex,
@@ -54,7 +55,7 @@ export function buildSteps(
     ...describeArrival(destination, arrivalTurnDegrees),
     pointIndex: lastIndex,
     meters: 0,
-    level: points[lastIndex]!.level,
+    level: getItem(points, lastIndex).level,
     targetLevel: null,
   };
   return [...steps, arrival];
@@ -63,20 +64,20 @@ export function buildSteps(
 /** The route without its short unnamed legs at either end. */
 function getDirectedRun(points: RoutePoint[]): Run {
   const lastIndex = points.length - 1;
-  const totalMeters = points[lastIndex]!.metersFromStart;
+  const totalMeters = getItem(points, lastIndex).metersFromStart;
   let startIndex = 0;
   while (
     startIndex + 2 <= lastIndex &&
-    points[startIndex + 1]!.path === null &&
-    points[startIndex + 1]!.metersFromStart <= SHORT_LINK_METERS &&
+    getItem(points, startIndex + 1).path === null &&
+    getItem(points, startIndex + 1).metersFromStart <= SHORT_LINK_METERS &&
     !isLevelChange(points, startIndex + 1)
   ) {
     startIndex++;
   }
   const hasShortLastLeg =
     lastIndex - 2 >= startIndex &&
-    points[lastIndex]!.path === null &&
-    totalMeters - points[lastIndex - 1]!.metersFromStart <= SHORT_LINK_METERS &&
+    getItem(points, lastIndex).path === null &&
+    totalMeters - getItem(points, lastIndex - 1).metersFromStart <= SHORT_LINK_METERS &&
     !isLevelChange(points, lastIndex - 2);
   return { startIndex, endIndex: hasShortLastLeg ? lastIndex - 1 : lastIndex };
 }
@@ -94,8 +95,8 @@ function splitIntoRuns(points: RoutePoint[], directed: Run): Run[] {
 }
 
 function isDecisionPoint(points: RoutePoint[], index: number): boolean {
-  const incomingPath = points[index]!.path;
-  const outgoingPath = points[index + 1]!.path;
+  const incomingPath = getItem(points, index).path;
+  const outgoingPath = getItem(points, index + 1).path;
   if (isLevelChange(points, index - 1) || isLevelChange(points, index)) {
     return incomingPath !== outgoingPath;
   }
@@ -107,11 +108,15 @@ function isDecisionPoint(points: RoutePoint[], index: number): boolean {
 
 /** Whether the leg that starts at `index` ends on another level. */
 function isLevelChange(points: RoutePoint[], index: number): boolean {
-  return points[index]!.level !== points[index + 1]!.level;
+  return getItem(points, index).level !== getItem(points, index + 1).level;
 }
 
 function getTurnAt(points: RoutePoint[], index: number): number {
-  return getTurnDegrees(points[index - 1]!, points[index]!, points[index + 1]!);
+  return getTurnDegrees(
+    getItem(points, index - 1),
+    getItem(points, index),
+    getItem(points, index + 1),
+  );
 }
 
 function describeRun(
@@ -121,9 +126,9 @@ function describeRun(
   destination: Destination,
   referencePois: readonly RoutingPoi[],
 ): StepText {
-  const start = points[startIndex]!;
-  const next = points[startIndex + 1]!;
-  const end = points[endIndex]!;
+  const start = getItem(points, startIndex);
+  const next = getItem(points, startIndex + 1);
+  const end = getItem(points, endIndex);
   if (isLevelChange(points, startIndex)) {
     return describeLevelChange(next.path, start.level, end.level);
   }

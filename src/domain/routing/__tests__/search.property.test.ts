@@ -3,6 +3,7 @@ import createGraph from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
 
 import { getDistanceMeters } from '../geometry';
+import { getItem } from '../getItem';
 import { buildGraph } from '../graph';
 import { rankByWalk } from '../nearest';
 import { planRoute } from '../planRoute';
@@ -39,7 +40,8 @@ const networkArbitrary = fc
       ...edge,
       fromNodeId: String(from),
       toNodeId: String(to),
-      meters: 1 + (getDistanceMeters(points[from]!, points[to]!) * lengthPercent) / 100,
+      meters:
+        1 + (getDistanceMeters(getItem(points, from), getItem(points, to)) * lengthPercent) / 100,
     })),
     paths: [],
     pois: [],
@@ -67,8 +69,9 @@ function getExpectedMeters(
   const path = aStar(graph, { distance: (_from, _to, link) => link.data }).find(fromId, toId);
   if (path.length === 0) return Infinity;
   return path.slice(1).reduce((meters, { id }, index) => {
-    const previousId = path[index]!.id;
-    return meters + (graph.getLink(previousId, id) ?? graph.getLink(id, previousId))!.data;
+    const previousId = getItem(path, index).id;
+    const link = graph.getLink(previousId, id) ?? graph.getLink(id, previousId);
+    return meters + (link?.data ?? NaN);
   }, 0);
 }
 
@@ -81,7 +84,7 @@ describe('searchGraph on random networks', () => {
       nodeIndexArbitrary,
       (network, restrictions, startIndex, goalIndex) => {
         const graph = buildGraph(network, restrictions);
-        const [start, goal] = [graph.nodes[startIndex]!, graph.nodes[goalIndex]!];
+        const [start, goal] = [getItem(graph.nodes, startIndex), getItem(graph.nodes, goalIndex)];
 
         const result = searchGraph(graph, {
           sources: [{ node: start, meters: 0 }],
@@ -108,8 +111,8 @@ describe('searchGraph on random networks', () => {
       fc.array(nodeIndexArbitrary, { minLength: 1, maxLength: 5 }),
       (network, restrictions, targetIndexes) => {
         const graph = buildGraph(network, restrictions);
-        const start = graph.nodes[0]!;
-        const targets = targetIndexes.map((index) => graph.nodes[index]!);
+        const start = getItem(graph.nodes, 0);
+        const targets = targetIndexes.map((index) => getItem(graph.nodes, index));
 
         const result = searchGraph(graph, {
           sources: [{ node: start, meters: 0 }],
@@ -138,7 +141,7 @@ describe('planRoute on random networks', () => {
       pointArbitrary,
       (network, restrictions, origin) => {
         const graph = buildGraph(network, restrictions);
-        const destination = { ...network.nodes[0]!, name: 'Destination', nodeId: '0' };
+        const destination = { ...getItem(network.nodes, 0), name: 'Destination', nodeId: '0' };
 
         const result = planRoute(graph, origin, destination);
 
