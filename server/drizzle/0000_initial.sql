@@ -92,6 +92,21 @@ CREATE TABLE "purchases" (
 	CONSTRAINT "purchases_userId_idempotencyKey_unique" UNIQUE("user_id","idempotency_key")
 );
 --> statement-breakpoint
+CREATE TABLE "horses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"foaling_year" integer,
+	"description" text DEFAULT '' NOT NULL,
+	"sire" text DEFAULT '' NOT NULL,
+	"dam" text DEFAULT '' NOT NULL,
+	"trainer" text DEFAULT '' NOT NULL,
+	"jockey" text DEFAULT '' NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"photo_id" uuid,
+	"idempotency_key" uuid,
+	CONSTRAINT "horses_idempotencyKey_unique" UNIQUE("idempotency_key")
+);
+--> statement-breakpoint
 CREATE TABLE "scans" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"staff_user_id" uuid,
@@ -167,6 +182,7 @@ ALTER TABLE "seats" ADD CONSTRAINT "seats_ticket_type_id_ticket_types_id_fk" FOR
 ALTER TABLE "seats" ADD CONSTRAINT "seats_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "horses" ADD CONSTRAINT "horses_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_staff_user_id_users_id_fk" FOREIGN KEY ("staff_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_gate_poi_id_pois_id_fk" FOREIGN KEY ("gate_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -185,6 +201,8 @@ CREATE INDEX "seats_free_index" ON "seats" USING btree ("ticket_type_id","sort_o
 CREATE INDEX "seats_held_index" ON "seats" USING btree ("ticket_type_id","held_until") WHERE "seats"."state" = 'held';--> statement-breakpoint
 CREATE INDEX "seats_purchase_id_index" ON "seats" USING btree ("purchase_id") WHERE "seats"."purchase_id" is not null;--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "horses_name_unique" ON "horses" USING btree (lower("name"));--> statement-breakpoint
+CREATE INDEX "horses_points_index" ON "horses" USING btree ("points");--> statement-breakpoint
 CREATE INDEX "scans_ticket_id_index" ON "scans" USING btree ("ticket_id");--> statement-breakpoint
 CREATE INDEX "tickets_owner_id_index" ON "tickets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_id_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint

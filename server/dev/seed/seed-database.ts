@@ -2,6 +2,7 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { Clock } from '../../src/config/clock.js';
 import { Database } from '../../src/database/database.js';
 import { seedEvents } from './seed-events.js';
+import { seedHorses } from './seed-horses.js';
 import { seedTickets } from './seed-tickets.js';
 import { seedUsers } from './seed-users.js';
 import { seedVenueSettings } from './seed-venue-settings.js';
@@ -23,4 +24,5 @@ export async function seedDatabase(
   await seedUsers(context);
   await seedEvents(context);
   await seedTickets(context);
+  await seedHorses(context);
 }
