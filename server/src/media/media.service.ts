@@ -2,7 +2,11 @@ import { Injectable } from '@nestjs/common';
 import parseRange from 'range-parser';
 import { Database } from '../database/database.js';
 import { NotFoundProblem, ProblemException } from '../http/problem.js';
+import { encodeImage } from './encode-image.js';
+import { getMediaPath } from './media-path.js';
+import type { UploadedMedia } from './media.dto.js';
 import { type ByteRange, type MediaMetadata, MediaRepository } from './media.repository.js';
+import { hasFileType, type UploadedContent } from './upload.js';
 
 interface MediaContent extends MediaMetadata {
   content: Buffer;
@@ -16,6 +20,18 @@ export class MediaService {
     private readonly database: Database,
     private readonly repository: MediaRepository,
   ) {}
+
+  /** The idempotency key becomes the media id, so a repeated upload stores nothing. */
+  async storePublicMedia(idempotencyKey: string, file: UploadedContent): Promise<UploadedMedia> {
+    const encodedMedia = (await hasFileType(file, /^video\/(mp4|x-m4v)$/))
+      ? { contentType: 'video/mp4', content: file.buffer }
+      : await encodeImage(file);
+    const id = await this.repository.insertMedia(this.database, {
+      id: idempotencyKey,
+      ...encodedMedia,
+    });
+    return { id, url: getMediaPath(id) };
+  }
 
   async readPublicMedia(mediaId: string, rangeHeader?: string): Promise<MediaContent> {
     const metadata = await this.repository.findPublicMetadata(this.database, mediaId);
