@@ -2,6 +2,8 @@ CREATE TYPE "public"."seat_state" AS ENUM('free', 'held', 'sold');--> statement-
 CREATE TYPE "public"."failure_reason" AS ENUM('cancelled', 'declined', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."purchase_kind" AS ENUM('ticket');--> statement-breakpoint
 CREATE TYPE "public"."purchase_state" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."request_category" AS ENUM('cleanliness', 'spill', 'accessibility', 'safety', 'lost_item', 'other');--> statement-breakpoint
+CREATE TYPE "public"."request_status" AS ENUM('open', 'in_progress', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."scan_result" AS ENUM('admitted', 'already_admitted', 'expired_code', 'invalid_signature', 'unknown_ticket', 'wrong_event', 'transfer_pending', 'void');--> statement-breakpoint
 CREATE TYPE "public"."ticket_state" AS ENUM('active', 'transfer_pending', 'used', 'void');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('admin', 'gate', 'concessions', 'guest_services', 'editor');--> statement-breakpoint
@@ -107,6 +109,32 @@ CREATE TABLE "horses" (
 	CONSTRAINT "horses_idempotencyKey_unique" UNIQUE("idempotency_key")
 );
 --> statement-breakpoint
+CREATE TABLE "request_replies" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "request_replies_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"request_id" uuid NOT NULL,
+	"idempotency_key" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "request_replies_requestId_idempotencyKey_unique" UNIQUE("request_id","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "service_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"idempotency_key" uuid NOT NULL,
+	"category" "request_category" NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"location_text" text NOT NULL,
+	"description" text NOT NULL,
+	"photo_id" uuid,
+	"status" "request_status" DEFAULT 'open' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"started_at" timestamp with time zone,
+	"resolved_at" timestamp with time zone,
+	CONSTRAINT "service_requests_userId_idempotencyKey_unique" UNIQUE("user_id","idempotency_key")
+);
+--> statement-breakpoint
 CREATE TABLE "scans" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"staff_user_id" uuid,
@@ -183,6 +211,9 @@ ALTER TABLE "seats" ADD CONSTRAINT "seats_purchase_id_purchases_id_fk" FOREIGN K
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "horses" ADD CONSTRAINT "horses_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_replies" ADD CONSTRAINT "request_replies_request_id_service_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."service_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_staff_user_id_users_id_fk" FOREIGN KEY ("staff_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_gate_poi_id_pois_id_fk" FOREIGN KEY ("gate_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -203,6 +234,8 @@ CREATE INDEX "seats_purchase_id_index" ON "seats" USING btree ("purchase_id") WH
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "horses_name_unique" ON "horses" USING btree (lower("name"));--> statement-breakpoint
 CREATE INDEX "horses_points_index" ON "horses" USING btree ("points");--> statement-breakpoint
+CREATE INDEX "service_requests_status_created_at_index" ON "service_requests" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "service_requests_photo_id_index" ON "service_requests" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "scans_ticket_id_index" ON "scans" USING btree ("ticket_id");--> statement-breakpoint
 CREATE INDEX "tickets_owner_id_index" ON "tickets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_id_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
