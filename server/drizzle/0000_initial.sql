@@ -6,6 +6,7 @@ CREATE TYPE "public"."request_category" AS ENUM('cleanliness', 'spill', 'accessi
 CREATE TYPE "public"."request_status" AS ENUM('open', 'in_progress', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."scan_result" AS ENUM('admitted', 'already_admitted', 'expired_code', 'invalid_signature', 'unknown_ticket', 'wrong_event', 'transfer_pending', 'void');--> statement-breakpoint
 CREATE TYPE "public"."ticket_state" AS ENUM('active', 'transfer_pending', 'used', 'void');--> statement-breakpoint
+CREATE TYPE "public"."transfer_state" AS ENUM('pending', 'accepted', 'cancelled', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('admin', 'gate', 'concessions', 'guest_services', 'editor');--> statement-breakpoint
 CREATE TYPE "public"."poi_type" AS ENUM('parking', 'restroom', 'atm', 'wager_window', 'concession', 'landmark', 'seat_section', 'gate');--> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -72,6 +73,24 @@ CREATE TABLE "media" (
 	"content_type" text NOT NULL,
 	"byte_length" integer NOT NULL,
 	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"transfer_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"path" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "purchases" (
@@ -166,6 +185,24 @@ CREATE TABLE "tickets" (
 	"admitted_gate_poi_id" text
 );
 --> statement-breakpoint
+CREATE TABLE "transfer_tickets" (
+	"transfer_id" uuid NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	CONSTRAINT "transfer_tickets_transfer_id_ticket_id_pk" PRIMARY KEY("transfer_id","ticket_id")
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"from_user_id" uuid NOT NULL,
+	"idempotency_key" uuid NOT NULL,
+	"to_email" text NOT NULL,
+	"note" text,
+	"state" "transfer_state" DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "transfers_fromUserId_idempotencyKey_unique" UNIQUE("from_user_id","idempotency_key")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -209,6 +246,9 @@ ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_gate_poi_id_pois_id_fk" 
 ALTER TABLE "seats" ADD CONSTRAINT "seats_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_transfer_id_transfers_id_fk" FOREIGN KEY ("transfer_id") REFERENCES "public"."transfers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "horses" ADD CONSTRAINT "horses_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_replies" ADD CONSTRAINT "request_replies_request_id_service_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."service_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -224,6 +264,9 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREI
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_seat_id_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."seats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_admitted_gate_poi_id_pois_id_fk" FOREIGN KEY ("admitted_gate_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_tickets" ADD CONSTRAINT "transfer_tickets_transfer_id_transfers_id_fk" FOREIGN KEY ("transfer_id") REFERENCES "public"."transfers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_tickets" ADD CONSTRAINT "transfer_tickets_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_created_at_index" ON "sign_in_challenges" USING btree ("email","created_at");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
@@ -232,6 +275,8 @@ CREATE INDEX "seats_free_index" ON "seats" USING btree ("ticket_type_id","sort_o
 CREATE INDEX "seats_held_index" ON "seats" USING btree ("ticket_type_id","held_until") WHERE "seats"."state" = 'held';--> statement-breakpoint
 CREATE INDEX "seats_purchase_id_index" ON "seats" USING btree ("purchase_id") WHERE "seats"."purchase_id" is not null;--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "notifications_transfer_id_index" ON "notifications" USING btree ("transfer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "horses_name_unique" ON "horses" USING btree (lower("name"));--> statement-breakpoint
 CREATE INDEX "horses_points_index" ON "horses" USING btree ("points");--> statement-breakpoint
 CREATE INDEX "service_requests_status_created_at_index" ON "service_requests" USING btree ("status","created_at");--> statement-breakpoint
@@ -239,4 +284,6 @@ CREATE INDEX "service_requests_photo_id_index" ON "service_requests" USING btree
 CREATE INDEX "scans_ticket_id_index" ON "scans" USING btree ("ticket_id");--> statement-breakpoint
 CREATE INDEX "tickets_owner_id_index" ON "tickets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_id_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "tickets_one_per_seat_index" ON "tickets" USING btree ("seat_id") WHERE "tickets"."state" <> 'void';
+CREATE UNIQUE INDEX "tickets_one_per_seat_index" ON "tickets" USING btree ("seat_id") WHERE "tickets"."state" <> 'void';--> statement-breakpoint
+CREATE INDEX "transfers_from_user_id_created_at_index" ON "transfers" USING btree ("from_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "transfers_to_email_index" ON "transfers" USING btree ("to_email");

@@ -13,6 +13,7 @@ import { ProblemFilter } from './http/problem.filter.js';
 import { createValidationPipe } from './http/validation.pipe.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { MediaModule } from './media/media.module.js';
+import { NotificationsModule } from './notifications/notifications.module.js';
 import { ScansModule } from './scans/scans.module.js';
 import { TicketsModule } from './tickets/tickets.module.js';
 import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
@@ -27,6 +28,7 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
     JobsModule,
     LoggingModule,
     MediaModule,
+    NotificationsModule,
     ScansModule,
     TicketsModule,
     VenueSettingsModule,

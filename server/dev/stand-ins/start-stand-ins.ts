@@ -6,6 +6,7 @@ import type { EnvironmentVariables } from '../../src/config/environment.js';
 import { MailInbox, type ReceivedMail } from './mail-inbox.js';
 import { StandInPaymentGateway } from './payment-gateway.js';
 import { addPaymentGatewayRoutes, PAYMENT_GATEWAY_API_KEY } from './payment-gateway.routes.js';
+import { addPushServiceRoutes, StandInPushService } from './push-service.js';
 
 export interface StandInOptions {
   clock: Clock;
@@ -21,6 +22,7 @@ export interface StandIns {
   url: string;
   mailInbox: MailInbox;
   paymentGateway: StandInPaymentGateway;
+  pushService: StandInPushService;
   /** The settings that point the server at these stand-ins. */
   variables: EnvironmentVariables;
   stop: () => Promise<void>;
@@ -43,17 +45,22 @@ export async function startStandIns(options: StandInOptions): Promise<StandIns> 
   const paymentGateway = new StandInPaymentGateway(options.clock);
   addPaymentGatewayRoutes(server, paymentGateway);
 
+  const pushService = new StandInPushService();
+  addPushServiceRoutes(server, pushService);
+
   await server.listen({ port, host: options.publicHost ? '0.0.0.0' : '127.0.0.1' });
   return {
     url,
     mailInbox,
     paymentGateway,
+    pushService,
     variables: {
       AUTH_SECRET: 'development-secret-for-local-use-only',
       SMTP_URL: mailInbox.smtpUrl,
       MAIL_FROM: 'Homestretch <tickets@larkspur-downs.example>',
       PAYMENT_GATEWAY_URL: `http://127.0.0.1:${port}`,
       PAYMENT_GATEWAY_API_KEY,
+      EXPO_PUSH_URL: `http://127.0.0.1:${port}`,
     },
     stop: async () => {
       await server.close();

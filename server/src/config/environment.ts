@@ -17,6 +17,15 @@ const environmentSchema = z
     SMTP_URL: z.url(),
     MAIL_FROM: z.string().min(3),
 
+    EXPO_PUSH_URL: z.url().optional(),
+    EXPO_ACCESS_TOKEN: z.string().min(1).optional(),
+
+    IOS_APP_ID: z.string().min(1).optional(),
+    ANDROID_PACKAGE_NAME: z.string().min(1).optional(),
+    ANDROID_CERTIFICATE_FINGERPRINTS: z.string().min(1).optional(),
+    APP_STORE_URL: z.url().optional(),
+    PLAY_STORE_URL: z.url().optional(),
+
     PAYMENT_GATEWAY_URL: z.url().optional(),
     PAYMENT_GATEWAY_API_KEY: z.string().min(1).optional(),
     PAYMENT_GATEWAY_TIMEOUT_MS: z.coerce.number().int().positive().default(5000),
