@@ -9,6 +9,7 @@ CREATE TYPE "public"."ticket_state" AS ENUM('active', 'transfer_pending', 'used'
 CREATE TYPE "public"."transfer_state" AS ENUM('pending', 'accepted', 'cancelled', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('admin', 'gate', 'concessions', 'guest_services', 'editor');--> statement-breakpoint
 CREATE TYPE "public"."poi_type" AS ENUM('parking', 'restroom', 'atm', 'wager_window', 'concession', 'landmark', 'seat_section', 'gate');--> statement-breakpoint
+CREATE TYPE "public"."path_type" AS ENUM('walkway', 'ramp', 'steps', 'tunnel', 'elevator', 'stairs', 'escalator');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -26,6 +27,12 @@ CREATE TABLE "sign_in_challenges" (
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "car_pins" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"pin" jsonb,
+	"changed_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "events" (
@@ -185,6 +192,14 @@ CREATE TABLE "tickets" (
 	"admitted_gate_poi_id" text
 );
 --> statement-breakpoint
+CREATE TABLE "tour_visits" (
+	"user_id" uuid NOT NULL,
+	"landmark_poi_id" text NOT NULL,
+	"visited" boolean NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tour_visits_user_id_landmark_poi_id_pk" PRIMARY KEY("user_id","landmark_poi_id")
+);
+--> statement-breakpoint
 CREATE TABLE "transfer_tickets" (
 	"transfer_id" uuid NOT NULL,
 	"ticket_id" uuid NOT NULL,
@@ -235,10 +250,37 @@ CREATE TABLE "pois" (
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"level" integer NOT NULL,
+	"open" boolean DEFAULT true NOT NULL,
+	"full" boolean DEFAULT false NOT NULL,
+	"is_retired" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "landmarks" (
+	"poi_id" text PRIMARY KEY NOT NULL,
+	"order" integer NOT NULL,
+	"title" text NOT NULL,
+	"story" text NOT NULL,
+	"image_id" uuid NOT NULL,
+	"is_edited_by_staff" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "paths" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"type" "path_type" NOT NULL,
+	"levels" integer[] NOT NULL,
+	"accessible" boolean NOT NULL,
 	"open" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "venue_maps" (
+	"is_singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"geometry" jsonb NOT NULL,
+	CONSTRAINT "venue_maps_single_row" CHECK ("venue_maps"."is_singleton")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "car_pins" ADD CONSTRAINT "car_pins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_seat_poi_id_pois_id_fk" FOREIGN KEY ("seat_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -264,9 +306,13 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREI
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_seat_id_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."seats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_admitted_gate_poi_id_pois_id_fk" FOREIGN KEY ("admitted_gate_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tour_visits" ADD CONSTRAINT "tour_visits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tour_visits" ADD CONSTRAINT "tour_visits_landmark_poi_id_pois_id_fk" FOREIGN KEY ("landmark_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfer_tickets" ADD CONSTRAINT "transfer_tickets_transfer_id_transfers_id_fk" FOREIGN KEY ("transfer_id") REFERENCES "public"."transfers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfer_tickets" ADD CONSTRAINT "transfer_tickets_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "landmarks" ADD CONSTRAINT "landmarks_poi_id_pois_id_fk" FOREIGN KEY ("poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "landmarks" ADD CONSTRAINT "landmarks_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_created_at_index" ON "sign_in_challenges" USING btree ("email","created_at");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint

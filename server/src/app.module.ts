@@ -1,6 +1,7 @@
 import { type DynamicModule, Module, StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { AuthModule } from './auth/auth.module.js';
+import { CarPinsModule } from './car-pins/car-pins.module.js';
 import { CheckoutModule } from './checkout/checkout.module.js';
 import type { Clock } from './config/clock.js';
 import { ConfigModule } from './config/config.module.js';
@@ -16,11 +17,14 @@ import { MediaModule } from './media/media.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { ScansModule } from './scans/scans.module.js';
 import { TicketsModule } from './tickets/tickets.module.js';
+import { TourModule } from './tour/tour.module.js';
+import { VenueModule } from './venue/venue.module.js';
 import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
 
 @Module({
   imports: [
     AuthModule,
+    CarPinsModule,
     CheckoutModule,
     DatabaseModule,
     EventsModule,
@@ -31,6 +35,8 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
     NotificationsModule,
     ScansModule,
     TicketsModule,
+    TourModule,
+    VenueModule,
     VenueSettingsModule,
   ],
   providers: [

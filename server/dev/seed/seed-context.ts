@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { INestApplicationContext } from '@nestjs/common';
+import { createContentId } from '../../src/common/content-id.js';
 import type { Database } from '../../src/database/database.js';
 import { MediaRepository } from '../../src/media/media.repository.js';
 
@@ -16,8 +16,7 @@ export interface SeedContext {
 
 /** The same key always gives the same UUID, so a repeated seed finds its own rows. */
 export function createSeedId(key: string | Buffer): string {
-  const hex = createHash('sha256').update(key).digest('hex');
-  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-4${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
+  return createContentId(key);
 }
 
 /** Stores a file of dev/seed/media, such as events/derby-day.webp, and returns its media id. */

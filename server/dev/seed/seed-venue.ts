@@ -1,13 +1,16 @@
-import { readFile } from 'node:fs/promises';
-import { pois } from '../../src/venue/pois.table.js';
+import { fileURLToPath } from 'node:url';
+import { importVenue } from '../../src/venue/import/import-venue.js';
+import { StaffVenueService } from '../../src/venue/staff-venue.service.js';
+import { venueMaps } from '../../src/venue/venue.table.js';
 import type { SeedContext } from './seed-context.js';
 
-export async function seedVenue({ database }: SeedContext): Promise<void> {
-  const text = await readFile(new URL('larkspur-downs.geojson', import.meta.url), 'utf8');
-  for (const { id, properties, geometry } of JSON.parse(text).features) {
-    if (properties.kind !== 'poi') continue;
-    const [lng, lat] = geometry.coordinates;
-    const { type, name, level = 1 } = properties;
-    await database.insert(pois).values({ id, type, name, level, lat, lng }).onConflictDoNothing();
-  }
+export const SAMPLE_VENUE_PATH = fileURLToPath(new URL('larkspur-downs.geojson', import.meta.url));
+
+export async function seedVenue({ app, database, now }: SeedContext): Promise<void> {
+  if ((await database.$count(venueMaps)) > 0) return;
+  await importVenue(database, SAMPLE_VENUE_PATH, now);
+
+  const venue = app.get(StaffVenueService);
+  await venue.updatePoi('lot-b', { open: true, full: true });
+  await venue.updatePoi('restroom-garden', { open: false });
 }

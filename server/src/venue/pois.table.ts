@@ -1,15 +1,7 @@
 import { boolean, doublePrecision, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { POI_TYPES } from './import/venue-file.schema.js';
 
-export const poiTypeEnum = pgEnum('poi_type', [
-  'parking',
-  'restroom',
-  'atm',
-  'wager_window',
-  'concession',
-  'landmark',
-  'seat_section',
-  'gate',
-]);
+export const poiTypeEnum = pgEnum('poi_type', POI_TYPES);
 
 export const pois = pgTable('pois', {
   id: text().primaryKey(),
@@ -19,6 +11,10 @@ export const pois = pgTable('pois', {
   lng: doublePrecision().notNull(),
   level: integer().notNull(),
   open: boolean().notNull().default(true),
+  /** Only a parking lot can be full. */
+  full: boolean().notNull().default(false),
+  /** No longer in the venue file. The row stays, closed, because past records refer to it. */
+  isRetired: boolean().notNull().default(false),
 });
 
 export type Poi = typeof pois.$inferSelect;

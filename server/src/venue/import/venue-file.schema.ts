@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createTextSchema } from '../../common/schemas.js';
 
 export const POI_TYPES = [
   'parking',
@@ -40,7 +41,9 @@ const idSchema = z
   .string()
   .max(64)
   .regex(/^[a-z0-9]+([-_][a-z0-9]+)*$/, 'must be lowercase letters and digits, joined by - or _');
-const nameSchema = z.string().trim().min(1).max(80);
+export const nameSchema = createTextSchema(1, 80);
+export const storySchema = createTextSchema(1, 2000);
+export const tourOrderSchema = z.int().min(1).max(1000);
 const levelSchema = z.int().min(-9).max(99);
 
 // Path traversal is refused because the importer reads this file and publishes its contents.
@@ -71,7 +74,7 @@ const poiFields = {
   kind: z.literal('poi'),
   name: nameSchema,
   level: levelSchema,
-  description: z.string().trim().min(1).max(200).optional(),
+  description: createTextSchema(1, 200).optional(),
   accessible: z.boolean().default(true),
   family: z.boolean().default(false),
   pathId: idSchema.optional(),
@@ -85,8 +88,8 @@ export const poiFeatureSchema = z.object({
     z.strictObject({
       ...poiFields,
       type: z.literal('landmark'),
-      order: z.int().positive(),
-      story: z.string().trim().min(1).max(2000),
+      order: tourOrderSchema,
+      story: storySchema,
       image: relativePathSchema,
     }),
   ]),

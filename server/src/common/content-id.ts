@@ -1,0 +1,7 @@
+import { createHash } from 'node:crypto';
+
+/** A UUID that depends on `content` alone. */
+export function createContentId(content: string | Buffer): string {
+  const hex = createHash('sha256').update(content).digest('hex');
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-4${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
+}
