@@ -1,4 +1,6 @@
 CREATE TYPE "public"."seat_state" AS ENUM('free', 'held', 'sold');--> statement-breakpoint
+CREATE TYPE "public"."food_order_state" AS ENUM('placed', 'preparing', 'ready', 'collected', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."allergen" AS ENUM('egg', 'fish', 'milk', 'peanut', 'sesame', 'shellfish', 'soy', 'tree_nut', 'wheat');--> statement-breakpoint
 CREATE TYPE "public"."failure_reason" AS ENUM('cancelled', 'declined', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."purchase_kind" AS ENUM('ticket');--> statement-breakpoint
 CREATE TYPE "public"."purchase_state" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
@@ -72,6 +74,51 @@ CREATE TABLE "seats" (
 	"purchase_id" uuid,
 	"held_until" timestamp with time zone,
 	CONSTRAINT "seats_ticketTypeId_sortOrder_unique" UNIQUE("ticket_type_id","sort_order")
+);
+--> statement-breakpoint
+CREATE TABLE "food_orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "food_orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"stand_poi_id" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"pickup_code" text NOT NULL,
+	"state" "food_order_state" DEFAULT 'placed' NOT NULL,
+	"placed_at" timestamp with time zone NOT NULL,
+	"estimated_ready_at" timestamp with time zone NOT NULL,
+	"preparing_at" timestamp with time zone,
+	"ready_at" timestamp with time zone,
+	"collected_at" timestamp with time zone,
+	"cancelled_at" timestamp with time zone,
+	"closes_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "food_orders_standPoiId_closesAt_pickupCode_unique" UNIQUE("stand_poi_id","closes_at","pickup_code")
+);
+--> statement-breakpoint
+CREATE TABLE "food_reservations" (
+	"purchase_id" uuid PRIMARY KEY NOT NULL,
+	"stand_poi_id" text NOT NULL,
+	"lines" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "menu_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"idempotency_key" uuid,
+	"stand_poi_id" text NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"category" text NOT NULL,
+	"image_id" uuid,
+	"price_cents" integer NOT NULL,
+	"available" boolean DEFAULT true NOT NULL,
+	"age_restricted" boolean DEFAULT false NOT NULL,
+	"allergens" "allergen"[] DEFAULT '{}' NOT NULL,
+	"sort_order" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "menu_items_idempotencyKey_unique" UNIQUE("idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "stand_waits" (
+	"stand_poi_id" text PRIMARY KEY NOT NULL,
+	"wait_minutes" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -287,6 +334,13 @@ ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_seat_poi_id_pois_id_fk" 
 ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_gate_poi_id_pois_id_fk" FOREIGN KEY ("gate_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "food_orders" ADD CONSTRAINT "food_orders_id_purchases_id_fk" FOREIGN KEY ("id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "food_orders" ADD CONSTRAINT "food_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "food_orders" ADD CONSTRAINT "food_orders_stand_poi_id_pois_id_fk" FOREIGN KEY ("stand_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "food_reservations" ADD CONSTRAINT "food_reservations_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_stand_poi_id_pois_id_fk" FOREIGN KEY ("stand_poi_id") REFERENCES "public"."pois"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stand_waits" ADD CONSTRAINT "stand_waits_stand_poi_id_pois_id_fk" FOREIGN KEY ("stand_poi_id") REFERENCES "public"."pois"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_transfer_id_transfers_id_fk" FOREIGN KEY ("transfer_id") REFERENCES "public"."transfers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -320,6 +374,9 @@ CREATE INDEX "ticket_types_event_id_index" ON "ticket_types" USING btree ("event
 CREATE INDEX "seats_free_index" ON "seats" USING btree ("ticket_type_id","sort_order") WHERE "seats"."state" = 'free';--> statement-breakpoint
 CREATE INDEX "seats_held_index" ON "seats" USING btree ("ticket_type_id","held_until") WHERE "seats"."state" = 'held';--> statement-breakpoint
 CREATE INDEX "seats_purchase_id_index" ON "seats" USING btree ("purchase_id") WHERE "seats"."purchase_id" is not null;--> statement-breakpoint
+CREATE INDEX "food_orders_user_id_number_index" ON "food_orders" USING btree ("user_id","number");--> statement-breakpoint
+CREATE INDEX "food_orders_stand_poi_id_closes_at_state_index" ON "food_orders" USING btree ("stand_poi_id","closes_at","state");--> statement-breakpoint
+CREATE INDEX "menu_items_stand_poi_id_sort_order_index" ON "menu_items" USING btree ("stand_poi_id","sort_order");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_transfer_id_index" ON "notifications" USING btree ("transfer_id");--> statement-breakpoint
