@@ -7,7 +7,7 @@ const MAX_INPUT_MEGAPIXELS = 50;
 const MAX_OUTPUT_EDGE_PIXELS = 2048;
 const IMAGE_TYPE_PATTERN = /^image\/(jpeg|png|webp)$/;
 
-export interface EncodedMedia {
+interface EncodedMedia {
   contentType: string;
   content: Buffer;
 }

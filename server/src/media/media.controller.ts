@@ -1,4 +1,4 @@
-import { Controller, Get, Headers, Param, Res, StreamableFile } from '@nestjs/common';
+import { Controller, Get, Headers, Param, Res, type StreamableFile } from '@nestjs/common';
 import { ApiHeader, ApiProduces } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { Access } from '../auth/access.decorator.js';
@@ -18,16 +18,13 @@ export class MediaController {
     @Headers('range') rangeHeader: string | undefined,
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<StreamableFile> {
-    const file = await this.media.readPublicMedia(mediaId, rangeHeader);
+    const { file, contentRange } = await this.media.openPublicMedia(mediaId, rangeHeader);
     reply.headers({
       'Accept-Ranges': 'bytes',
       'Cache-Control': 'public, max-age=31536000, immutable',
       'Cross-Origin-Resource-Policy': 'cross-origin',
     });
-    if (file.range) {
-      const { start, end } = file.range;
-      reply.status(206).header('Content-Range', `bytes ${start}-${end}/${file.byteLength}`);
-    }
-    return new StreamableFile(file.content, { type: file.contentType });
+    if (contentRange) reply.status(206).header('Content-Range', contentRange);
+    return file;
   }
 }

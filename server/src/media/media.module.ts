@@ -7,6 +7,6 @@ import { StaffMediaController } from './staff-media.controller.js';
 @Module({
   controllers: [MediaController, StaffMediaController],
   providers: [MediaRepository, MediaService],
-  exports: [MediaRepository],
+  exports: [MediaRepository, MediaService],
 })
 export class MediaModule {}

@@ -5,6 +5,7 @@ import { getOnlyRow, type Transaction } from '../database/database.js';
 import { media, type NewMedia } from './media.table.js';
 
 export interface MediaMetadata {
+  id: string;
   contentType: string;
   byteLength: number;
 }
@@ -27,14 +28,17 @@ export class MediaRepository {
     return id;
   }
 
-  async findPublicMetadata(
+  /** A null `ownerId` finds public media only. */
+  async findMetadata(
     transaction: Transaction,
     mediaId: string,
+    ownerId: string | null,
   ): Promise<MediaMetadata | undefined> {
+    const hasOwner = ownerId ? eq(media.ownerId, ownerId) : isNull(media.ownerId);
     const [metadata] = await transaction
-      .select({ contentType: media.contentType, byteLength: media.byteLength })
+      .select({ id: media.id, contentType: media.contentType, byteLength: media.byteLength })
       .from(media)
-      .where(and(eq(media.id, mediaId), isNull(media.ownerId)));
+      .where(and(eq(media.id, mediaId), hasOwner));
     return metadata;
   }
 

@@ -1,4 +1,5 @@
-import { Injectable } from '@nestjs/common';
+import { Readable } from 'node:stream';
+import { Injectable, StreamableFile } from '@nestjs/common';
 import parseRange from 'range-parser';
 import { Database } from '../database/database.js';
 import { NotFoundProblem, ProblemException } from '../http/problem.js';
@@ -6,12 +7,16 @@ import { encodeImage } from './encode-image.js';
 import { getMediaPath } from './media-path.js';
 import type { UploadedMedia } from './media.dto.js';
 import { type ByteRange, type MediaMetadata, MediaRepository } from './media.repository.js';
-import { hasFileType, type UploadedContent } from './upload.js';
+import { hasFileType, MEGABYTE, type UploadedContent } from './upload.js';
 
-interface MediaContent extends MediaMetadata {
-  content: Buffer;
-  /** Undefined when `content` is the whole file. */
-  range?: ByteRange;
+/** Players ask for a whole video and then abort, so only one chunk is read at a time. */
+const CHUNK_BYTES = MEGABYTE;
+const UNSATISFIABLE_RANGE = -1;
+
+interface PublicMedia {
+  file: StreamableFile;
+  /** The Content-Range header. Undefined when `file` is the whole content. */
+  contentRange?: string;
 }
 
 @Injectable()
@@ -33,21 +38,51 @@ export class MediaService {
     return { id, url: getMediaPath(id) };
   }
 
-  async readPublicMedia(mediaId: string, rangeHeader?: string): Promise<MediaContent> {
-    const metadata = await this.repository.findPublicMetadata(this.database, mediaId);
-    if (!metadata) throw new NotFoundProblem('Media');
-
+  async openPublicMedia(mediaId: string, rangeHeader?: string): Promise<PublicMedia> {
+    const metadata = await this.getMetadata(mediaId, null);
     const range = rangeHeader ? getFirstRange(metadata.byteLength, rangeHeader) : undefined;
-    const wholeFile = { start: 0, end: metadata.byteLength - 1 };
-    const content = await this.repository.readRange(this.database, mediaId, range ?? wholeFile);
-    return { ...metadata, content, range };
+    return {
+      file: this.createFile(metadata, range),
+      contentRange: range && `bytes ${range.start}-${range.end}/${metadata.byteLength}`,
+    };
+  }
+
+  async openOwnedMedia(mediaId: string | null, ownerId: string): Promise<StreamableFile> {
+    return this.createFile(await this.getMetadata(mediaId, ownerId));
+  }
+
+  private async getMetadata(
+    mediaId: string | null,
+    ownerId: string | null,
+  ): Promise<MediaMetadata> {
+    const metadata =
+      mediaId && (await this.repository.findMetadata(this.database, mediaId, ownerId));
+    if (!metadata) throw new NotFoundProblem('Media');
+    return metadata;
+  }
+
+  private createFile(
+    { id, contentType, byteLength }: MediaMetadata,
+    range: ByteRange = { start: 0, end: byteLength - 1 },
+  ): StreamableFile {
+    const stream = Readable.from(this.readChunks(id, range), { objectMode: false });
+    return new StreamableFile(stream, { type: contentType, length: range.end - range.start + 1 });
+  }
+
+  private async *readChunks(mediaId: string, range: ByteRange): AsyncGenerator<Buffer> {
+    for (let start = range.start; start <= range.end; start += CHUNK_BYTES) {
+      const end = Math.min(start + CHUNK_BYTES - 1, range.end);
+      yield await this.repository.readRange(this.database, mediaId, { start, end });
+    }
   }
 }
 
+/** RFC 9110 has a malformed header or an unknown unit ignored, which gives undefined. */
 function getFirstRange(byteLength: number, rangeHeader: string): ByteRange | undefined {
+  if (!rangeHeader.startsWith('bytes=')) return undefined;
   const ranges = parseRange(byteLength, rangeHeader);
-  if (typeof ranges === 'number') {
+  if (ranges === UNSATISFIABLE_RANGE) {
     throw new ProblemException(416, 'invalid_range', `Range must lie within ${byteLength} bytes.`);
   }
-  return ranges[0];
+  return typeof ranges === 'number' ? undefined : ranges[0];
 }
