@@ -15,6 +15,7 @@ import { createValidationPipe } from './http/validation.pipe.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { MediaModule } from './media/media.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { RequestsModule } from './requests/requests.module.js';
 import { ScansModule } from './scans/scans.module.js';
 import { TicketsModule } from './tickets/tickets.module.js';
 import { TourModule } from './tour/tour.module.js';
@@ -33,6 +34,7 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
     LoggingModule,
     MediaModule,
     NotificationsModule,
+    RequestsModule,
     ScansModule,
     TicketsModule,
     TourModule,

@@ -3,6 +3,7 @@ import { Clock } from '../../src/config/clock.js';
 import { Database } from '../../src/database/database.js';
 import { seedEvents } from './seed-events.js';
 import { seedHorses } from './seed-horses.js';
+import { seedRequests } from './seed-requests.js';
 import { seedTickets } from './seed-tickets.js';
 import { seedUsers } from './seed-users.js';
 import { seedVenueSettings } from './seed-venue-settings.js';
@@ -24,5 +25,6 @@ export async function seedDatabase(
   await seedUsers(context);
   await seedEvents(context);
   await seedTickets(context);
+  await seedRequests(context);
   await seedHorses(context);
 }
