@@ -4,6 +4,7 @@ import { Clock } from '../config/clock.js';
 import { Database, type Transaction } from '../database/database.js';
 import { NotFoundProblem } from '../http/problem.js';
 import { MediaService } from '../media/media.service.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
 import type { StaffRequestQuery, StaffRequestResponse } from './requests.dto.js';
 import { toStaffRequestResponse } from './requests.mapper.js';
@@ -16,6 +17,7 @@ export class StaffRequestsService {
     private readonly database: Database,
     private readonly requests: RequestsRepository,
     private readonly media: MediaService,
+    private readonly notifications: NotificationsService,
     private readonly venueSettings: VenueSettingsService,
     private readonly clock: Clock,
   ) {}
@@ -41,6 +43,12 @@ export class StaffRequestsService {
     return this.changeRequest(requestId, async (transaction, request) => {
       const reply = { requestId, idempotencyKey, text, createdAt: this.clock.getTime() };
       if (!(await this.requests.insertReply(transaction, reply))) return;
+      await this.notifications.notifyUser(transaction, {
+        userId: request.userId,
+        title: 'Track staff replied to your request',
+        body: text,
+        path: `/requests/${requestId}`,
+      });
       if (request.status === 'open') await this.markInProgress(transaction, request);
     });
   }
