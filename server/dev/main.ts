@@ -14,6 +14,7 @@ function printSummary({ apiUrl, mailUrl }: DevServer): void {
   console.log(`
 API         ${apiUrl}
 API docs    ${apiUrl}/docs
+Back office ${apiUrl}/back-office/
 Mail inbox  ${mailUrl}
 
 Test logins (each code appears here and in the mail inbox):`);

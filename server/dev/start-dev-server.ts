@@ -3,6 +3,7 @@ import { Clock } from '../src/config/clock.js';
 import { type EnvironmentVariables, parseEnvironment } from '../src/config/environment.js';
 import { createApp } from '../src/create-app.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
+import { buildBackOfficeIfStale } from './build-back-office.js';
 import { seedDatabase } from './seed/seed-database.js';
 import { type StandInOptions, startStandIns } from './stand-ins/start-stand-ins.js';
 
@@ -42,7 +43,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     exposedHeaders: ['Server-Time', 'ETag', 'Retry-After'],
   });
   await app.init();
-  await seedDatabase(app, standIns.url);
+  await Promise.all([seedDatabase(app, standIns.url), buildBackOfficeIfStale()]);
   await app.listen(port, options.publicHost ? '0.0.0.0' : '127.0.0.1');
 
   return {

@@ -389,4 +389,5 @@ CREATE INDEX "tickets_owner_id_index" ON "tickets" USING btree ("owner_id");--> 
 CREATE INDEX "tickets_purchase_id_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_one_per_seat_index" ON "tickets" USING btree ("seat_id") WHERE "tickets"."state" <> 'void';--> statement-breakpoint
 CREATE INDEX "transfers_from_user_id_created_at_index" ON "transfers" USING btree ("from_user_id","created_at");--> statement-breakpoint
-CREATE INDEX "transfers_to_email_index" ON "transfers" USING btree ("to_email");
+CREATE INDEX "transfers_to_email_index" ON "transfers" USING btree ("to_email");--> statement-breakpoint
+CREATE INDEX "users_staff_index" ON "users" USING btree ("display_name") WHERE "users"."staff_roles" <> '{}';

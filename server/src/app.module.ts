@@ -17,6 +17,7 @@ import { MediaModule } from './media/media.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { RequestsModule } from './requests/requests.module.js';
 import { ScansModule } from './scans/scans.module.js';
+import { StaffModule } from './staff/staff.module.js';
 import { TicketsModule } from './tickets/tickets.module.js';
 import { TourModule } from './tour/tour.module.js';
 import { VenueModule } from './venue/venue.module.js';
@@ -36,6 +37,7 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
     NotificationsModule,
     RequestsModule,
     ScansModule,
+    StaffModule,
     TicketsModule,
     TourModule,
     VenueModule,

@@ -6,6 +6,7 @@ import { AppModule } from './app.module.js';
 import { Clock } from './config/clock.js';
 import type { Environment } from './config/environment.js';
 import { createOpenApiDocument } from './http/openapi.js';
+import { serveBackOffice } from './http/serve-back-office.js';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 
@@ -31,6 +32,7 @@ export async function createApp(
     });
     done();
   });
+  serveBackOffice(app);
   SwaggerModule.setup('docs', app, () => createOpenApiDocument(app));
   return app;
 }
