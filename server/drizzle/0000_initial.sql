@@ -7,6 +7,7 @@ CREATE TYPE "public"."purchase_state" AS ENUM('pending', 'paid', 'failed', 'refu
 CREATE TYPE "public"."request_category" AS ENUM('cleanliness', 'spill', 'accessibility', 'safety', 'lost_item', 'other');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('open', 'in_progress', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."scan_result" AS ENUM('admitted', 'already_admitted', 'expired_code', 'invalid_signature', 'unknown_ticket', 'wrong_event', 'transfer_pending', 'void');--> statement-breakpoint
+CREATE TYPE "public"."identity_provider" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."ticket_state" AS ENUM('active', 'transfer_pending', 'used', 'void');--> statement-breakpoint
 CREATE TYPE "public"."transfer_state" AS ENUM('pending', 'accepted', 'cancelled', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('admin', 'gate', 'concessions', 'guest_services', 'editor');--> statement-breakpoint
@@ -219,6 +220,32 @@ CREATE TABLE "scans" (
 	CONSTRAINT "scans_staffUserId_idempotencyKey_unique" UNIQUE("staff_user_id","idempotency_key")
 );
 --> statement-breakpoint
+CREATE TABLE "social_grants" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"code_challenge" text NOT NULL,
+	"provider" "identity_provider" NOT NULL,
+	"subject" text NOT NULL,
+	"email" text,
+	"is_email_vouched" boolean NOT NULL,
+	"display_name" text NOT NULL,
+	"refresh_token" text,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "social_identities" (
+	"provider" "identity_provider" NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token" text,
+	CONSTRAINT "social_identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "token_revocations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"provider" "identity_provider" NOT NULL,
+	"refresh_token" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ticket_reservations" (
 	"purchase_id" uuid PRIMARY KEY NOT NULL,
 	"ticket_type_id" uuid NOT NULL,
@@ -353,6 +380,7 @@ ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_photo_id_media_i
 ALTER TABLE "scans" ADD CONSTRAINT "scans_staff_user_id_users_id_fk" FOREIGN KEY ("staff_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_gate_poi_id_pois_id_fk" FOREIGN KEY ("gate_poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "social_identities" ADD CONSTRAINT "social_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_reservations" ADD CONSTRAINT "ticket_reservations_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_reservations" ADD CONSTRAINT "ticket_reservations_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -385,6 +413,8 @@ CREATE INDEX "horses_points_index" ON "horses" USING btree ("points");--> statem
 CREATE INDEX "service_requests_status_created_at_index" ON "service_requests" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "service_requests_photo_id_index" ON "service_requests" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "scans_ticket_id_index" ON "scans" USING btree ("ticket_id");--> statement-breakpoint
+CREATE INDEX "social_grants_email_index" ON "social_grants" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "social_identities_user_id_index" ON "social_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tickets_owner_id_index" ON "tickets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_id_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_one_per_seat_index" ON "tickets" USING btree ("seat_id") WHERE "tickets"."state" <> 'void';--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { type DynamicModule, Module, StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { AccountModule } from './account/account.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { CarPinsModule } from './car-pins/car-pins.module.js';
 import { CheckoutModule } from './checkout/checkout.module.js';
@@ -18,6 +19,7 @@ import { NotificationsModule } from './notifications/notifications.module.js';
 import { RequestsModule } from './requests/requests.module.js';
 import { ScansModule } from './scans/scans.module.js';
 import { StaffModule } from './staff/staff.module.js';
+import { SocialSignInModule } from './social-sign-in/social-sign-in.module.js';
 import { TicketsModule } from './tickets/tickets.module.js';
 import { TourModule } from './tour/tour.module.js';
 import { VenueModule } from './venue/venue.module.js';
@@ -25,6 +27,7 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
 
 @Module({
   imports: [
+    AccountModule,
     AuthModule,
     CarPinsModule,
     CheckoutModule,
@@ -38,6 +41,7 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
     RequestsModule,
     ScansModule,
     StaffModule,
+    SocialSignInModule,
     TicketsModule,
     TourModule,
     VenueModule,

@@ -3,6 +3,8 @@ import Fastify from 'fastify';
 import getPort from 'get-port';
 import type { Clock } from '../../src/config/clock.js';
 import type { EnvironmentVariables } from '../../src/config/environment.js';
+import { StandInIdentityProvider } from './identity-provider.js';
+import { addIdentityProviderRoutes } from './identity-provider.routes.js';
 import { MailInbox, type ReceivedMail } from './mail-inbox.js';
 import { StandInPaymentGateway } from './payment-gateway.js';
 import { addPaymentGatewayRoutes, PAYMENT_GATEWAY_API_KEY } from './payment-gateway.routes.js';
@@ -20,6 +22,7 @@ export interface StandInOptions {
 
 export interface StandIns {
   url: string;
+  identityProvider: StandInIdentityProvider;
   mailInbox: MailInbox;
   paymentGateway: StandInPaymentGateway;
   pushService: StandInPushService;
@@ -48,13 +51,20 @@ export async function startStandIns(options: StandInOptions): Promise<StandIns> 
   const pushService = new StandInPushService();
   addPushServiceRoutes(server, pushService);
 
-  await server.listen({ port, host: options.publicHost ? '0.0.0.0' : '127.0.0.1' });
+  const host = options.publicHost ? '0.0.0.0' : '127.0.0.1';
+  const identityProvider = new StandInIdentityProvider(url);
+  const identityVariables = await identityProvider.start(host);
+  addIdentityProviderRoutes(server, identityProvider);
+
+  await server.listen({ port, host });
   return {
     url,
+    identityProvider,
     mailInbox,
     paymentGateway,
     pushService,
     variables: {
+      ...identityVariables,
       AUTH_SECRET: 'development-secret-for-local-use-only',
       SMTP_URL: mailInbox.smtpUrl,
       MAIL_FROM: 'Homestretch <tickets@larkspur-downs.example>',
@@ -64,6 +74,7 @@ export async function startStandIns(options: StandInOptions): Promise<StandIns> 
     },
     stop: async () => {
       await server.close();
+      await identityProvider.stop();
       await mailInbox.stop();
     },
   };

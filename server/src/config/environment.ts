@@ -13,6 +13,18 @@ const environmentSchema = z
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 
     AUTH_SECRET: z.string().min(32),
+    SIGN_IN_RETURN_SCHEMES: z
+      .string()
+      .default('homestretch')
+      .transform((schemes) => schemes.split(',')),
+    GOOGLE_ISSUER_URL: z.url().default('https://accounts.google.com'),
+    GOOGLE_CLIENT_ID: z.string().min(1).optional(),
+    GOOGLE_CLIENT_SECRET: z.string().min(1).optional(),
+    APPLE_ISSUER_URL: z.url().default('https://appleid.apple.com'),
+    APPLE_CLIENT_ID: z.string().min(1).optional(),
+    APPLE_TEAM_ID: z.string().min(1).optional(),
+    APPLE_KEY_ID: z.string().min(1).optional(),
+    APPLE_PRIVATE_KEY: z.string().startsWith('-----BEGIN PRIVATE KEY-----').optional(),
 
     SMTP_URL: z.url(),
     MAIL_FROM: z.string().min(3),
@@ -30,6 +42,20 @@ const environmentSchema = z
     PAYMENT_GATEWAY_API_KEY: z.string().min(1).optional(),
     PAYMENT_GATEWAY_TIMEOUT_MS: z.coerce.number().int().positive().default(5000),
   })
+  .refine((values) => !values.GOOGLE_CLIENT_ID === !values.GOOGLE_CLIENT_SECRET, {
+    path: ['GOOGLE_CLIENT_ID'],
+    error: 'must be set together with GOOGLE_CLIENT_SECRET',
+  })
+  .refine(
+    (values) =>
+      [values.APPLE_TEAM_ID, values.APPLE_KEY_ID, values.APPLE_PRIVATE_KEY].every(
+        (value) => !value === !values.APPLE_CLIENT_ID,
+      ),
+    {
+      path: ['APPLE_CLIENT_ID'],
+      error: 'must be set together with APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY',
+    },
+  )
   .refine((values) => !values.PAYMENT_GATEWAY_URL || values.PAYMENT_GATEWAY_API_KEY, {
     path: ['PAYMENT_GATEWAY_API_KEY'],
     error: 'required when PAYMENT_GATEWAY_URL is set',

@@ -14,6 +14,14 @@ export class UsersRepository {
     return getOnlyRow(rows);
   }
 
+  async updateDisplayName(
+    transaction: Transaction,
+    userId: string,
+    displayName: string,
+  ): Promise<void> {
+    await transaction.update(users).set({ displayName }).where(eq(users.id, userId));
+  }
+
   /** Serializes one account's checkouts, transfer acceptances and deletion. */
   async lockUser(transaction: Transaction, userId: string): Promise<User | undefined> {
     const [user] = await transaction

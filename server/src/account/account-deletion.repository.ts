@@ -1,0 +1,43 @@
+import { Injectable } from '@nestjs/common';
+import { and, asc, eq, gt, inArray, isNull } from 'drizzle-orm';
+import { signInChallenges } from '../auth/auth.table.js';
+import type { Transaction } from '../database/database.js';
+import { events, ticketTypes } from '../events/events.table.js';
+import { purchases } from '../purchases/purchases.table.js';
+import { tickets } from '../tickets/tickets.table.js';
+import { type User, users } from '../users/users.table.js';
+
+@Injectable()
+export class AccountDeletionRepository {
+  async hasUnsettledPurchase(transaction: Transaction, userId: string): Promise<boolean> {
+    const isUnsettled = and(eq(purchases.userId, userId), isNull(purchases.settledAt));
+    return (await transaction.$count(purchases, isUnsettled)) > 0;
+  }
+
+  /** The active and transfer-pending tickets of events that have not ended, earliest first. */
+  findUsableTickets(
+    transaction: Transaction,
+    userId: string,
+    now: Date,
+  ): Promise<{ eventName: string }[]> {
+    return transaction
+      .select({ eventName: events.name })
+      .from(tickets)
+      .innerJoin(ticketTypes, eq(ticketTypes.id, tickets.ticketTypeId))
+      .innerJoin(events, eq(events.id, ticketTypes.eventId))
+      .where(
+        and(
+          eq(tickets.ownerId, userId),
+          inArray(tickets.state, ['active', 'transfer_pending']),
+          gt(events.endsAt, now),
+        ),
+      )
+      .orderBy(asc(events.startsAt));
+  }
+
+  /** Foreign keys delete or anonymize the rows keyed by user id; this adds those keyed by email. */
+  async deleteUser(transaction: Transaction, { id, email }: User): Promise<void> {
+    await transaction.delete(signInChallenges).where(eq(signInChallenges.email, email));
+    await transaction.delete(users).where(eq(users.id, id));
+  }
+}
