@@ -2,7 +2,7 @@ CREATE TYPE "public"."seat_state" AS ENUM('free', 'held', 'sold');--> statement-
 CREATE TYPE "public"."food_order_state" AS ENUM('placed', 'preparing', 'ready', 'collected', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."allergen" AS ENUM('egg', 'fish', 'milk', 'peanut', 'sesame', 'shellfish', 'soy', 'tree_nut', 'wheat');--> statement-breakpoint
 CREATE TYPE "public"."failure_reason" AS ENUM('cancelled', 'declined', 'expired');--> statement-breakpoint
-CREATE TYPE "public"."purchase_kind" AS ENUM('ticket');--> statement-breakpoint
+CREATE TYPE "public"."purchase_kind" AS ENUM('ticket', 'food');--> statement-breakpoint
 CREATE TYPE "public"."purchase_state" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
 CREATE TYPE "public"."request_category" AS ENUM('cleanliness', 'spill', 'accessibility', 'safety', 'lost_item', 'other');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('open', 'in_progress', 'resolved');--> statement-breakpoint
@@ -403,7 +403,8 @@ CREATE INDEX "seats_free_index" ON "seats" USING btree ("ticket_type_id","sort_o
 CREATE INDEX "seats_held_index" ON "seats" USING btree ("ticket_type_id","held_until") WHERE "seats"."state" = 'held';--> statement-breakpoint
 CREATE INDEX "seats_purchase_id_index" ON "seats" USING btree ("purchase_id") WHERE "seats"."purchase_id" is not null;--> statement-breakpoint
 CREATE INDEX "food_orders_user_id_number_index" ON "food_orders" USING btree ("user_id","number");--> statement-breakpoint
-CREATE INDEX "food_orders_stand_poi_id_closes_at_state_index" ON "food_orders" USING btree ("stand_poi_id","closes_at","state");--> statement-breakpoint
+CREATE INDEX "food_orders_closes_at_stand_poi_id_state_index" ON "food_orders" USING btree ("closes_at","stand_poi_id","state");--> statement-breakpoint
+CREATE INDEX "food_orders_state_index" ON "food_orders" USING btree ("state");--> statement-breakpoint
 CREATE INDEX "menu_items_stand_poi_id_sort_order_index" ON "menu_items" USING btree ("stand_poi_id","sort_order");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint

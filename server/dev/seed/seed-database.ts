@@ -4,6 +4,7 @@ import { Database } from '../../src/database/database.js';
 import { seedEvents } from './seed-events.js';
 import { seedHorses } from './seed-horses.js';
 import { seedRequests } from './seed-requests.js';
+import { seedMenus } from './seed-menus.js';
 import { seedTickets } from './seed-tickets.js';
 import { seedUsers } from './seed-users.js';
 import { seedVenueSettings } from './seed-venue-settings.js';
@@ -22,6 +23,7 @@ export async function seedDatabase(
   };
   await seedVenueSettings(context);
   await seedVenue(context);
+  await seedMenus(context);
   await seedUsers(context);
   await seedEvents(context);
   await seedTickets(context);

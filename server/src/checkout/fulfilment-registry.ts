@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { FoodFulfilment } from '../food/food-fulfilment.js';
 import type { Fulfilment } from '../purchases/fulfilment.js';
 import type { PurchaseKind } from '../purchases/purchases.table.js';
 import { TicketFulfilment } from '../tickets/ticket-fulfilment.js';
@@ -7,8 +8,8 @@ import { TicketFulfilment } from '../tickets/ticket-fulfilment.js';
 export class FulfilmentRegistry {
   private readonly fulfilmentByKind: Record<PurchaseKind, Fulfilment>;
 
-  constructor(ticket: TicketFulfilment) {
-    this.fulfilmentByKind = { ticket };
+  constructor(ticket: TicketFulfilment, food: FoodFulfilment) {
+    this.fulfilmentByKind = { ticket, food };
   }
 
   getFulfilment(kind: PurchaseKind): Fulfilment {

@@ -59,7 +59,8 @@ export const foodOrders = pgTable(
   },
   (table) => [
     index().on(table.userId, table.number),
-    index().on(table.standPoiId, table.closesAt, table.state),
+    index().on(table.closesAt, table.standPoiId, table.state),
+    index().on(table.state),
     // Unique for the whole day, so an undone collection cannot collide with a newer order.
     unique().on(table.standPoiId, table.closesAt, table.pickupCode),
   ],

@@ -2,7 +2,7 @@ import { integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-cor
 import { timestamptz } from '../database/columns.js';
 import { users } from '../users/users.table.js';
 
-export const purchaseKindEnum = pgEnum('purchase_kind', ['ticket']);
+export const purchaseKindEnum = pgEnum('purchase_kind', ['ticket', 'food']);
 
 export const purchaseStateEnum = pgEnum('purchase_state', [
   'pending',

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { SECOND_MS } from '../common/time.js';
-import { Database } from '../database/database.js';
+import { Database, type Transaction } from '../database/database.js';
 import { VenueSettingsRepository } from './venue-settings.repository.js';
 import type { VenueSettings } from './venue-settings.table.js';
 
@@ -25,8 +25,7 @@ export class VenueSettingsService {
     max: 1,
     ttl: SECOND_MS,
     ignoreFetchAbort: true,
-    fetchMethod: async () =>
-      (await this.repository.findSettings(this.database)) ?? INITIAL_SETTINGS,
+    fetchMethod: () => this.readSettings(this.database),
   });
 
   constructor(
@@ -37,6 +36,11 @@ export class VenueSettingsService {
   /** Call before opening a transaction: a cache miss takes a second connection from the pool. */
   getSettings(): Promise<VenueSettings> {
     return this.cache.forceFetch('settings');
+  }
+
+  /** Bypasses the cache, for a caller that is already in a transaction. */
+  async readSettings(transaction: Transaction): Promise<VenueSettings> {
+    return (await this.repository.findSettings(transaction)) ?? INITIAL_SETTINGS;
   }
 
   async updateSettings(changes: Partial<VenueSettings>): Promise<VenueSettings> {
