@@ -1,6 +1,9 @@
 import { Inject } from '@nestjs/common';
 import { z } from 'zod';
 
+/** Paths are appended to it, so a trailing slash would double. */
+const baseUrlSchema = z.url().transform((url) => url.replace(/\/+$/, ''));
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z.url(),
@@ -9,7 +12,7 @@ const environmentSchema = z
 
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    PUBLIC_URL: z.url(),
+    PUBLIC_URL: baseUrlSchema,
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 
     AUTH_SECRET: z.string().min(32),
@@ -29,7 +32,7 @@ const environmentSchema = z
     SMTP_URL: z.url(),
     MAIL_FROM: z.string().min(3),
 
-    EXPO_PUSH_URL: z.url().optional(),
+    EXPO_PUSH_URL: baseUrlSchema.optional(),
     EXPO_ACCESS_TOKEN: z.string().min(1).optional(),
 
     IOS_APP_ID: z.string().min(1).optional(),
@@ -38,7 +41,7 @@ const environmentSchema = z
     APP_STORE_URL: z.url().optional(),
     PLAY_STORE_URL: z.url().optional(),
 
-    PAYMENT_GATEWAY_URL: z.url().optional(),
+    PAYMENT_GATEWAY_URL: baseUrlSchema.optional(),
     PAYMENT_GATEWAY_API_KEY: z.string().min(1).optional(),
     PAYMENT_GATEWAY_TIMEOUT_MS: z.coerce.number().int().positive().default(5000),
   })
@@ -72,7 +75,9 @@ export function InjectEnvironment(): ParameterDecorator {
 
 /** Throws one error that names every missing or invalid variable. */
 export function parseEnvironment(variables: EnvironmentVariables): Environment {
-  const result = environmentSchema.safeParse(variables, {
+  // An empty value counts as unset. z.coerce would read it as 0, which turns JOB_CONCURRENCY off.
+  const nonEmptyEntries = Object.entries(variables).filter(([, value]) => value !== '');
+  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries), {
     error: (issue) => (issue.input === undefined ? 'required' : undefined),
   });
   if (!result.success) {
