@@ -72,13 +72,14 @@ export class TicketFulfilment implements Fulfilment {
   ): Promise<Seat[]> {
     const { ticketTypeId, purchaseId, quantity } = reservation;
     await this.events.lockTicketType(transaction, ticketTypeId);
-    const soldSeats = await this.seats.sellHeldSeats(transaction, ticketTypeId, purchaseId);
-    if (soldSeats.length > 0) return soldSeats;
-
-    const request = { ...reservation, heldUntil: this.clock.getTime() };
-    if ((await this.holdSeats(transaction, request)) < quantity) {
+    // releaseExpiredHolds skips locked seats, so it can leave part of a hold.
+    if ((await this.seats.findPurchaseSeats(transaction, purchaseId)).length < quantity) {
       await this.seats.releaseHold(transaction, purchaseId);
-      return [];
+      const request = { ...reservation, heldUntil: this.clock.getTime() };
+      if ((await this.holdSeats(transaction, request)) < quantity) {
+        await this.seats.releaseHold(transaction, purchaseId);
+        return [];
+      }
     }
     return this.seats.sellHeldSeats(transaction, ticketTypeId, purchaseId);
   }
