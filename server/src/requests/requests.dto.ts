@@ -65,8 +65,9 @@ export const staffRequestQuerySchema = staffListQuerySchema.extend({
   status: z.enum(['unresolved', 'resolved']).default('unresolved'),
 });
 
+/** At 4 bytes per code point, the text still fits the 4 KB payload of a push. */
 export const replyInputSchema = z
-  .object({ text: createTextSchema(1, 1000) })
+  .object({ text: createTextSchema(1, 500) })
   .meta({ id: 'RequestReplyInput' });
 
 export type ServiceRequestInput = z.infer<typeof serviceRequestInputSchema>;

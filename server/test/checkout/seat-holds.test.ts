@@ -1,15 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/common/time.js';
-import { createTicketType } from '../factories/events.js';
+import { createEvent, createTicketType, getRemainingCount } from '../factories/events.js';
 import { createTickets, startCheckout } from '../factories/tickets.js';
 import { createVisitor } from '../factories/users.js';
-import { guestApi } from '../support/api.js';
-import { clock } from '../support/test-server.js';
-
-async function getRemainingCount(ticketType, api = guestApi) {
-  const { body } = await api.get(`/events/${ticketType.eventId}`);
-  return body.ticketTypes[0].remaining;
-}
+import { clock, standIns } from '../support/test-server.js';
 
 function getSeatNames(response) {
   return response.body.seats.map(({ row, seat }) => `${row}${seat}`);
@@ -51,5 +45,71 @@ describe('seat holds', () => {
 
     expect(await getRemainingCount(ticketType)).toBe(0);
     expect(await getRemainingCount(ticketType, buyer.api)).toBe(5);
+  });
+
+  it('releases a hold at once when the buyer cancels', async () => {
+    const ticketType = await createTicketType({ rowSeatCounts: [5] });
+    const buyer = await createVisitor();
+    const { body } = await startCheckout(buyer, ticketType, 5);
+
+    await buyer.api.post(`/purchases/${body.purchase.id}/cancel`);
+
+    expect(await getRemainingCount(ticketType)).toBe(5);
+  });
+
+  it('releases a hold at once when the payment is declined', async () => {
+    const ticketType = await createTicketType({ rowSeatCounts: [5] });
+    const buyer = await createVisitor();
+    const { body } = await startCheckout(buyer, ticketType, 5);
+    standIns.paymentGateway.finishPayment(body.purchase.id, 'declined');
+
+    await buyer.api.post(`/purchases/${body.purchase.id}/confirm`);
+
+    expect(await getRemainingCount(ticketType)).toBe(5);
+  });
+
+  it('holds at most 8 seats for one account under concurrent checkouts', async () => {
+    const ticketType = await createTicketType({ rowSeatCounts: [40] });
+    const buyer = await createVisitor();
+
+    await Promise.all(Array.from({ length: 5 }, () => startCheckout(buyer, ticketType, 8)));
+
+    expect(await getRemainingCount(ticketType)).toBe(32);
+  });
+
+  it('returns split seats before payment when no adjacent block is free', async () => {
+    const ticketType = await createTicketType({ rowSeatCounts: [2, 2] });
+
+    const response = await startCheckout(await createVisitor(), ticketType, 3);
+
+    expect(getSeatNames(response)).toEqual(['A1', 'A2', 'B1']);
+    expect(response.body).toMatchObject({
+      isSeatedTogether: false,
+      purchase: { state: 'pending' },
+    });
+  });
+
+  it('assigns no row or seat in a standing area', async () => {
+    const ticketType = await createTicketType({ isStanding: true });
+
+    const { body } = await startCheckout(await createVisitor(), ticketType);
+
+    expect(body.seats).toEqual([{ row: null, seat: null }]);
+  });
+
+  it('never assigns wheelchair seats to a buyer of another ticket type', async () => {
+    const event = await createEvent();
+    const standardType = await createTicketType({ event, rowSeatCounts: [1] });
+    const accessibleType = await createTicketType({
+      event,
+      isAccessible: true,
+      rowSeatCounts: [4],
+    });
+    await createTickets(1, { ticketType: standardType });
+
+    const response = await startCheckout(await createVisitor(), standardType);
+
+    expect(response.body.code).toBe('sold_out');
+    expect(await getRemainingCount(accessibleType)).toBe(4);
   });
 });

@@ -3,6 +3,7 @@ import { getOnlyRow } from '../../src/database/database.js';
 import { type Event, events, type TicketType, ticketTypes } from '../../src/events/events.table.js';
 import { createSeatedLayout, createStandingLayout } from '../../src/events/seat-layout.js';
 import { SeatsRepository } from '../../src/events/seats.repository.js';
+import { type Api, guestApi } from '../support/api.js';
 import { app, clock, database } from '../support/test-server.js';
 import { createPoi } from './pois.js';
 
@@ -56,4 +57,12 @@ export async function createTicketType(options: TicketTypeOptions = {}): Promise
     : createSeatedLayout(seatRows);
   await app.get(SeatsRepository).insertSeats(database, ticketType.id, layout);
   return { ...ticketType, capacity: layout.length };
+}
+
+export async function getRemainingCount(
+  ticketType: TicketType,
+  api: Api = guestApi,
+): Promise<number> {
+  const { body } = await api.get(`/events/${ticketType.eventId}`);
+  return body.ticketTypes.find(({ id }: TicketType) => id === ticketType.id).remaining;
 }

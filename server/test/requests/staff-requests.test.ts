@@ -4,7 +4,8 @@ import { MINUTE_MS } from '../../src/common/time.js';
 import { serviceRequests } from '../../src/requests/requests.table.js';
 import { createRequest } from '../factories/requests.js';
 import { createStaffMember, createVisitor, type TestUser } from '../factories/users.js';
-import { clock, database } from '../support/test-server.js';
+import { runJobs } from '../support/jobs.js';
+import { clock, database, standIns } from '../support/test-server.js';
 
 let staffMember: TestUser;
 
@@ -63,6 +64,20 @@ describe('staff actions', () => {
       startedAt: '2027-05-01T12:01:00-04:00',
       replies: [{ text: 'On our way.', at: '2027-05-01T12:01:00-04:00' }],
     });
+  });
+
+  it('pushes a reply to the visitor’s device', async () => {
+    const visitor = await createVisitor();
+    const token = `ExponentPushToken[${randomUUID()}]`;
+    await visitor.api.put('/notifications/push-token').send({ token }).expect(204);
+    const request = await createRequest({ visitor });
+
+    await postAction(request, 'reply', { text: 'On our way.' });
+    await runJobs();
+
+    expect(standIns.pushService.findMessages(token)).toMatchObject([
+      { body: 'On our way.', data: { path: `/requests/${request.id}` } },
+    ]);
   });
 
   it('stores one reply for a repeated idempotency key', async () => {
