@@ -284,6 +284,7 @@ CREATE TABLE "transfers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"from_user_id" uuid NOT NULL,
 	"idempotency_key" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
 	"to_email" text NOT NULL,
 	"note" text,
 	"state" "transfer_state" DEFAULT 'pending' NOT NULL,
@@ -393,6 +394,7 @@ ALTER TABLE "tour_visits" ADD CONSTRAINT "tour_visits_landmark_poi_id_pois_id_fk
 ALTER TABLE "transfer_tickets" ADD CONSTRAINT "transfer_tickets_transfer_id_transfers_id_fk" FOREIGN KEY ("transfer_id") REFERENCES "public"."transfers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfer_tickets" ADD CONSTRAINT "transfer_tickets_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "landmarks" ADD CONSTRAINT "landmarks_poi_id_pois_id_fk" FOREIGN KEY ("poi_id") REFERENCES "public"."pois"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "landmarks" ADD CONSTRAINT "landmarks_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -419,6 +421,7 @@ CREATE INDEX "social_identities_user_id_index" ON "social_identities" USING btre
 CREATE INDEX "tickets_owner_id_index" ON "tickets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_id_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_one_per_seat_index" ON "tickets" USING btree ("seat_id") WHERE "tickets"."state" <> 'void';--> statement-breakpoint
+CREATE INDEX "transfer_tickets_ticket_id_index" ON "transfer_tickets" USING btree ("ticket_id");--> statement-breakpoint
 CREATE INDEX "transfers_from_user_id_created_at_index" ON "transfers" USING btree ("from_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "transfers_to_email_index" ON "transfers" USING btree ("to_email");--> statement-breakpoint
 CREATE INDEX "users_staff_index" ON "users" USING btree ("display_name") WHERE "users"."staff_roles" <> '{}';

@@ -22,6 +22,7 @@ import { StaffModule } from './staff/staff.module.js';
 import { SocialSignInModule } from './social-sign-in/social-sign-in.module.js';
 import { TicketsModule } from './tickets/tickets.module.js';
 import { TourModule } from './tour/tour.module.js';
+import { TransfersModule } from './transfers/transfers.module.js';
 import { VenueModule } from './venue/venue.module.js';
 import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
 
@@ -43,6 +44,7 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
     StaffModule,
     SocialSignInModule,
     TicketsModule,
+    TransfersModule,
     TourModule,
     VenueModule,
     VenueSettingsModule,

@@ -6,6 +6,7 @@ import { JobQueue } from '../jobs/job-queue.js';
 import { PaymentGateway } from '../purchases/payment-gateway.js';
 import { PurchasesRepository } from '../purchases/purchases.repository.js';
 import type { Purchase } from '../purchases/purchases.table.js';
+import { TransferClosingService } from '../transfers/transfer-closing.service.js';
 import { FulfilmentRegistry } from './fulfilment-registry.js';
 
 const SEND_REFUND_JOB = { name: 'send_refund' };
@@ -16,6 +17,7 @@ export class RefundsService {
     private readonly database: Database,
     private readonly purchases: PurchasesRepository,
     private readonly fulfilments: FulfilmentRegistry,
+    private readonly transfers: TransferClosingService,
     private readonly gateway: PaymentGateway,
     private readonly jobs: JobQueue,
     private readonly clock: Clock,
@@ -32,6 +34,7 @@ export class RefundsService {
     const fulfilment = this.fulfilments.getFulfilment(purchase.kind);
     if (purchase.state === 'paid') {
       await fulfilment.revokePurchase(transaction, purchase);
+      await this.transfers.recheckPurchaseTransfers(transaction, purchase.id);
     } else {
       await fulfilment.releaseReservation(transaction, purchase);
     }

@@ -8,6 +8,7 @@ import { PaymentGateway, type Receipt } from '../purchases/payment-gateway.js';
 import { PurchasesRepository } from '../purchases/purchases.repository.js';
 import type { FailureReason, Purchase } from '../purchases/purchases.table.js';
 import { FulfilmentRegistry } from './fulfilment-registry.js';
+import { ReceiptMailService } from './receipt-mail.service.js';
 import { RefundsService } from './refunds.service.js';
 
 const RECONCILE_JOB = { name: 'reconcile_purchase' };
@@ -21,6 +22,7 @@ export class SettlementService {
     private readonly purchases: PurchasesRepository,
     private readonly fulfilments: FulfilmentRegistry,
     private readonly refunds: RefundsService,
+    private readonly receiptMail: ReceiptMailService,
     private readonly gateway: PaymentGateway,
     private readonly jobs: JobQueue,
     private readonly clock: Clock,
@@ -79,6 +81,7 @@ export class SettlementService {
     if (!result.isFulfilled) {
       return this.refunds.refundPurchase(transaction, purchase, result.refundReason);
     }
+    await this.receiptMail.enqueueReceipt(transaction, purchase.id);
     return this.purchases.updatePurchase(transaction, purchase.id, {
       state: 'paid',
       failureReason: null,

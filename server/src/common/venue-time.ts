@@ -35,3 +35,8 @@ export function getVenueDate(time: Date, timeZone: string): string {
 export function parseVenueTime(date: string, timeOfDay: string, timeZone: string): Date {
   return dayjs.tz(`${date} ${timeOfDay}`, timeZone).toDate();
 }
+
+/** A formatVenueTime timestamp as visitors read it: Sat, May 1, 10:30 am. */
+export function formatReadableTime(venueTime: string): string {
+  return dayjs.utc(venueTime.slice(0, 19)).format('ddd, MMM D, h:mm a');
+}

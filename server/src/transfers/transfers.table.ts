@@ -1,5 +1,6 @@
 import { index, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../database/columns.js';
+import { events } from '../events/events.table.js';
 import { tickets } from '../tickets/tickets.table.js';
 import { users } from '../users/users.table.js';
 
@@ -18,6 +19,9 @@ export const transfers = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     idempotencyKey: uuid().notNull(),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
     /** Has no foreign key, because the recipient needs no account until they accept. */
     toEmail: text().notNull(),
     note: text(),
@@ -43,7 +47,10 @@ export const transferTickets = pgTable(
       .notNull()
       .references(() => tickets.id),
   },
-  (table) => [primaryKey({ columns: [table.transferId, table.ticketId] })],
+  (table) => [
+    primaryKey({ columns: [table.transferId, table.ticketId] }),
+    index().on(table.ticketId),
+  ],
 );
 
 export type Transfer = typeof transfers.$inferSelect;

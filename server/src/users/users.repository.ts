@@ -22,6 +22,11 @@ export class UsersRepository {
     await transaction.update(users).set({ displayName }).where(eq(users.id, userId));
   }
 
+  async findUser(transaction: Transaction, userId: string): Promise<User | undefined> {
+    const [user] = await transaction.select().from(users).where(eq(users.id, userId));
+    return user;
+  }
+
   /** Serializes one account's checkouts, transfer acceptances and deletion. */
   async lockUser(transaction: Transaction, userId: string): Promise<User | undefined> {
     const [user] = await transaction
