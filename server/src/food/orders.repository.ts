@@ -25,6 +25,12 @@ const STATUS_CONDITIONS = {
   finished: notInArray(foodOrders.state, ACTIVE_ORDER_STATES),
 };
 
+// The order that finished last comes first, because it is the one that staff may want to undo.
+const STATUS_SORT_ORDERS = {
+  active: asc(foodOrders.number),
+  finished: desc(sql`coalesce(${foodOrders.collectedAt}, ${foodOrders.cancelledAt})`),
+};
+
 @Injectable()
 export class OrdersRepository {
   async insertReservation(transaction: Transaction, values: FoodReservation): Promise<void> {
@@ -97,7 +103,7 @@ export class OrdersRepository {
     return this.findDetails(transaction, { condition, limit });
   }
 
-  /** The current business day's orders: active ones oldest first, any other list newest first. */
+  /** The current business day's orders. */
   async findKitchenOrders(
     transaction: Transaction,
     query: StaffOrderQuery,
@@ -111,7 +117,7 @@ export class OrdersRepository {
     );
     const items = await this.findDetails(transaction, {
       condition,
-      sortOrder: query.status === 'active' ? asc(foodOrders.number) : undefined,
+      sortOrder: query.status && STATUS_SORT_ORDERS[query.status],
       limit: query.perPage,
       offset: getPageOffset(query),
     });

@@ -29,6 +29,15 @@ describe('kitchen orders', () => {
     expect(await listOrderIds({ status: 'active' })).toEqual([order.id, laterOrder.id]);
   });
 
+  it('lists the most recently finished order first', async () => {
+    const laterOrder = await createFoodOrder({ item });
+    await moveOrder(kitchen, laterOrder.id, 'placed', 'collected');
+    clock.advanceTime(1000);
+    await moveOrder(kitchen, order.id, 'placed', 'collected');
+
+    expect(await listOrderIds({ status: 'finished' })).toEqual([order.id, laterOrder.id]);
+  });
+
   it('finds an order by its pickup code in lower case', async () => {
     await createFoodOrder({ item });
 
