@@ -1,6 +1,7 @@
 CREATE TYPE "public"."seat_state" AS ENUM('free', 'held', 'sold');--> statement-breakpoint
 CREATE TYPE "public"."food_order_state" AS ENUM('placed', 'preparing', 'ready', 'collected', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."allergen" AS ENUM('egg', 'fish', 'milk', 'peanut', 'sesame', 'shellfish', 'soy', 'tree_nut', 'wheat');--> statement-breakpoint
+CREATE TYPE "public"."article_topic" AS ENUM('news', 'horses', 'lifestyle');--> statement-breakpoint
 CREATE TYPE "public"."failure_reason" AS ENUM('cancelled', 'declined', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."purchase_kind" AS ENUM('ticket', 'food');--> statement-breakpoint
 CREATE TYPE "public"."purchase_state" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
@@ -128,6 +129,25 @@ CREATE TABLE "media" (
 	"content_type" text NOT NULL,
 	"byte_length" integer NOT NULL,
 	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "article_horses" (
+	"article_id" uuid NOT NULL,
+	"horse_id" uuid NOT NULL,
+	CONSTRAINT "article_horses_article_id_horse_id_pk" PRIMARY KEY("article_id","horse_id")
+);
+--> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"summary" text DEFAULT '' NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"topics" "article_topic"[] NOT NULL,
+	"image_id" uuid NOT NULL,
+	"video_id" uuid,
+	"published_at" timestamp with time zone,
+	"idempotency_key" uuid,
+	CONSTRAINT "articles_idempotencyKey_unique" UNIQUE("idempotency_key")
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -370,6 +390,10 @@ ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_stand_poi_id_pois_id_fk" FOR
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stand_waits" ADD CONSTRAINT "stand_waits_stand_poi_id_pois_id_fk" FOREIGN KEY ("stand_poi_id") REFERENCES "public"."pois"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "article_horses" ADD CONSTRAINT "article_horses_article_id_articles_id_fk" FOREIGN KEY ("article_id") REFERENCES "public"."articles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "article_horses" ADD CONSTRAINT "article_horses_horse_id_horses_id_fk" FOREIGN KEY ("horse_id") REFERENCES "public"."horses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "articles" ADD CONSTRAINT "articles_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "articles" ADD CONSTRAINT "articles_video_id_media_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_transfer_id_transfers_id_fk" FOREIGN KEY ("transfer_id") REFERENCES "public"."transfers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -409,6 +433,8 @@ CREATE INDEX "food_orders_closes_at_stand_poi_id_state_index" ON "food_orders" U
 CREATE INDEX "food_orders_state_index" ON "food_orders" USING btree ("state");--> statement-breakpoint
 CREATE INDEX "menu_items_stand_poi_id_sort_order_index" ON "menu_items" USING btree ("stand_poi_id","sort_order");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "article_horses_horse_id_index" ON "article_horses" USING btree ("horse_id");--> statement-breakpoint
+CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_transfer_id_index" ON "notifications" USING btree ("transfer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "horses_name_unique" ON "horses" USING btree (lower("name"));--> statement-breakpoint

@@ -15,6 +15,7 @@ import { ProblemFilter } from './http/problem.filter.js';
 import { createValidationPipe } from './http/validation.pipe.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { MediaModule } from './media/media.module.js';
+import { NewsModule } from './news/news.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { RequestsModule } from './requests/requests.module.js';
 import { ScansModule } from './scans/scans.module.js';
@@ -38,6 +39,7 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
     JobsModule,
     LoggingModule,
     MediaModule,
+    NewsModule,
     NotificationsModule,
     RequestsModule,
     ScansModule,

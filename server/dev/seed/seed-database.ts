@@ -3,6 +3,7 @@ import { Clock } from '../../src/config/clock.js';
 import { Database } from '../../src/database/database.js';
 import { seedEvents } from './seed-events.js';
 import { seedHorses } from './seed-horses.js';
+import { seedNews } from './seed-news.js';
 import { seedRequests } from './seed-requests.js';
 import { seedMenus } from './seed-menus.js';
 import { seedTickets } from './seed-tickets.js';
@@ -29,4 +30,5 @@ export async function seedDatabase(
   await seedTickets(context);
   await seedRequests(context);
   await seedHorses(context);
+  await seedNews(context);
 }

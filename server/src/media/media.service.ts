@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { Injectable, StreamableFile } from '@nestjs/common';
 import parseRange from 'range-parser';
 import { Database } from '../database/database.js';
-import { NotFoundProblem, ProblemException } from '../http/problem.js';
+import { InvalidRequestProblem, NotFoundProblem, ProblemException } from '../http/problem.js';
 import { encodeImage } from './encode-image.js';
 import { getMediaPath } from './media-path.js';
 import type { UploadedMedia } from './media.dto.js';
@@ -49,6 +49,19 @@ export class MediaService {
 
   async openOwnedMedia(mediaId: string | null, ownerId: string): Promise<StreamableFile> {
     return this.createFile(await this.getMetadata(mediaId, ownerId));
+  }
+
+  /** Checks the media id in a request's `field`. A null `mediaId` passes. */
+  async assertMediaKind(
+    field: string,
+    mediaId: string | null,
+    kind: 'image' | 'video',
+  ): Promise<void> {
+    if (!mediaId) return;
+    const metadata = await this.repository.findMetadata(this.database, mediaId, null);
+    if (!metadata?.contentType.startsWith(`${kind}/`)) {
+      throw new InvalidRequestProblem(`${field}: no uploaded ${kind} has the id ${mediaId}`);
+    }
   }
 
   private async getMetadata(
