@@ -2,10 +2,17 @@ import type { StaffRole } from './api/types';
 import { kitchenSection } from './kitchen/kitchenSection';
 import type { Section } from './layout/section';
 import { menuItemsSection, standsSection } from './menus/menuSections';
+import { requestsSection } from './requests/requestsSection';
 import { staffSection } from './staff/staffSection';
 
 /** In menu order within each group. */
-const SECTIONS: Section[] = [kitchenSection, menuItemsSection, standsSection, staffSection];
+const SECTIONS: Section[] = [
+  kitchenSection,
+  requestsSection,
+  menuItemsSection,
+  standsSection,
+  staffSection,
+];
 
 export function getAllowedSections(roles: StaffRole[]): Section[] {
   return SECTIONS.filter((section) =>
