@@ -3,6 +3,7 @@ import { Clock } from '../config/clock.js';
 import { Database, type Transaction } from '../database/database.js';
 import { ConflictProblem } from '../http/problem.js';
 import { IdentityRemovalService } from '../social-sign-in/identity-removal.service.js';
+import { TransferErasureService } from '../transfers/transfer-erasure.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 
@@ -13,6 +14,7 @@ export class AccountDeletionService {
     private readonly repository: AccountDeletionRepository,
     private readonly users: UsersRepository,
     private readonly identityRemoval: IdentityRemovalService,
+    private readonly transferErasure: TransferErasureService,
     private readonly clock: Clock,
   ) {}
 
@@ -27,6 +29,7 @@ export class AccountDeletionService {
       await this.assertNoUsableTicket(transaction, userId);
 
       await this.identityRemoval.removeIdentities(transaction, user);
+      await this.transferErasure.deleteIncomingTransfers(transaction, user.email);
       await this.repository.deleteUser(transaction, user);
     });
   }

@@ -105,7 +105,8 @@ export class TransferClosingService {
     });
   }
 
-  private async closeTransfer(
+  /** Stores `state` and releases the tickets. The caller holds the lock of lockTransfer. */
+  async closeTransfer(
     transaction: Transaction,
     details: TransferDetails,
     state: TransferState,

@@ -7,6 +7,7 @@ import { UsersModule } from '../users/users.module.js';
 import { AppLinksController } from './app-links.controller.js';
 import { TransferClosingService } from './transfer-closing.service.js';
 import { TransferContextService } from './transfer-context.service.js';
+import { TransferErasureService } from './transfer-erasure.service.js';
 import { TransferNotifier } from './transfer-notifier.js';
 import { TransferPageController } from './transfer-page.controller.js';
 import { TransferPageService } from './transfer-page.service.js';
@@ -20,11 +21,12 @@ import { TransfersService } from './transfers.service.js';
   providers: [
     TransferClosingService,
     TransferContextService,
+    TransferErasureService,
     TransferNotifier,
     TransferPageService,
     TransfersRepository,
     TransfersService,
   ],
-  exports: [TransferClosingService],
+  exports: [TransferClosingService, TransferErasureService],
 })
 export class TransfersModule {}

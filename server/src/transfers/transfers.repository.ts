@@ -85,6 +85,14 @@ export class TransfersRepository {
     return rows.map(({ toEmail }) => toEmail);
   }
 
+  async findIdsByRecipient(transaction: Transaction, toEmail: string): Promise<string[]> {
+    const rows = await transaction
+      .select({ id: transfers.id })
+      .from(transfers)
+      .where(eq(transfers.toEmail, toEmail));
+    return rows.map(({ id }) => id);
+  }
+
   async findPendingIdsByPurchase(transaction: Transaction, purchaseId: string): Promise<string[]> {
     const rows = await transaction
       .selectDistinct({ id: transfers.id })
@@ -125,6 +133,10 @@ export class TransfersRepository {
     state: TransferState,
   ): Promise<void> {
     await transaction.update(transfers).set({ state }).where(eq(transfers.id, transferId));
+  }
+
+  async deleteTransfer(transaction: Transaction, transferId: string): Promise<void> {
+    await transaction.delete(transfers).where(eq(transfers.id, transferId));
   }
 
   private async findTransferDetails(
