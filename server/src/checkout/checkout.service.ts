@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { UnauthorizedProblem } from '../auth/unauthorized.problem.js';
-import { addMilliseconds, MINUTE_MS } from '../common/time.js';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../common/time.js';
 import { Clock } from '../config/clock.js';
 import { Database, type Transaction } from '../database/database.js';
-import { ConflictProblem } from '../http/problem.js';
+import { ConflictProblem, ProblemException } from '../http/problem.js';
 import { PaymentGateway } from '../purchases/payment-gateway.js';
 import type { Price } from '../purchases/pricing.js';
 import { PurchasesRepository } from '../purchases/purchases.repository.js';
@@ -13,6 +13,7 @@ import { FulfilmentRegistry } from './fulfilment-registry.js';
 import { SettlementService } from './settlement.service.js';
 
 const CHECKOUT_DURATION_MS = 10 * MINUTE_MS;
+const MAX_FAILED_CHECKOUTS_PER_HOUR = 30;
 
 interface CheckoutRequest {
   userId: string;
@@ -72,6 +73,7 @@ export class CheckoutService {
     }
     if (existing) return existing;
 
+    await this.assertWithinRateLimit(transaction, userId);
     const quote = await createQuote(transaction);
     // An account has one open checkout per kind, so it cannot hold more than one order's goods.
     for (const abandoned of await this.purchases.cancelPendingPurchases(
@@ -93,6 +95,15 @@ export class CheckoutService {
     await this.settlement.scheduleReconciliation(transaction, purchase.id);
     await reserveGoods(transaction, purchase);
     return purchase;
+  }
+
+  /** Each checkout opens a gateway payment, so an unlimited account could test stolen cards. */
+  private async assertWithinRateLimit(transaction: Transaction, userId: string): Promise<void> {
+    const since = addMilliseconds(this.clock.getTime(), -HOUR_MS);
+    const failedCount = await this.purchases.countFailedSince(transaction, userId, since);
+    if (failedCount < MAX_FAILED_CHECKOUTS_PER_HOUR) return;
+    const detail = 'Too many checkouts were left unpaid. Try again in an hour.';
+    throw new ProblemException(429, 'too_many_checkouts', detail);
   }
 
   private async releasePurchase(transaction: Transaction, purchase: Purchase): Promise<void> {

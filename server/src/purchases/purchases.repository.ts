@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../database/database.js';
 import {
   type NewPurchase,
@@ -32,6 +32,17 @@ export class PurchasesRepository {
       .from(purchases)
       .where(and(eq(purchases.userId, userId), eq(purchases.idempotencyKey, idempotencyKey)));
     return purchase;
+  }
+
+  async countFailedSince(transaction: Transaction, userId: string, since: Date): Promise<number> {
+    return transaction.$count(
+      purchases,
+      and(
+        eq(purchases.userId, userId),
+        eq(purchases.state, 'failed'),
+        gt(purchases.createdAt, since),
+      ),
+    );
   }
 
   async lockPurchase(transaction: Transaction, purchaseId: string): Promise<Purchase> {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { MINUTE_MS } from '../../src/common/time.js';
+import { HOUR_MS, MINUTE_MS } from '../../src/common/time.js';
 import { VenueSettingsService } from '../../src/venue-settings/venue-settings.service.js';
 import { countTickets, createPendingCheckout } from '../factories/checkouts.js';
 import { createEvent, createTicketType, getRemainingCount } from '../factories/events.js';
@@ -77,6 +77,18 @@ describe('checkout', () => {
     await payPurchase(buyer, body.purchase.id);
 
     expect(await countTickets(buyer)).toBe(1);
+  });
+
+  it('refuses an account for an hour after 30 failed checkouts', async () => {
+    const [buyer, ticketType] = [await createVisitor(), await createTicketType()];
+    for (let index = 0; index < 30; index += 1) {
+      const { body } = await startCheckout(buyer, ticketType).expect(201);
+      await buyer.api.post(`/purchases/${body.purchase.id}/cancel`);
+    }
+
+    expect((await startCheckout(buyer, ticketType)).status).toBe(429);
+    clock.advanceTime(HOUR_MS);
+    expect((await startCheckout(buyer, ticketType)).status).toBe(201);
   });
 
   it('answers 503 when the gateway exceeds its timeout', async () => {
