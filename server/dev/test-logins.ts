@@ -9,6 +9,8 @@ interface TestLogin {
 }
 
 export const TICKET_HOLDER_EMAIL = 'dana@example.com';
+export const TRANSFER_SENDER_EMAIL = 'morgan@example.com';
+export const TRANSFER_RECIPIENT_EMAIL = 'jo@example.com';
 
 export const TEST_LOGINS: TestLogin[] = [
   {
@@ -17,6 +19,16 @@ export const TEST_LOGINS: TestLogin[] = [
     purpose: 'visitor with tickets for today and for a later event',
   },
   { email: 'sam@example.com', displayName: 'Sam Ortega', purpose: 'visitor with no tickets' },
+  {
+    email: TRANSFER_SENDER_EMAIL,
+    displayName: 'Morgan Ellis',
+    purpose: 'visitor who sent a transfer',
+  },
+  {
+    email: TRANSFER_RECIPIENT_EMAIL,
+    displayName: 'Jo Bennett',
+    purpose: 'visitor with a transfer to accept',
+  },
   {
     email: 'admin@example.com',
     displayName: 'Alex Marsh',

@@ -7,6 +7,7 @@ import { seedNews } from './seed-news.js';
 import { seedRequests } from './seed-requests.js';
 import { seedMenus } from './seed-menus.js';
 import { seedTickets } from './seed-tickets.js';
+import { seedTransfers } from './seed-transfers.js';
 import { seedUsers } from './seed-users.js';
 import { seedVenueSettings } from './seed-venue-settings.js';
 import { seedVenue } from './seed-venue.js';
@@ -28,6 +29,7 @@ export async function seedDatabase(
   await seedUsers(context);
   await seedEvents(context);
   await seedTickets(context);
+  await seedTransfers(context);
   await seedRequests(context);
   await seedHorses(context);
   await seedNews(context);

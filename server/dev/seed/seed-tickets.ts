@@ -9,8 +9,8 @@ import { createSeedId, type SeedContext } from './seed-context.js';
 
 const EVENT_COUNT = 2;
 
-/** Buys through the real checkout. The idempotency key makes a repeated seed buy nothing. */
-export async function seedTickets({ app, database, now }: SeedContext): Promise<void> {
+export async function seedTickets(context: SeedContext): Promise<void> {
+  const { database, now } = context;
   const holder = getOnlyRow(
     await database.select().from(users).where(eq(users.email, TICKET_HOLDER_EMAIL)),
   );
@@ -22,12 +22,21 @@ export async function seedTickets({ app, database, now }: SeedContext): Promise<
     .orderBy(asc(events.startsAt))
     .limit(EVENT_COUNT);
 
-  for (const { ticketTypeId } of offers) {
-    const { purchase } = await app
-      .get(TicketCheckoutService)
-      .startTicketCheckout(holder.id, createSeedId(ticketTypeId), { ticketTypeId, quantity: 2 });
-    if (purchase.state !== 'pending') continue;
+  for (const { ticketTypeId } of offers) await buyTicketPair(context, holder.id, ticketTypeId);
+}
+
+/** Buys through the real checkout. The idempotency key makes a repeated seed buy nothing. */
+export async function buyTicketPair(
+  { app }: SeedContext,
+  userId: string,
+  ticketTypeId: string,
+): Promise<string> {
+  const { purchase } = await app
+    .get(TicketCheckoutService)
+    .startTicketCheckout(userId, createSeedId(ticketTypeId), { ticketTypeId, quantity: 2 });
+  if (purchase.state === 'pending') {
     await fetch(`${purchase.checkoutUrl}/pay`, { method: 'POST' });
-    await app.get(VisitorPurchasesService).confirmPurchase(holder.id, purchase.id);
+    await app.get(VisitorPurchasesService).confirmPurchase(userId, purchase.id);
   }
+  return purchase.id;
 }
