@@ -27,3 +27,4 @@ export const horses = pgTable(
 );
 
 export type Horse = typeof horses.$inferSelect;
+export type NewHorse = typeof horses.$inferInsert;

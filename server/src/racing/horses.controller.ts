@@ -1,0 +1,30 @@
+import { Controller, Get, Param } from '@nestjs/common';
+import { Access } from '../auth/access.decorator.js';
+import { idSchema } from '../common/schemas.js';
+import { RespondsWith } from '../http/responds-with.decorator.js';
+import {
+  type HorseResponse,
+  horseSchema,
+  type LeaderboardResponse,
+  leaderboardSchema,
+} from './horses.dto.js';
+import { HorsesService } from './horses.service.js';
+
+@Controller('horses')
+export class HorsesController {
+  constructor(private readonly horses: HorsesService) {}
+
+  @Get()
+  @Access('public')
+  @RespondsWith(leaderboardSchema)
+  getLeaderboard(): Promise<LeaderboardResponse> {
+    return this.horses.getLeaderboard();
+  }
+
+  @Get(':id')
+  @Access('public')
+  @RespondsWith(horseSchema)
+  getHorse(@Param('id', { schema: idSchema }) horseId: string): Promise<HorseResponse> {
+    return this.horses.getHorse(horseId);
+  }
+}
