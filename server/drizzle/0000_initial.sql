@@ -5,6 +5,7 @@ CREATE TYPE "public"."article_topic" AS ENUM('news', 'horses', 'lifestyle');--> 
 CREATE TYPE "public"."failure_reason" AS ENUM('cancelled', 'declined', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."purchase_kind" AS ENUM('ticket', 'food');--> statement-breakpoint
 CREATE TYPE "public"."purchase_state" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."race_status" AS ENUM('upcoming', 'off', 'official', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."request_category" AS ENUM('cleanliness', 'spill', 'accessibility', 'safety', 'lost_item', 'other');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('open', 'in_progress', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."scan_result" AS ENUM('admitted', 'already_admitted', 'expired_code', 'invalid_signature', 'unknown_ticket', 'wrong_event', 'transfer_pending', 'void');--> statement-breakpoint
@@ -203,6 +204,60 @@ CREATE TABLE "horses" (
 	CONSTRAINT "horses_idempotencyKey_unique" UNIQUE("idempotency_key")
 );
 --> statement-breakpoint
+CREATE TABLE "entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"race_id" uuid NOT NULL,
+	"program_number" text NOT NULL,
+	"horse_id" uuid NOT NULL,
+	"jockey" text DEFAULT '' NOT NULL,
+	"trainer" text DEFAULT '' NOT NULL,
+	"morning_line" text,
+	"scratched" boolean DEFAULT false NOT NULL,
+	"also_eligible" boolean DEFAULT false NOT NULL,
+	"finish_position" integer,
+	"idempotency_key" uuid,
+	CONSTRAINT "entries_idempotencyKey_unique" UNIQUE("idempotency_key"),
+	CONSTRAINT "entries_program_number_unique" UNIQUE("race_id","program_number"),
+	CONSTRAINT "entries_horse_unique" UNIQUE("horse_id","race_id")
+);
+--> statement-breakpoint
+CREATE TABLE "picks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"race_id" uuid NOT NULL,
+	"analyst" text NOT NULL,
+	"selections" uuid[] NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"idempotency_key" uuid,
+	CONSTRAINT "picks_idempotencyKey_unique" UNIQUE("idempotency_key"),
+	CONSTRAINT "picks_analyst_unique" UNIQUE("race_id","analyst")
+);
+--> statement-breakpoint
+CREATE TABLE "races" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"date" date NOT NULL,
+	"number" integer NOT NULL,
+	"post_time" timestamp with time zone NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"distance" text DEFAULT '' NOT NULL,
+	"surface" text DEFAULT '' NOT NULL,
+	"track_condition" text DEFAULT '' NOT NULL,
+	"purse_dollars" integer,
+	"status" "race_status" DEFAULT 'upcoming' NOT NULL,
+	"reminded_at" timestamp with time zone,
+	"idempotency_key" uuid,
+	CONSTRAINT "races_idempotencyKey_unique" UNIQUE("idempotency_key"),
+	CONSTRAINT "races_number_unique" UNIQUE("date","number")
+);
+--> statement-breakpoint
+CREATE TABLE "reminder_subscriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"push_token" text NOT NULL,
+	"race_ids" uuid[] NOT NULL,
+	"horse_ids" uuid[] NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reminder_subscriptions_pushToken_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
 CREATE TABLE "request_replies" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "request_replies_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"request_id" uuid NOT NULL,
@@ -399,6 +454,9 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_transfer_id_transfers_
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "horses" ADD CONSTRAINT "horses_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_horse_id_horses_id_fk" FOREIGN KEY ("horse_id") REFERENCES "public"."horses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "picks" ADD CONSTRAINT "picks_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_replies" ADD CONSTRAINT "request_replies_request_id_service_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."service_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -439,6 +497,10 @@ CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" US
 CREATE INDEX "notifications_transfer_id_index" ON "notifications" USING btree ("transfer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "horses_name_unique" ON "horses" USING btree (lower("name"));--> statement-breakpoint
 CREATE INDEX "horses_points_index" ON "horses" USING btree ("points");--> statement-breakpoint
+CREATE INDEX "races_post_time_index" ON "races" USING btree ("post_time");--> statement-breakpoint
+CREATE INDEX "reminder_subscriptions_race_ids_index" ON "reminder_subscriptions" USING gin ("race_ids");--> statement-breakpoint
+CREATE INDEX "reminder_subscriptions_horse_ids_index" ON "reminder_subscriptions" USING gin ("horse_ids");--> statement-breakpoint
+CREATE INDEX "reminder_subscriptions_updated_at_index" ON "reminder_subscriptions" USING btree ("updated_at");--> statement-breakpoint
 CREATE INDEX "service_requests_status_created_at_index" ON "service_requests" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "service_requests_photo_id_index" ON "service_requests" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "scans_ticket_id_index" ON "scans" USING btree ("ticket_id");--> statement-breakpoint

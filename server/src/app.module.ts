@@ -17,6 +17,7 @@ import { JobsModule } from './jobs/jobs.module.js';
 import { MediaModule } from './media/media.module.js';
 import { NewsModule } from './news/news.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { RacingModule } from './racing/racing.module.js';
 import { RequestsModule } from './requests/requests.module.js';
 import { ScansModule } from './scans/scans.module.js';
 import { StaffModule } from './staff/staff.module.js';
@@ -41,6 +42,7 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
     MediaModule,
     NewsModule,
     NotificationsModule,
+    RacingModule,
     RequestsModule,
     ScansModule,
     StaffModule,

@@ -10,6 +10,8 @@ export interface SampleHorse {
   points: number;
 }
 
+export const CONTENDER_AGE = 3;
+
 type ContenderRow = [string, string, string, string, string, string, number];
 
 // Kept as a table, one horse a line.

@@ -4,6 +4,7 @@ import { Database } from '../../src/database/database.js';
 import { seedEvents } from './seed-events.js';
 import { seedHorses } from './seed-horses.js';
 import { seedNews } from './seed-news.js';
+import { seedRaces } from './seed-races.js';
 import { seedRequests } from './seed-requests.js';
 import { seedMenus } from './seed-menus.js';
 import { seedTickets } from './seed-tickets.js';
@@ -33,4 +34,5 @@ export async function seedDatabase(
   await seedRequests(context);
   await seedHorses(context);
   await seedNews(context);
+  await seedRaces(context);
 }

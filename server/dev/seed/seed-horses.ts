@@ -1,8 +1,6 @@
 import { horses } from '../../src/racing/horses.table.js';
-import { CONTENDERS, getSampleHorseId } from './sample-horses.js';
+import { CONTENDER_AGE, CONTENDERS, getSampleHorseId } from './sample-horses.js';
 import { type SeedContext, seedMedia } from './seed-context.js';
-
-const CONTENDER_AGE = 3;
 
 export async function seedHorses(context: SeedContext): Promise<void> {
   const foalingYear = context.now.getUTCFullYear() - CONTENDER_AGE;

@@ -9,6 +9,7 @@ import { MailInbox, type ReceivedMail } from './mail-inbox.js';
 import { StandInPaymentGateway } from './payment-gateway.js';
 import { addPaymentGatewayRoutes, PAYMENT_GATEWAY_API_KEY } from './payment-gateway.routes.js';
 import { addPushServiceRoutes, StandInPushService } from './push-service.js';
+import { addWagerPartnerRoutes } from './wager-partner.js';
 
 export interface StandInOptions {
   clock: Clock;
@@ -50,6 +51,7 @@ export async function startStandIns(options: StandInOptions): Promise<StandIns> 
 
   const pushService = new StandInPushService();
   addPushServiceRoutes(server, pushService);
+  addWagerPartnerRoutes(server);
 
   const host = options.publicHost ? '0.0.0.0' : '127.0.0.1';
   const identityProvider = new StandInIdentityProvider(url);

@@ -15,11 +15,11 @@ const SEND_PUSH_JOB = { name: 'send_push' };
 const CHECK_RECEIPT_JOB = { name: 'check_push_receipt' };
 
 // Expo advises reading a receipt 15 minutes after sending.
-const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
+export const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 // After an outage, an alert such as "Your order is ready" would mislead. The inbox still has it.
 const MAX_PUSH_AGE_MS = 2 * HOUR_MS;
 // The app creates the Android channel with this id.
-const ANDROID_CHANNEL_ID = 'default';
+export const ANDROID_CHANNEL_ID = 'default';
 
 interface SendPushPayload {
   notificationId: string;

@@ -2,14 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, asc, between, desc, eq, getTableColumns, gt, inArray, lt } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
 import { horses } from './horses.table.js';
-import {
-  entries,
-  type Entry,
-  type ExpertPick,
-  picks,
-  type Race,
-  races,
-} from './races.table.js';
+import { entries, type Entry, type ExpertPick, picks, type Race, races } from './races.table.js';
 import { compareEntries } from './racing-notation.js';
 
 export interface NamedEntry extends Entry {

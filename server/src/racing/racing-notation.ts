@@ -1,4 +1,5 @@
-const PROGRAM_NUMBER_PATTERN = /^(?:AE ?(?<reserve>\d{1,2})|0?(?<number>[1-9]\d?)(?<suffix>[A-DX]?))$/;
+const PROGRAM_NUMBER_PATTERN =
+  /^(?:AE ?(?<reserve>\d{1,2})|0?(?<number>[1-9]\d?)(?<suffix>[A-DX]?))$/;
 const ODDS_PATTERN = /^(?<win>[1-9]\d{0,2})(?: ?(?:[-/–]|TO) ?(?<stake>[1-9]\d?))?$/;
 const EVEN_ODDS_PATTERN = /^(EVN|EVS|EVEN|EVENS)$/;
 

@@ -22,7 +22,30 @@ import { StaffRacesRepository } from './staff-races.repository.js';
 import { StaffRacesService } from './staff-races.service.js';
 
 @Module({
- controllers: [HorsesController, RacesController, RemindersController, StaffEntriesController, StaffHorsesController, StaffPicksController, StaffRaceCardsController, StaffRacesController],
- providers: [HorsesRepository, HorsesService, RaceCardImportService, RaceEditor, RacesRepository, RacesService, RemindersRepository, RemindersService, StaffEntriesService, StaffHorsesService, StaffPicksService, StaffRacesRepository, StaffRacesService],
+  controllers: [
+    HorsesController,
+    RacesController,
+    RemindersController,
+    StaffEntriesController,
+    StaffHorsesController,
+    StaffPicksController,
+    StaffRaceCardsController,
+    StaffRacesController,
+  ],
+  providers: [
+    HorsesRepository,
+    HorsesService,
+    RaceCardImportService,
+    RaceEditor,
+    RacesRepository,
+    RacesService,
+    RemindersRepository,
+    RemindersService,
+    StaffEntriesService,
+    StaffHorsesService,
+    StaffPicksService,
+    StaffRacesRepository,
+    StaffRacesService,
+  ],
 })
 export class RacingModule {}

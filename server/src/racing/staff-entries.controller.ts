@@ -6,7 +6,14 @@ import { IdempotencyKey } from '../http/idempotency-key.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import type { NamedEntry } from './races.repository.js';
 import { StaffEntriesService } from './staff-entries.service.js';
-import { type EntryRequest, entryRequestSchema, type RaceIdQuery, raceIdQuerySchema, staffEntryListSchema, staffEntrySchema } from './staff-racing.dto.js';
+import {
+  type EntryRequest,
+  entryRequestSchema,
+  type RaceIdQuery,
+  raceIdQuerySchema,
+  staffEntryListSchema,
+  staffEntrySchema,
+} from './staff-racing.dto.js';
 
 @Controller('staff/entries')
 export class StaffEntriesController {
@@ -15,7 +22,9 @@ export class StaffEntriesController {
   @Get()
   @Access('editor')
   @RespondsWith(staffEntryListSchema)
-  listEntries(@Query({ schema: raceIdQuerySchema }) query: RaceIdQuery): Promise<StaffList<NamedEntry>> {
+  listEntries(
+    @Query({ schema: raceIdQuerySchema }) query: RaceIdQuery,
+  ): Promise<StaffList<NamedEntry>> {
     return this.staffEntries.listEntries(query.raceId);
   }
 
@@ -29,14 +38,20 @@ export class StaffEntriesController {
   @Post()
   @Access('editor')
   @RespondsWith(staffEntrySchema, 201)
-  createEntry(@IdempotencyKey() idempotencyKey: string, @Body({ schema: entryRequestSchema }) body: EntryRequest): Promise<NamedEntry> {
+  createEntry(
+    @IdempotencyKey() idempotencyKey: string,
+    @Body({ schema: entryRequestSchema }) body: EntryRequest,
+  ): Promise<NamedEntry> {
     return this.staffEntries.createEntry(idempotencyKey, body);
   }
 
   @Put(':id')
   @Access('editor')
   @RespondsWith(staffEntrySchema)
-  updateEntry(@Param('id', { schema: idSchema }) entryId: string, @Body({ schema: entryRequestSchema }) body: EntryRequest): Promise<NamedEntry> {
+  updateEntry(
+    @Param('id', { schema: idSchema }) entryId: string,
+    @Body({ schema: entryRequestSchema }) body: EntryRequest,
+  ): Promise<NamedEntry> {
     return this.staffEntries.updateEntry(entryId, body);
   }
 

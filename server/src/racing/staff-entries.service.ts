@@ -28,7 +28,10 @@ export class StaffEntriesService {
   async createEntry(idempotencyKey: string, request: EntryRequest): Promise<NamedEntry> {
     const entry = await this.editor.editRace(request.raceId, (transaction, race) => {
       if (race.entries.length >= MAX_ENTRIES_PER_RACE) {
-        throw new ConflictProblem('race_full', `A race has at most ${MAX_ENTRIES_PER_RACE} entries.`);
+        throw new ConflictProblem(
+          'race_full',
+          `A race has at most ${MAX_ENTRIES_PER_RACE} entries.`,
+        );
       }
       const alsoEligible = request.alsoEligible || isReserveNumber(request.programNumber);
       return this.repository.insertEntry(transaction, { ...request, alsoEligible, idempotencyKey });

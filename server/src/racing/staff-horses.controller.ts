@@ -6,7 +6,12 @@ import { IdempotencyKey } from '../http/idempotency-key.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import type { Horse } from './horses.table.js';
 import { StaffHorsesService } from './staff-horses.service.js';
-import { type HorseRequest, horseRequestSchema, staffHorseListSchema, staffHorseSchema } from './staff-racing.dto.js';
+import {
+  type HorseRequest,
+  horseRequestSchema,
+  staffHorseListSchema,
+  staffHorseSchema,
+} from './staff-racing.dto.js';
 
 @Controller('staff/horses')
 export class StaffHorsesController {
@@ -15,7 +20,9 @@ export class StaffHorsesController {
   @Get()
   @Access('editor')
   @RespondsWith(staffHorseListSchema)
-  listHorses(@Query({ schema: staffListQuerySchema }) query: StaffListQuery): Promise<StaffList<Horse>> {
+  listHorses(
+    @Query({ schema: staffListQuerySchema }) query: StaffListQuery,
+  ): Promise<StaffList<Horse>> {
     return this.staffHorses.listHorses(query);
   }
 
@@ -29,14 +36,20 @@ export class StaffHorsesController {
   @Post()
   @Access('editor')
   @RespondsWith(staffHorseSchema, 201)
-  createHorse(@IdempotencyKey() idempotencyKey: string, @Body({ schema: horseRequestSchema }) body: HorseRequest): Promise<Horse> {
+  createHorse(
+    @IdempotencyKey() idempotencyKey: string,
+    @Body({ schema: horseRequestSchema }) body: HorseRequest,
+  ): Promise<Horse> {
     return this.staffHorses.createHorse(idempotencyKey, body);
   }
 
   @Put(':id')
   @Access('editor')
   @RespondsWith(staffHorseSchema)
-  updateHorse(@Param('id', { schema: idSchema }) horseId: string, @Body({ schema: horseRequestSchema }) body: HorseRequest): Promise<Horse> {
+  updateHorse(
+    @Param('id', { schema: idSchema }) horseId: string,
+    @Body({ schema: horseRequestSchema }) body: HorseRequest,
+  ): Promise<Horse> {
     return this.staffHorses.updateHorse(horseId, body);
   }
 

@@ -6,7 +6,14 @@ import { IdempotencyKey } from '../http/idempotency-key.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import type { ExpertPick } from './races.table.js';
 import { StaffPicksService } from './staff-picks.service.js';
-import { type PickRequest, pickRequestSchema, type RaceIdQuery, raceIdQuerySchema, staffPickListSchema, staffPickSchema } from './staff-racing.dto.js';
+import {
+  type PickRequest,
+  pickRequestSchema,
+  type RaceIdQuery,
+  raceIdQuerySchema,
+  staffPickListSchema,
+  staffPickSchema,
+} from './staff-racing.dto.js';
 
 @Controller('staff/picks')
 export class StaffPicksController {
@@ -15,7 +22,9 @@ export class StaffPicksController {
   @Get()
   @Access('editor')
   @RespondsWith(staffPickListSchema)
-  listPicks(@Query({ schema: raceIdQuerySchema }) query: RaceIdQuery): Promise<StaffList<ExpertPick>> {
+  listPicks(
+    @Query({ schema: raceIdQuerySchema }) query: RaceIdQuery,
+  ): Promise<StaffList<ExpertPick>> {
     return this.staffPicks.listPicks(query.raceId);
   }
 
@@ -29,14 +38,20 @@ export class StaffPicksController {
   @Post()
   @Access('editor')
   @RespondsWith(staffPickSchema, 201)
-  createPick(@IdempotencyKey() idempotencyKey: string, @Body({ schema: pickRequestSchema }) body: PickRequest): Promise<ExpertPick> {
+  createPick(
+    @IdempotencyKey() idempotencyKey: string,
+    @Body({ schema: pickRequestSchema }) body: PickRequest,
+  ): Promise<ExpertPick> {
     return this.staffPicks.createPick(idempotencyKey, body);
   }
 
   @Put(':id')
   @Access('editor')
   @RespondsWith(staffPickSchema)
-  updatePick(@Param('id', { schema: idSchema }) pickId: string, @Body({ schema: pickRequestSchema }) body: PickRequest): Promise<ExpertPick> {
+  updatePick(
+    @Param('id', { schema: idSchema }) pickId: string,
+    @Body({ schema: pickRequestSchema }) body: PickRequest,
+  ): Promise<ExpertPick> {
     return this.staffPicks.updatePick(pickId, body);
   }
 

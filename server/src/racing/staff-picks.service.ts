@@ -49,5 +49,6 @@ export class StaffPicksService {
 
 function assertSelectionsInRace(race: RaceWithEntries, { selections }: PickRequest): void {
   const unknownId = selections.find((entryId) => !race.entries.some(({ id }) => id === entryId));
-  if (unknownId) throw new InvalidRequestProblem(`selections: entry ${unknownId} is not in this race`);
+  if (unknownId)
+    throw new InvalidRequestProblem(`selections: entry ${unknownId} is not in this race`);
 }

@@ -7,16 +7,31 @@ import { RespondsWith } from '../http/responds-with.decorator.js';
 import { type RaceResponse, raceSchema } from './races.dto.js';
 import { RacesService } from './races.service.js';
 import { StaffRacesService } from './staff-races.service.js';
-import { type RaceRequest, raceRequestSchema, type RaceStatusRequest, raceStatusRequestSchema, type ResultsRequest, resultsRequestSchema, staffRaceListSchema, type StaffRacesQuery, staffRacesQuerySchema } from './staff-racing.dto.js';
+import {
+  type RaceRequest,
+  raceRequestSchema,
+  type RaceStatusRequest,
+  raceStatusRequestSchema,
+  type ResultsRequest,
+  resultsRequestSchema,
+  staffRaceListSchema,
+  type StaffRacesQuery,
+  staffRacesQuerySchema,
+} from './staff-racing.dto.js';
 
 @Controller('staff/races')
 export class StaffRacesController {
-  constructor(private readonly staffRaces: StaffRacesService, private readonly races: RacesService) {}
+  constructor(
+    private readonly staffRaces: StaffRacesService,
+    private readonly races: RacesService,
+  ) {}
 
   @Get()
   @Access('editor')
   @RespondsWith(staffRaceListSchema)
-  listRaces(@Query({ schema: staffRacesQuerySchema }) query: StaffRacesQuery): Promise<StaffList<RaceResponse>> {
+  listRaces(
+    @Query({ schema: staffRacesQuerySchema }) query: StaffRacesQuery,
+  ): Promise<StaffList<RaceResponse>> {
     return this.staffRaces.listRaces(query);
   }
 
@@ -30,28 +45,40 @@ export class StaffRacesController {
   @Post()
   @Access('editor')
   @RespondsWith(raceSchema, 201)
-  createRace(@IdempotencyKey() idempotencyKey: string, @Body({ schema: raceRequestSchema }) body: RaceRequest): Promise<RaceResponse> {
+  createRace(
+    @IdempotencyKey() idempotencyKey: string,
+    @Body({ schema: raceRequestSchema }) body: RaceRequest,
+  ): Promise<RaceResponse> {
     return this.staffRaces.createRace(idempotencyKey, body);
   }
 
   @Put(':id')
   @Access('editor')
   @RespondsWith(raceSchema)
-  updateRace(@Param('id', { schema: idSchema }) raceId: string, @Body({ schema: raceRequestSchema }) body: RaceRequest): Promise<RaceResponse> {
+  updateRace(
+    @Param('id', { schema: idSchema }) raceId: string,
+    @Body({ schema: raceRequestSchema }) body: RaceRequest,
+  ): Promise<RaceResponse> {
     return this.staffRaces.updateRace(raceId, body);
   }
 
   @Post(':id/set-status')
   @Access('editor')
   @RespondsWith(raceSchema)
-  setRaceStatus(@Param('id', { schema: idSchema }) raceId: string, @Body({ schema: raceStatusRequestSchema }) body: RaceStatusRequest): Promise<RaceResponse> {
+  setRaceStatus(
+    @Param('id', { schema: idSchema }) raceId: string,
+    @Body({ schema: raceStatusRequestSchema }) body: RaceStatusRequest,
+  ): Promise<RaceResponse> {
     return this.staffRaces.setStatus(raceId, body);
   }
 
   @Post(':id/record-results')
   @Access('editor')
   @RespondsWith(raceSchema)
-  recordResults(@Param('id', { schema: idSchema }) raceId: string, @Body({ schema: resultsRequestSchema }) body: ResultsRequest): Promise<RaceResponse> {
+  recordResults(
+    @Param('id', { schema: idSchema }) raceId: string,
+    @Body({ schema: resultsRequestSchema }) body: ResultsRequest,
+  ): Promise<RaceResponse> {
     return this.staffRaces.recordResults(raceId, body);
   }
 

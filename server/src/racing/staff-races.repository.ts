@@ -34,7 +34,11 @@ export class StaffRacesRepository {
   }
 
   async lockRace(transaction: Transaction, raceId: string): Promise<void> {
-    await transaction.select({ id: races.id }).from(races).where(eq(races.id, raceId)).for('update');
+    await transaction
+      .select({ id: races.id })
+      .from(races)
+      .where(eq(races.id, raceId))
+      .for('update');
   }
 
   /** The advisory lock also serializes imports of races and horses that have no row yet. */

@@ -10,7 +10,9 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_PURSE_DOLLARS = 100_000_000;
 
 const nameSchema = createTextSchema(1, MAX_NAME_LENGTH).overwrite(normalizeName);
-const optionalNameSchema = createTextSchema(0, MAX_NAME_LENGTH).overwrite(normalizeName).default('');
+const optionalNameSchema = createTextSchema(0, MAX_NAME_LENGTH)
+  .overwrite(normalizeName)
+  .default('');
 
 const programNumberSchema = z
   .string()

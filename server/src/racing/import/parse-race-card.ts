@@ -40,7 +40,11 @@ export function parseRaceCard({ csv, date }: RaceCardRequest, timeZone: string):
     } catch (error) {
       if (!(error instanceof CardError)) throw error;
       // A fault such as an ambiguous date repeats on every row, and is reported at its first.
-      if (!problems.some(({ message, column }) => message === error.message && column === error.column)) {
+      if (
+        !problems.some(
+          ({ message, column }) => message === error.message && column === error.column,
+        )
+      ) {
         problems.push(error.toProblem());
       }
       return [];
@@ -50,7 +54,9 @@ export function parseRaceCard({ csv, date }: RaceCardRequest, timeZone: string):
   const [table] = collectProblem(() => readDatedTable(csv, date));
   if (!table) return { races: [], problems, ignoredColumns: [] };
   const usedIndexes = Object.values(table.columns);
-  const ignoredColumns = table.headers.filter((text, index) => text && !usedIndexes.includes(index));
+  const ignoredColumns = table.headers.filter(
+    (text, index) => text && !usedIndexes.includes(index),
+  );
 
   const rows = table.rows.flatMap((row) => collectProblem(() => parseCardRow(table, row, date)));
   if (problems.length > 0) return { races: [], problems, ignoredColumns };
@@ -126,7 +132,11 @@ function buildRace(
   };
 }
 
-function assertUnique(table: CardTable, rows: RaceRows, field: 'programNumber' | 'horseName'): void {
+function assertUnique(
+  table: CardTable,
+  rows: RaceRows,
+  field: 'programNumber' | 'horseName',
+): void {
   const firstRowNumbers = new Map<string, number>();
   for (const { entry, number, rowNumber } of rows) {
     const firstRowNumber = firstRowNumbers.get(entry[field].toLowerCase());

@@ -94,7 +94,10 @@ function parseRows(csv: string, delimiter: string, isExcerpt: boolean = false): 
       relax_quotes: true,
       skip_records_with_error: isExcerpt,
     });
-    return records.map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(normalizeName) }));
+    return records.map((cells, index) => ({
+      rowNumber: index + 1,
+      cells: cells.map(normalizeName),
+    }));
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new CardError('A quotation mark is not closed.', Number(error.records) + 1);

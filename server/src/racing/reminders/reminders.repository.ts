@@ -64,10 +64,14 @@ export class RemindersRepository {
       .where(inArray(reminderSubscriptions.id, ids));
   }
 
-  async deleteSubscriptions(transaction: Transaction, pushTokens: string[]): Promise<void> {
+  async deleteSubscriptions(transaction: Transaction, ids: string[]): Promise<void> {
+    await transaction.delete(reminderSubscriptions).where(inArray(reminderSubscriptions.id, ids));
+  }
+
+  async deleteTokenSubscription(transaction: Transaction, pushToken: string): Promise<void> {
     await transaction
       .delete(reminderSubscriptions)
-      .where(inArray(reminderSubscriptions.pushToken, pushTokens));
+      .where(eq(reminderSubscriptions.pushToken, pushToken));
   }
 
   async deleteSubscriptionsBefore(transaction: Transaction, before: Date): Promise<void> {

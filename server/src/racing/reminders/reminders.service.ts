@@ -27,6 +27,8 @@ interface SendRemindersPayload {
   subscriptionIds: string[];
 }
 
+type CheckReceiptsPayload = Record<string, string>;
+
 /**
  * Nothing is scheduled ahead: each minute reads the current post times, statuses and scratches,
  * so a reminder moves or is withdrawn even while the app is closed.
@@ -48,7 +50,7 @@ export class RemindersService {
 
   async saveSubscription(request: RemindersRequest): Promise<void> {
     if (request.raceIds.length === 0 && request.horseIds.length === 0) {
-      return this.repository.deleteSubscriptions(this.database, [request.pushToken]);
+      return this.repository.deleteTokenSubscription(this.database, request.pushToken);
     }
     if (!this.expo) {
       throw new ConflictProblem('push_unavailable', 'This track doesn’t send race reminders.');
@@ -81,21 +83,37 @@ export class RemindersService {
     if (!this.expo || race?.status !== 'upcoming' || race.postTime <= now) return;
 
     const subscriptions = await this.repository.findSubscriptions(this.database, subscriptionIds);
-    const messages = subscriptions.flatMap((item) => createReminderMessage(race, item, now) ?? []);
-    if (messages.length === 0) return;
+    const reminders = subscriptions.flatMap((subscription) => {
+      const message = createReminderMessage(race, subscription, now);
+      return message ? { subscriptionId: subscription.id, message } : [];
+    });
+    if (reminders.length === 0) return;
 
-    const tickets = await this.expo.sendPushNotificationsAsync(messages);
-    await this.deleteUnregisteredDevices(tickets);
-    const receiptIds = tickets.flatMap((ticket) => (ticket.status === 'ok' ? ticket.id : []));
-    if (receiptIds.length === 0) return;
-    const options = { delayMs: RECEIPT_DELAY_MS };
-    await this.jobs.enqueueJob(this.database, CHECK_RECEIPTS_JOB, { receiptIds }, options);
+    const tickets = await this.expo.sendPushNotificationsAsync(
+      reminders.map(({ message }) => message),
+    );
+    const unregisteredIds: string[] = [];
+    const subscriptionIdsByReceipt: CheckReceiptsPayload = {};
+    for (const [index, { subscriptionId }] of reminders.entries()) {
+      const ticket = tickets[index];
+      if (ticket?.status === 'ok') subscriptionIdsByReceipt[ticket.id] = subscriptionId;
+      else if (isUnregistered(ticket)) unregisteredIds.push(subscriptionId);
+    }
+    await this.repository.deleteSubscriptions(this.database, unregisteredIds);
+    await this.jobs.enqueueJob(this.database, CHECK_RECEIPTS_JOB, subscriptionIdsByReceipt, {
+      delayMs: RECEIPT_DELAY_MS,
+    });
   }
 
   @JobHandler(CHECK_RECEIPTS_JOB)
-  async checkReceipts({ receiptIds }: { receiptIds: string[] }): Promise<void> {
-    const receipts = await this.expo?.getPushNotificationReceiptsAsync(receiptIds);
-    await this.deleteUnregisteredDevices(Object.values(receipts ?? {}));
+  async checkReceipts(subscriptionIdsByReceipt: CheckReceiptsPayload): Promise<void> {
+    const receiptIds = Object.keys(subscriptionIdsByReceipt);
+    if (!this.expo || receiptIds.length === 0) return;
+    const receipts = await this.expo.getPushNotificationReceiptsAsync(receiptIds);
+    const unregisteredIds = Object.entries(subscriptionIdsByReceipt)
+      .filter(([receiptId]) => isUnregistered(receipts[receiptId]))
+      .map(([, subscriptionId]) => subscriptionId);
+    await this.repository.deleteSubscriptions(this.database, unregisteredIds);
   }
 
   @JobHandler({ name: 'delete_old_reminder_subscriptions', schedule: '25 8 * * *' })
@@ -103,13 +121,8 @@ export class RemindersService {
     const before = addMilliseconds(this.clock.getTime(), -RETENTION_MS);
     return this.repository.deleteSubscriptionsBefore(this.database, before);
   }
+}
 
-  private deleteUnregisteredDevices(results: (ExpoPushTicket | ExpoPushReceipt)[]): Promise<void> {
-    const pushTokens = results.flatMap((result) =>
-      result.status === 'error' && result.details?.error === 'DeviceNotRegistered'
-        ? (result.details.expoPushToken ?? [])
-        : [],
-    );
-    return this.repository.deleteSubscriptions(this.database, pushTokens);
-  }
+function isUnregistered(result: ExpoPushTicket | ExpoPushReceipt | undefined): boolean {
+  return result?.status === 'error' && result.details?.error === 'DeviceNotRegistered';
 }
