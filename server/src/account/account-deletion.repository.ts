@@ -3,6 +3,7 @@ import { and, asc, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { signInChallenges } from '../auth/auth.table.js';
 import type { Transaction } from '../database/database.js';
 import { events, ticketTypes } from '../events/events.table.js';
+import { ACTIVE_ORDER_STATES, foodOrders } from '../food/orders.table.js';
 import { purchases } from '../purchases/purchases.table.js';
 import { tickets } from '../tickets/tickets.table.js';
 import { type User, users } from '../users/users.table.js';
@@ -12,6 +13,14 @@ export class AccountDeletionRepository {
   async hasUnsettledPurchase(transaction: Transaction, userId: string): Promise<boolean> {
     const isUnsettled = and(eq(purchases.userId, userId), isNull(purchases.settledAt));
     return (await transaction.$count(purchases, isUnsettled)) > 0;
+  }
+
+  async hasActiveOrder(transaction: Transaction, userId: string): Promise<boolean> {
+    const isActive = and(
+      eq(foodOrders.userId, userId),
+      inArray(foodOrders.state, ACTIVE_ORDER_STATES),
+    );
+    return (await transaction.$count(foodOrders, isActive)) > 0;
   }
 
   /** The active and transfer-pending tickets of events that have not ended, earliest first. */

@@ -27,6 +27,7 @@ export class AccountDeletionService {
       // settles meanwhile is found as its tickets or order.
       await this.assertNoUnsettledPurchase(transaction, userId);
       await this.assertNoUsableTicket(transaction, userId);
+      await this.assertNoActiveOrder(transaction, userId);
 
       await this.identityRemoval.removeIdentities(transaction, user);
       await this.transferErasure.deleteIncomingTransfers(transaction, user.email);
@@ -42,6 +43,14 @@ export class AccountDeletionService {
     );
   }
 
+  private async assertNoActiveOrder(transaction: Transaction, userId: string): Promise<void> {
+    if (!(await this.repository.hasActiveOrder(transaction, userId))) return;
+    throw new ConflictProblem(
+      'active_order',
+      'You have a food order in progress. You can delete your account once it is collected or cancelled.',
+    );
+  }
+
   private async assertNoUsableTicket(transaction: Transaction, userId: string): Promise<void> {
     const now = this.clock.getTime();
     const tickets = await this.repository.findUsableTickets(transaction, userId, now);
@@ -54,7 +63,7 @@ export class AccountDeletionService {
     throw new ConflictProblem(
       'active_tickets',
       `You still have ${ticketsText} for ${eventsText}. ` +
-        `You can delete your account once ${pronoun} used, accepted by someone else or expired.`,
+        `You can delete your account once ${pronoun} used or transferred, or after the event.`,
     );
   }
 }

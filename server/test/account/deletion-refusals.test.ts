@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/common/time.js';
 import { createEvent, createTicketType } from '../factories/events.js';
+import { createFoodOrder } from '../factories/food.js';
 import { createTicket, startCheckout } from '../factories/tickets.js';
+import { acceptTransfer, createPendingTransfer } from '../factories/transfers.js';
 import { createVisitor } from '../factories/users.js';
 import { runJobs } from '../support/jobs.js';
 import { clock } from '../support/test-server.js';
@@ -15,6 +17,33 @@ describe('account deletion refusals', () => {
 
     expect(body).toMatchObject({ status: 409, code: 'active_tickets' });
     expect(body.detail).toContain('a ticket for Turf Festival');
+  });
+
+  it('refuses while a ticket is transfer_pending', async () => {
+    const { sender } = await createPendingTransfer();
+
+    expect((await sender.api.delete('/account')).body.code).toBe('active_tickets');
+  });
+
+  it('refuses while a food order is active', async () => {
+    const owner = await createVisitor();
+    await createFoodOrder({ owner });
+
+    expect((await owner.api.delete('/account')).body.code).toBe('active_order');
+  });
+
+  it('lets exactly one of a concurrent transfer acceptance and deletion succeed', async () => {
+    const { recipient, transfer } = await createPendingTransfer();
+
+    const [acceptance, deletion] = await Promise.all([
+      acceptTransfer(recipient, transfer),
+      recipient.api.delete('/account'),
+    ]);
+
+    expect([acceptance.status, deletion.status]).toBeOneOf([
+      [200, 409],
+      [401, 204],
+    ]);
   });
 
   it('allows deletion with an unused ticket for a past event', async () => {

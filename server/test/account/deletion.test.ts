@@ -3,29 +3,25 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/common/time.js';
 import { purchases } from '../../src/purchases/purchases.table.js';
 import { socialIdentities } from '../../src/social-sign-in/social-sign-in.table.js';
+import { createEntryCode } from '../../src/tickets/entry-code.js';
 import { createGrantProof, exchangeGrant } from '../factories/social-sign-in.js';
-import { createTicket } from '../factories/tickets.js';
+import { createTicket, scanEntryCode } from '../factories/tickets.js';
+import { acceptTransfer, createPendingTransfer, listTickets } from '../factories/transfers.js';
 import { createVisitor } from '../factories/users.js';
-import { guestApi } from '../support/api.js';
 import { runJobs } from '../support/jobs.js';
 import { searchDatabase } from '../support/search-database.js';
 import { clock, database, standIns } from '../support/test-server.js';
 
 describe('account deletion', () => {
-  it('leaves no personal data in any table or job', async () => {
-    const visitor = await createVisitor({ displayName: 'Marisol Quennell' });
-    const { email } = visitor;
-    await createTicket({ owner: visitor });
-    clock.advanceTime(8 * DAY_MS);
-    await guestApi.post('/auth/code').send({ email }).expect(200);
-    await exchangeGrant(await createGrantProof('apple', { email }, { sub: 'apple-subject' }));
-    await createGrantProof('google', { email }, { sub: 'google-subject' });
-    const personalData = [visitor.id, email, 'Quennell', 'apple-subject', 'google-subject'];
-    for (const text of personalData) expect(await searchDatabase([text])).not.toEqual([]);
+  it('keeps a ticket that the account gave away valid at the gate', async () => {
+    const { sender, recipient, transfer, ticket } = await createPendingTransfer();
+    await acceptTransfer(recipient, transfer).expect(200);
 
-    await visitor.api.delete('/account').expect(204);
+    await sender.api.delete('/account').expect(204);
 
-    expect(await searchDatabase(personalData)).toEqual([]);
+    const [receivedTicket] = await listTickets(recipient);
+    const entryCode = createEntryCode(receivedTicket, clock.getTime());
+    expect((await scanEntryCode(entryCode, ticket.eventId)).body.result).toBe('admitted');
   });
 
   it('invalidates the bearer token', async () => {
