@@ -2,6 +2,7 @@ import type { StaffRole } from './api/types';
 import { kitchenSection } from './kitchen/kitchenSection';
 import type { Section } from './layout/section';
 import { menuItemsSection, standsSection } from './menus/menuSections';
+import { articlesSection } from './news/articlesSection';
 import { requestsSection } from './requests/requestsSection';
 import { staffSection } from './staff/staffSection';
 
@@ -9,6 +10,7 @@ import { staffSection } from './staff/staffSection';
 const SECTIONS: Section[] = [
   kitchenSection,
   requestsSection,
+  articlesSection,
   menuItemsSection,
   standsSection,
   staffSection,

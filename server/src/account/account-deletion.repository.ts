@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { and, asc, eq, gt, inArray, isNull } from 'drizzle-orm';
-import { signInChallenges } from '../auth/auth.table.js';
+import { sessions, signInChallenges } from '../auth/auth.table.js';
 import type { Transaction } from '../database/database.js';
 import { events, ticketTypes } from '../events/events.table.js';
 import { ACTIVE_ORDER_STATES, foodOrders } from '../food/orders.table.js';
+import { pushTokens } from '../notifications/notifications.table.js';
 import { purchases } from '../purchases/purchases.table.js';
+import { reminderSubscriptions } from '../racing/reminders/reminders.table.js';
 import { tickets } from '../tickets/tickets.table.js';
 import { type User, users } from '../users/users.table.js';
 
@@ -44,8 +46,16 @@ export class AccountDeletionRepository {
       .orderBy(asc(events.startsAt));
   }
 
-  /** Foreign keys delete or anonymize the rows keyed by user id; this adds those keyed by email. */
+  /** Foreign keys delete or anonymize the rows keyed by user id; this adds those keyed otherwise. */
   async deleteUser(transaction: Transaction, { id, email }: User): Promise<void> {
+    const userPushTokens = transaction
+      .select({ token: pushTokens.token })
+      .from(pushTokens)
+      .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
+      .where(eq(sessions.userId, id));
+    await transaction
+      .delete(reminderSubscriptions)
+      .where(inArray(reminderSubscriptions.pushToken, userPushTokens));
     await transaction.delete(signInChallenges).where(eq(signInChallenges.email, email));
     await transaction.delete(users).where(eq(users.id, id));
   }

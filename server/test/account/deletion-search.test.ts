@@ -5,6 +5,7 @@ import { tourVisits } from '../../src/tour/tour.table.js';
 import { createFoodOrder } from '../factories/food.js';
 import { createImage } from '../factories/media.js';
 import { createPoi } from '../factories/pois.js';
+import { createHorse } from '../factories/racing.js';
 import { createRequest } from '../factories/requests.js';
 import { createGrantProof, exchangeGrant } from '../factories/social-sign-in.js';
 import { createTicket } from '../factories/tickets.js';
@@ -33,9 +34,11 @@ async function storeTransferData(visitor) {
   return ['outgoing-note', 'incoming-note'];
 }
 
-async function storePushToken(visitor) {
+async function storePushData(visitor) {
   const token = 'ExponentPushToken[visitor-phone]';
   await visitor.api.put('/notifications/push-token').send({ token }).expect(204);
+  const reminders = { pushToken: token, raceIds: [], horseIds: [(await createHorse()).id] };
+  await guestApi.put('/race-reminders').send(reminders).expect(204);
   return [token];
 }
 
@@ -75,7 +78,7 @@ describe('account deletion', () => {
       'Marisol',
       ...(await storeOrderData(visitor)),
       ...(await storeSignInData(visitor)),
-      ...(await storePushToken(visitor)),
+      ...(await storePushData(visitor)),
       ...(await storeTransferData(visitor)),
       ...(await storeRequestData(visitor)),
       ...(await storeMapData(visitor)),

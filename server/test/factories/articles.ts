@@ -1,16 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { getOnlyRow } from '../../src/database/database.js';
 import { MediaRepository } from '../../src/media/media.repository.js';
 import { type Article, articles } from '../../src/news/news.table.js';
-import { horses } from '../../src/racing/horses.table.js';
 import { app, clock, database } from '../support/test-server.js';
 
 export function createMediaId(contentType: 'image/webp' | 'video/mp4'): Promise<string> {
   return app.get(MediaRepository).insertMedia(database, { contentType, content: Buffer.alloc(1) });
-}
-
-export async function createHorseId(): Promise<string> {
-  return getOnlyRow(await database.insert(horses).values({ name: randomUUID() }).returning()).id;
 }
 
 /** Published now unless `values` says otherwise. */

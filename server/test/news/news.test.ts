@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addMilliseconds, HOUR_MS } from '../../src/common/time.js';
 import { articleHorses, articles } from '../../src/news/news.table.js';
-import { createArticle, createHorseId, createMediaId } from '../factories/articles.js';
+import { createArticle, createMediaId } from '../factories/articles.js';
+import { createHorse } from '../factories/racing.js';
 import { guestApi } from '../support/api.js';
 import { clock, database } from '../support/test-server.js';
 
@@ -79,7 +80,7 @@ describe('news list', () => {
   });
 
   it('filters by horseId', async () => {
-    const horseId = await createHorseId();
+    const { id: horseId } = await createHorse();
     const { id } = await createArticle();
     await database.insert(articleHorses).values({ articleId: id, horseId });
     await createArticle();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createArticle, createHorseId, createMediaId } from '../factories/articles.js';
+import { createArticle, createMediaId } from '../factories/articles.js';
+import { createHorse } from '../factories/racing.js';
 import { createStaffMember } from '../factories/users.js';
 import { guestApi } from '../support/api.js';
 
@@ -28,7 +29,7 @@ function postArticle(values = {}) {
 
 describe('staff articles', () => {
   it('publishes a video with a linked horse and no body or topic', async () => {
-    const horseId = await createHorseId();
+    const { id: horseId } = await createHorse();
     const created = await postArticle({ videoId, body: '', topics: [], horseIds: [horseId] });
 
     const { body } = await guestApi.get(`/news/${created.body.id}`);
@@ -62,8 +63,8 @@ describe('staff articles', () => {
   });
 
   it('replaces the linked horses on update', async () => {
-    const { body: article } = await postArticle({ horseIds: [await createHorseId()] });
-    const horseIds = [await createHorseId()];
+    const { body: article } = await postArticle({ horseIds: [(await createHorse()).id] });
+    const horseIds = [(await createHorse()).id];
 
     const { body } = await editor.api
       .put(`/staff/articles/${article.id}`)

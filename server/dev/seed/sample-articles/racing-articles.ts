@@ -136,20 +136,20 @@ Jockeys prepare in their own way. Colm Brennan wears five pairs of goggles on a 
   {
     mediaName: 'photo-finish',
     topics: ['horses', 'news'],
-    horseNames: ['Ginger Parade', 'Silver Sonnet'],
+    horseNames: ['Ginger Parade', 'Fog Signal'],
     ageHours: 500,
-    title: 'By a nose: the photo that put Ginger Parade on the map',
-    summary: 'Two fillies, one stride and a six-minute wait.',
-    body: `Neither rider knew. Maya Lindqvist thought that she had lost, and said so to Andres Rivas as they galloped out. He thought that she was being polite.
+    title: 'By a nose: the photo that put Ginger Parade in the Derby',
+    summary: 'It was only for third place, and it was worth a whole season.',
+    body: `Neither rider knew who had finished third in the Limestone Stakes. Maya Lindqvist thought that she had lost the duel, and said so to Marcus Bell as they galloped out. He thought that she was being polite.
 
-The placing judges needed six minutes. When the picture went up, it showed **Ginger Parade**, number 8, with her head down on the line and the gray **Silver Sonnet** with hers coming up.
+The placing judges needed six minutes. When the picture went up, it showed **Ginger Parade**, number 8, with her head down on the line and the gray **Fog Signal** with his coming up.
 
 ## Not quite a photograph
 
 The finish camera sees only the line itself, through a slit thinner than a hair, thousands of times a second. The slices are laid side by side. So the picture shows time instead of space: every horse appears exactly as it crossed.
 
-> I have it on my refrigerator. Some mornings I check that we still won.
+> I have it on my refrigerator. Some mornings I check that she is still in front.
 
-That is Walt Jessup, who has trained for 41 years and never had a Derby runner. Both fillies have the points to take on the colts.`,
+That is Walt Jessup, who has trained for 41 years and never had a Derby runner. Those points, it turned out, were the ones that he needed.`,
   },
 ];
