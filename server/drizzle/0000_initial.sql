@@ -1,4 +1,4 @@
-CREATE TYPE "public"."seat_state" AS ENUM('free', 'held', 'sold');--> statement-breakpoint
+CREATE TYPE "public"."seat_state" AS ENUM('free', 'held', 'sold', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."food_order_state" AS ENUM('placed', 'preparing', 'ready', 'collected', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."allergen" AS ENUM('egg', 'fish', 'milk', 'peanut', 'sesame', 'shellfish', 'soy', 'tree_nut', 'wheat');--> statement-breakpoint
 CREATE TYPE "public"."article_topic" AS ENUM('news', 'horses', 'lifestyle');--> statement-breakpoint
@@ -15,6 +15,17 @@ CREATE TYPE "public"."transfer_state" AS ENUM('pending', 'accepted', 'cancelled'
 CREATE TYPE "public"."staff_role" AS ENUM('admin', 'gate', 'concessions', 'guest_services', 'editor');--> statement-breakpoint
 CREATE TYPE "public"."poi_type" AS ENUM('parking', 'restroom', 'atm', 'wager_window', 'concession', 'landmark', 'seat_section', 'gate');--> statement-breakpoint
 CREATE TYPE "public"."path_type" AS ENUM('walkway', 'ramp', 'steps', 'tunnel', 'elevator', 'stairs', 'escalator');--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"actor_email" text,
+	"resource" text NOT NULL,
+	"action" text NOT NULL,
+	"record_id" text,
+	"record_name" text,
+	"values" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -292,6 +303,7 @@ CREATE TABLE "scans" (
 	"gate_poi_id" text NOT NULL,
 	"result" "scan_result" NOT NULL,
 	"scanned_at" timestamp with time zone NOT NULL,
+	"undone_at" timestamp with time zone,
 	CONSTRAINT "scans_staffUserId_idempotencyKey_unique" UNIQUE("staff_user_id","idempotency_key")
 );
 --> statement-breakpoint
@@ -508,6 +520,8 @@ CREATE INDEX "social_grants_email_index" ON "social_grants" USING btree ("email"
 CREATE INDEX "social_identities_user_id_index" ON "social_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tickets_owner_id_index" ON "tickets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_id_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
+CREATE INDEX "tickets_seat_id_index" ON "tickets" USING btree ("seat_id");--> statement-breakpoint
+CREATE INDEX "tickets_admitted_index" ON "tickets" USING btree ("ticket_type_id") WHERE "tickets"."state" = 'used';--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_one_per_seat_index" ON "tickets" USING btree ("seat_id") WHERE "tickets"."state" <> 'void';--> statement-breakpoint
 CREATE INDEX "transfer_tickets_ticket_id_index" ON "transfer_tickets" USING btree ("ticket_id");--> statement-breakpoint
 CREATE INDEX "transfers_from_user_id_created_at_index" ON "transfers" USING btree ("from_user_id","created_at");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { type DynamicModule, Module, StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { AccountModule } from './account/account.module.js';
+import { AuditModule } from './audit/audit.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { CarPinsModule } from './car-pins/car-pins.module.js';
 import { CheckoutModule } from './checkout/checkout.module.js';
@@ -31,6 +32,7 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
 @Module({
   imports: [
     AccountModule,
+    AuditModule,
     AuthModule,
     CarPinsModule,
     CheckoutModule,
@@ -45,8 +47,8 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
     RacingModule,
     RequestsModule,
     ScansModule,
-    StaffModule,
     SocialSignInModule,
+    StaffModule,
     TicketsModule,
     TransfersModule,
     TourModule,

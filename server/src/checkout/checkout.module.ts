@@ -16,11 +16,19 @@ import { ReceiptMailService } from './receipt-mail.service.js';
 import { RefundsService } from './refunds.service.js';
 import { SettlementService } from './settlement.service.js';
 import { StaffOrderCancellationController } from './staff-order-cancellation.controller.js';
+import { StaffPurchasesController } from './staff-purchases.controller.js';
+import { StaffPurchasesRepository } from './staff-purchases.repository.js';
+import { StaffPurchasesService } from './staff-purchases.service.js';
 import { TicketCheckoutService } from './ticket-checkout.service.js';
 import { VisitorPurchasesService } from './visitor-purchases.service.js';
 
 @Module({
-  controllers: [FoodCheckoutController, PurchasesController, StaffOrderCancellationController],
+  controllers: [
+    FoodCheckoutController,
+    PurchasesController,
+    StaffOrderCancellationController,
+    StaffPurchasesController,
+  ],
   imports: [
     EventsModule,
     FoodModule,
@@ -38,6 +46,8 @@ import { VisitorPurchasesService } from './visitor-purchases.service.js';
     ReceiptMailService,
     RefundsService,
     SettlementService,
+    StaffPurchasesRepository,
+    StaffPurchasesService,
     TicketCheckoutService,
     VisitorPurchasesService,
   ],

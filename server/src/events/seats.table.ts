@@ -4,7 +4,8 @@ import { timestamptz } from '../database/columns.js';
 import { purchases } from '../purchases/purchases.table.js';
 import { ticketTypes } from './events.table.js';
 
-export const seatStateEnum = pgEnum('seat_state', ['free', 'held', 'sold']);
+/** A removed seat keeps its row, with a negative sortOrder, because a void ticket can refer to it. */
+export const seatStateEnum = pgEnum('seat_state', ['free', 'held', 'sold', 'removed']);
 
 /** One row per unit of capacity. A standing area's rows have no row name or seat number. */
 export const seats = pgTable(

@@ -11,14 +11,15 @@ const RESULT_BY_TICKET_STATE: Record<TicketState, ScanResult> = {
   void: 'void',
 };
 
+/** `code` is undefined when staff admit a ticket that they looked up. */
 export function getScanResult(
-  code: EntryCode,
+  code: EntryCode | undefined,
   { ticket, event }: TicketDetails,
   gateEventId: string,
   now: Date,
 ): ScanResult {
-  if (!hasValidSignature(code, ticket.entrySecret)) return 'invalid_signature';
+  if (code && !hasValidSignature(code, ticket.entrySecret)) return 'invalid_signature';
   if (event.id !== gateEventId) return 'wrong_event';
   const result = RESULT_BY_TICKET_STATE[getTicketState(ticket, now)];
-  return result === 'admitted' && !isCurrentCode(code, now) ? 'expired_code' : result;
+  return result === 'admitted' && code && !isCurrentCode(code, now) ? 'expired_code' : result;
 }

@@ -1,16 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import { formatVenueTime } from '../common/venue-time.js';
 import { Clock } from '../config/clock.js';
-import { Database, type Transaction } from '../database/database.js';
-import { NotFoundProblem } from '../http/problem.js';
-import { parseEntryCode } from '../tickets/entry-code.js';
+import { Database, getOnlyRow, type Transaction } from '../database/database.js';
+import { ConflictProblem, NotFoundProblem } from '../http/problem.js';
+import { PurchasesRepository } from '../purchases/purchases.repository.js';
+import { type EntryCode, parseEntryCode } from '../tickets/entry-code.js';
 import { toTicketSummaryResponse } from '../tickets/tickets.mapper.js';
 import { type TicketDetails, TicketsRepository } from '../tickets/tickets.repository.js';
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
 import { getScanResult } from './scan-result.js';
-import type { ScanRequest, ScanResponse } from './scans.dto.js';
+import type { GateAssignment, ScanRequest, ScanResponse } from './scans.dto.js';
 import { ScansRepository } from './scans.repository.js';
 import type { Scan } from './scans.table.js';
+
+interface TicketCheck extends GateAssignment {
+  staffUserId: string;
+  idempotencyKey: string;
+  /** Undefined when the scanned text is not an entry code. */
+  ticketId?: string;
+  entryCode?: EntryCode;
+}
 
 @Injectable()
 export class ScansService {
@@ -18,21 +27,72 @@ export class ScansService {
     private readonly database: Database,
     private readonly scans: ScansRepository,
     private readonly tickets: TicketsRepository,
+    private readonly purchases: PurchasesRepository,
     private readonly venueSettings: VenueSettingsService,
     private readonly clock: Clock,
   ) {}
 
-  async scanEntryCode(
+  scanEntryCode(
     staffUserId: string,
     idempotencyKey: string,
-    { code, eventId, gatePoiId }: ScanRequest,
+    { code, ...gate }: ScanRequest,
   ): Promise<ScanResponse> {
+    const entryCode = parseEntryCode(code);
+    return this.checkTicket({
+      staffUserId,
+      idempotencyKey,
+      ...gate,
+      ticketId: entryCode?.ticketId,
+      entryCode,
+    });
+  }
+
+  /** Admits without an entry code, for a visitor whose phone is dead. */
+  admitTicket(
+    staffUserId: string,
+    idempotencyKey: string,
+    ticketId: string,
+    gate: GateAssignment,
+  ): Promise<ScanResponse> {
+    return this.checkTicket({ staffUserId, idempotencyKey, ...gate, ticketId });
+  }
+
+  /** Repeating it changes nothing, even after the ticket was admitted again. */
+  async undoAdmission(scanId: string): Promise<void> {
+    const scan = await this.scans.findScan(this.database, scanId);
+    if (!scan) throw new NotFoundProblem('Scan');
+    if (scan.result !== 'admitted' || !scan.ticketId) {
+      throw new ConflictProblem('not_admitted', 'That scan admitted nobody.');
+    }
+    const { ticket } = getOnlyRow(
+      await this.tickets.findTicketsByIds(this.database, [scan.ticketId]),
+    );
+
+    await this.database.transaction(async (transaction) => {
+      // A refund leaves a used ticket as it is, so making it active again would give a free entry.
+      const purchase = await this.purchases.lockPurchase(transaction, ticket.purchaseId);
+      if (purchase.state === 'refunded') {
+        throw new ConflictProblem(
+          'refunded',
+          'This ticket was refunded, so it cannot be used again.',
+        );
+      }
+      if (!(await this.scans.markUndone(transaction, scanId, this.clock.getTime()))) return;
+      await this.tickets.updateTickets(transaction, [ticket.id], {
+        state: 'active',
+        admittedAt: null,
+        admittedGatePoiId: null,
+      });
+    });
+  }
+
+  private async checkTicket(check: TicketCheck): Promise<ScanResponse> {
+    const { staffUserId, idempotencyKey, eventId, gatePoiId, ticketId, entryCode } = check;
     if (!(await this.scans.isGate(this.database, gatePoiId))) throw new NotFoundProblem('Gate');
     const now = this.clock.getTime();
-    const entryCode = parseEntryCode(code);
 
     const scan = await this.database.transaction(async (transaction) => {
-      const details = entryCode && (await this.lockTicket(transaction, entryCode.ticketId));
+      const details = ticketId ? await this.lockTicket(transaction, ticketId) : undefined;
       const result = details ? getScanResult(entryCode, details, eventId, now) : 'unknown_ticket';
       const newScan = await this.scans.insertScan(transaction, {
         staffUserId,

@@ -27,6 +27,7 @@ export const scans = pgTable(
       .references(() => pois.id),
     result: scanResultEnum().notNull(),
     scannedAt: timestamptz().notNull(),
+    undoneAt: timestamptz(),
   },
   (table) => [unique().on(table.staffUserId, table.idempotencyKey), index().on(table.ticketId)],
 );

@@ -1,6 +1,8 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Body, Controller, HttpCode, Param, Post } from '@nestjs/common';
+import { SkipAudit } from '../audit/skip-audit.decorator.js';
 import { Access } from '../auth/access.decorator.js';
 import { CurrentUser } from '../auth/current-user.decorator.js';
+import { idSchema } from '../common/schemas.js';
 import { IdempotencyKey } from '../http/idempotency-key.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import type { User } from '../users/users.table.js';
@@ -13,6 +15,7 @@ export class StaffScansController {
 
   @Post()
   @Access('gate')
+  @SkipAudit()
   @RespondsWith(scanSchema, 201)
   scanEntryCode(
     @CurrentUser() user: User,
@@ -20,5 +23,12 @@ export class StaffScansController {
     @Body({ schema: scanRequestSchema }) body: ScanRequest,
   ): Promise<ScanResponse> {
     return this.scans.scanEntryCode(user.id, idempotencyKey, body);
+  }
+
+  @Post(':id/undo')
+  @Access('gate')
+  @HttpCode(204)
+  undoAdmission(@Param('id', { schema: idSchema }) scanId: string): Promise<void> {
+    return this.scans.undoAdmission(scanId);
   }
 }

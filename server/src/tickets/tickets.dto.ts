@@ -27,6 +27,10 @@ const ticketSchema = ticketSummarySchema
   })
   .meta({ id: 'Ticket' });
 
+export const staffTicketSchema = ticketSummarySchema
+  .extend({ state: z.enum(ticketStateEnum.enumValues), admittedAt: timestampSchema.nullable() })
+  .meta({ id: 'StaffTicket' });
+
 export const ticketListSchema = z
   .object({ items: z.array(ticketSchema) })
   .meta({ id: 'TicketList' });
@@ -34,3 +38,4 @@ export const ticketListSchema = z
 export type TicketSummaryResponse = z.infer<typeof ticketSummarySchema>;
 export type TicketResponse = z.infer<typeof ticketSchema>;
 export type TicketListResponse = z.infer<typeof ticketListSchema>;
+export type StaffTicketResponse = z.infer<typeof staffTicketSchema>;

@@ -1,7 +1,7 @@
 import { formatVenueTime } from '../common/venue-time.js';
 import { toEventSummaryResponse } from '../events/events.mapper.js';
 import { getTicketState } from './ticket-state.js';
-import type { TicketResponse, TicketSummaryResponse } from './tickets.dto.js';
+import type { StaffTicketResponse, TicketResponse, TicketSummaryResponse } from './tickets.dto.js';
 import type { TicketDetails } from './tickets.repository.js';
 
 /** Holds no secret, so it can be shown to staff and to a transfer's recipient. */
@@ -40,4 +40,13 @@ export function toTicketResponse(
     admittedAt: ticket.admittedAt && formatVenueTime(ticket.admittedAt, timeZone),
     purchasedAt: formatVenueTime(ticket.purchasedAt, timeZone),
   };
+}
+
+export function toStaffTicketResponse(
+  details: TicketDetails,
+  timeZone: string,
+  now: Date,
+): StaffTicketResponse {
+  const { state, admittedAt } = toTicketResponse(details, timeZone, now);
+  return { ...toTicketSummaryResponse(details, timeZone), state, admittedAt };
 }

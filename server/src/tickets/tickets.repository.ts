@@ -44,6 +44,10 @@ export class TicketsRepository {
     return this.findTicketDetails(transaction, eq(tickets.ownerId, ownerId));
   }
 
+  findPurchaseTickets(transaction: Transaction, purchaseId: string): Promise<TicketDetails[]> {
+    return this.findTicketDetails(transaction, eq(tickets.purchaseId, purchaseId));
+  }
+
   findTicketsByIds(transaction: Transaction, ticketIds: string[]): Promise<TicketDetails[]> {
     return this.findTicketDetails(transaction, inArray(tickets.id, ticketIds));
   }

@@ -51,6 +51,11 @@ export const tickets = pgTable(
   (table) => [
     index().on(table.ownerId),
     index().on(table.purchaseId),
+    // Deleting an unsold section checks this foreign key once per seat.
+    index().on(table.seatId),
+    index('tickets_admitted_index')
+      .on(table.ticketTypeId)
+      .where(sql`${table.state} = 'used'`),
     uniqueIndex('tickets_one_per_seat_index')
       .on(table.seatId)
       .where(sql`${table.state} <> 'void'`),

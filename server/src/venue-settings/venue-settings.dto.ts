@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createTextSchema } from '../common/schemas.js';
 
 export const venueSettingsSchema = z
   .object({
@@ -14,3 +15,48 @@ export const venueSettingsSchema = z
     gamblingHelplinePhone: z.string().nullable(),
   })
   .meta({ id: 'VenueSettings' });
+
+export const settingsIdSchema = z.literal('venue');
+
+export const staffVenueSettingsSchema = venueSettingsSchema
+  .extend({ id: settingsIdSchema })
+  .meta({ id: 'StaffVenueSettings' });
+
+const nameSchema = createTextSchema(1, 80);
+const minimumAgeSchema = z.int().min(16).max(25);
+const phoneSchema = z
+  .string()
+  .trim()
+  .regex(/^\+?[\d ().-]{2,23}\d$/, 'must be a phone number, in digits');
+
+function isTimeZone(name: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+export const venueSettingsChangesSchema = z
+  .object({
+    name: nameSchema,
+    timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone such as America/New_York'),
+    taxRateBasisPoints: z.int().min(0).max(5000),
+    alcoholMinimumAge: minimumAgeSchema,
+    emergencyPhone: phoneSchema,
+    flagshipRaceName: nameSchema.nullable(),
+    wagerPartnerName: nameSchema.nullable(),
+    wagerUrlTemplate: createTextSchema(1, 500)
+      .pipe(z.url({ protocol: /^https?$/, error: 'must be a web address' }))
+      .nullable(),
+    wagerMinimumAge: minimumAgeSchema,
+    gamblingHelplinePhone: phoneSchema.nullable(),
+  })
+  .refine(({ wagerPartnerName, wagerUrlTemplate }) => wagerPartnerName || !wagerUrlTemplate, {
+    path: ['wagerPartnerName'],
+    error: 'required when the partner has an address',
+  })
+  .meta({ id: 'VenueSettingsChanges' });
+
+export type StaffVenueSettings = z.infer<typeof staffVenueSettingsSchema>;
+export type VenueSettingsChanges = z.infer<typeof venueSettingsChangesSchema>;

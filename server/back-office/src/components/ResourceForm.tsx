@@ -44,7 +44,7 @@ export function ResourceForm({
       {isSaved && deleteWarning && (
         <DeleteWithConfirmButton
           label={deleteLabel}
-          content={deleteWarning}
+          confirmContent={deleteWarning}
           redirect={deleteRedirect}
           confirmColor="warning"
           mutationMode="pessimistic"

@@ -1,0 +1,69 @@
+import { createEntryCode } from '../../src/tickets/entry-code.js';
+import { createTicketType } from '../factories/events.js';
+import { createTicket, createTickets, scanEntryCode, startCheckout } from '../factories/tickets.js';
+import { createStaffMember, createVisitor } from '../factories/users.js';
+import { guestApi } from '../support/api.js';
+import { runJobs } from '../support/jobs.js';
+import { clock } from '../support/test-server.js';
+
+const admin = await createStaffMember('admin');
+
+function refundPurchase(purchaseId: string) {
+  return admin.api
+    .post(`/staff/purchases/${purchaseId}/refund`)
+    .send({ reason: 'Racing was cancelled.' });
+}
+
+it('finds purchases by buyer email', async () => {
+  const owner = await createVisitor();
+  const { purchaseId } = await createTicket({ owner });
+  await createTicket();
+
+  const response = await admin.api.get('/staff/purchases').query({ search: owner.email });
+
+  expect(response.body).toMatchObject({ total: 1, items: [{ id: purchaseId }] });
+});
+
+it('omits entry secrets from a purchase', async () => {
+  const { purchaseId, entrySecret } = await createTicket();
+
+  const response = await admin.api.get(`/staff/purchases/${purchaseId}`).expect(200);
+
+  expect(response.text).not.toContain(entrySecret);
+});
+
+it('voids the tickets of a refunded purchase', async () => {
+  const ticket = await createTicket();
+
+  await refundPurchase(ticket.purchaseId).expect(200);
+
+  const scan = await scanEntryCode(createEntryCode(ticket, clock.getTime()), ticket.eventId);
+  expect(scan.body.result).toBe('void');
+});
+
+it('returns the seats to sale once when a refund is repeated', async () => {
+  const [ticket] = await createTickets(2);
+
+  await Promise.all([
+    refundPurchase(ticket.purchaseId).expect(200),
+    refundPurchase(ticket.purchaseId).expect(200),
+  ]);
+
+  expect((await guestApi.get(`/events/${ticket.eventId}`)).body.ticketTypes[0].remaining).toBe(10);
+});
+
+it('reports a refund as settled only after the gateway confirms it', async () => {
+  const { purchaseId } = await createTicket();
+
+  const before = await refundPurchase(purchaseId);
+  await runJobs();
+  const after = await admin.api.get(`/staff/purchases/${purchaseId}`);
+
+  expect([before.body.isSettled, after.body.isSettled]).toEqual([false, true]);
+});
+
+it('refuses to refund a pending purchase', async () => {
+  const { body } = await startCheckout(await createVisitor(), await createTicketType());
+
+  expect((await refundPurchase(body.purchase.id)).body.code).toBe('not_paid');
+});

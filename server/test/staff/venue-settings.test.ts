@@ -1,0 +1,32 @@
+import { createStaffMember } from '../factories/users.js';
+import { guestApi } from '../support/api.js';
+
+const admin = await createStaffMember('admin');
+
+async function updateSettings(changes: object) {
+  const { body } = await admin.api.get('/staff/settings/venue').expect(200);
+  return admin.api.put('/staff/settings/venue').send({ ...body, ...changes });
+}
+
+it.each([
+  ['timeZone', { timeZone: 'Kentucky' }],
+  ['taxRateBasisPoints', { taxRateBasisPoints: -1 }],
+  ['emergencyPhone', { emergencyPhone: 'ask a steward' }],
+  ['wagerUrlTemplate', { wagerPartnerName: 'Furlong', wagerUrlTemplate: 'javascript:void(0)' }],
+  ['wagerPartnerName', { wagerUrlTemplate: 'https://partner.example' }],
+])('rejects an invalid %s', async (fieldName, changes) => {
+  expect((await updateSettings(changes)).body.detail).toMatch(`${fieldName}: `);
+});
+
+it('publishes changed settings to guests, with URL placeholders intact', async () => {
+  const changes = {
+    name: 'Cedar Park',
+    timeZone: 'America/Chicago',
+    wagerPartnerName: 'Furlong',
+    wagerUrlTemplate: 'https://partner.example/{date}/{race}',
+  };
+
+  await updateSettings(changes);
+
+  expect((await guestApi.get('/venue/settings')).body).toMatchObject(changes);
+});
