@@ -3,6 +3,7 @@ import { kitchenSection } from './kitchen/kitchenSection';
 import type { Section } from './layout/section';
 import { menuItemsSection, standsSection } from './menus/menuSections';
 import { articlesSection } from './news/articlesSection';
+import { racingSections } from './racing/racingSections';
 import { requestsSection } from './requests/requestsSection';
 import { staffSection } from './staff/staffSection';
 
@@ -11,6 +12,7 @@ const SECTIONS: Section[] = [
   kitchenSection,
   requestsSection,
   articlesSection,
+  ...racingSections,
   menuItemsSection,
   standsSection,
   staffSection,

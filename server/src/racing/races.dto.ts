@@ -8,20 +8,18 @@ export const raceDateSchema = z.iso
 
 export const raceCardQuerySchema = z.object({ date: raceDateSchema.optional() });
 
-export const raceSummarySchema = z
-  .object({
-    id: idSchema,
-    date: z.iso.date(),
-    number: z.int(),
-    postTime: timestampSchema,
-    name: z.string(),
-    distance: z.string(),
-    surface: z.string(),
-    trackCondition: z.string(),
-    purseDollars: z.int().nullable(),
-    status: z.enum(raceStatusEnum.enumValues),
-  })
-  .meta({ id: 'RaceSummary' });
+export const raceSummarySchema = z.object({
+  id: idSchema,
+  date: z.iso.date(),
+  number: z.int(),
+  postTime: timestampSchema,
+  name: z.string(),
+  distance: z.string(),
+  surface: z.string(),
+  trackCondition: z.string(),
+  purseDollars: z.int().nullable(),
+  status: z.enum(raceStatusEnum.enumValues),
+});
 
 export const entrySchema = z
   .object({

@@ -18,7 +18,7 @@ export function rethrowAsConflict(error: unknown): never {
   const cause = error instanceof DrizzleQueryError ? error.cause : undefined;
   if (!(cause instanceof DatabaseError)) throw error;
   if (cause.code === FOREIGN_KEY_VIOLATION) {
-    throw new ConflictProblem('reference_conflict', 'The horse or picture no longer exists.');
+    throw new ConflictProblem('reference_conflict', 'The horse was deleted or entered meanwhile.');
   }
   const detail = CONFLICT_DETAILS[cause.constraint ?? ''];
   throw detail ? new ConflictProblem('duplicate', detail) : error;

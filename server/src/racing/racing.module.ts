@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module.js';
 import { HorsesController } from './horses.controller.js';
 import { HorsesRepository } from './horses.repository.js';
 import { HorsesService } from './horses.service.js';
@@ -22,6 +23,7 @@ import { StaffRacesRepository } from './staff-races.repository.js';
 import { StaffRacesService } from './staff-races.service.js';
 
 @Module({
+  imports: [MediaModule],
   controllers: [
     HorsesController,
     RacesController,

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { StaffList, StaffListQuery } from '../common/staff-list.js';
 import { Database } from '../database/database.js';
 import { ConflictProblem, NotFoundProblem } from '../http/problem.js';
+import { MediaService } from '../media/media.service.js';
 import { HorsesRepository } from './horses.repository.js';
 import type { Horse } from './horses.table.js';
 import { rethrowAsConflict } from './racing-constraints.js';
@@ -12,6 +13,7 @@ export class StaffHorsesService {
   constructor(
     private readonly database: Database,
     private readonly repository: HorsesRepository,
+    private readonly media: MediaService,
   ) {}
 
   listHorses(query: StaffListQuery): Promise<StaffList<Horse>> {
@@ -24,13 +26,15 @@ export class StaffHorsesService {
     return horse;
   }
 
-  createHorse(idempotencyKey: string, request: HorseRequest): Promise<Horse> {
+  async createHorse(idempotencyKey: string, request: HorseRequest): Promise<Horse> {
+    await this.media.assertMediaKind('photoId', request.photoId, 'image');
     return this.repository
       .insertHorse(this.database, { ...request, idempotencyKey })
       .catch(rethrowAsConflict);
   }
 
   async updateHorse(horseId: string, request: HorseRequest): Promise<Horse> {
+    await this.media.assertMediaKind('photoId', request.photoId, 'image');
     await this.repository.updateHorse(this.database, horseId, request).catch(rethrowAsConflict);
     return this.getHorse(horseId);
   }
