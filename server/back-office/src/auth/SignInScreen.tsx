@@ -34,7 +34,7 @@ export function SignInScreen(): ReactElement {
         gridTemplate: { xs: '32dvh 1fr / 1fr', md: '1fr / 1fr 460px' },
       }}
     >
-      <Box sx={{ background: `center / cover url(${posterUrl})` }} />
+      <Box sx={{ background: `92% center / cover url(${posterUrl})` }} />
       <Stack
         component="main"
         spacing={4}

@@ -1,8 +1,10 @@
 import { Box, Drawer, IconButton, type Theme, useMediaQuery } from '@mui/material';
 import { Menu } from 'lucide-react';
-import { type ReactElement, type ReactNode, Suspense, useState } from 'react';
-import { Loading, TitlePortal } from 'react-admin';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { TitlePortal } from 'react-admin';
+import { BackButton } from './BackButton';
 import { DisconnectedBanner } from './DisconnectedBanner';
+import { ScreenBoundary } from './ScreenBoundary';
 import { SideMenu } from './SideMenu';
 
 const MENU_WIDTH = 240;
@@ -14,7 +16,7 @@ export function AppLayout({ children }: { children: ReactNode }): ReactElement {
   const closeMenu = (): void => setIsMenuOpen(false);
 
   return (
-    <Suspense fallback={<Loading />}>
+    <ScreenBoundary>
       <Box sx={{ display: 'flex', minHeight: '100dvh' }}>
         <Drawer
           variant={isWide ? 'permanent' : 'temporary'}
@@ -39,16 +41,17 @@ export function AppLayout({ children }: { children: ReactNode }): ReactElement {
                 <Menu size={20} />
               </IconButton>
             )}
+            <BackButton />
             <TitlePortal variant="h1" sx={{ whiteSpace: 'normal', overflowWrap: 'anywhere' }} />
           </Box>
           <Box
             component="main"
             sx={{ flex: 1, display: 'flex', flexDirection: 'column', px: 3, pb: 3 }}
           >
-            {children}
+            <ScreenBoundary>{children}</ScreenBoundary>
           </Box>
         </Box>
       </Box>
-    </Suspense>
+    </ScreenBoundary>
   );
 }

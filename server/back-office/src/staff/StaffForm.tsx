@@ -7,8 +7,10 @@ import {
   TextInput,
   useRecordContext,
 } from 'react-admin';
+import { useWatch } from 'react-hook-form';
 import type { StaffMember } from '../api/types';
 import { ROLE_LABELS } from '../auth/roles';
+import { PoiInput } from '../components/PoiInput';
 import { InputRow, ResourceCreate, ResourceEdit, ResourceForm } from '../components/ResourceForm';
 
 const ROLE_CHOICES = Object.entries(ROLE_LABELS).map(([id, name]) => ({ id, name }));
@@ -53,6 +55,22 @@ function StaffForm(): ReactElement {
         validate={required()}
         helperText="An admin can do everything"
       />
+      <StandAssignmentInput />
     </ResourceForm>
+  );
+}
+
+function StandAssignmentInput(): ReactElement | null {
+  const roles = useWatch<StaffMember, 'staffRoles'>({ name: 'staffRoles' });
+  if (!roles?.includes('concessions')) return null;
+  return (
+    <PoiInput
+      source="staffStandPoiId"
+      label="Stand"
+      poiType="concession"
+      emptyText="None"
+      helperText="The kitchen board that they work"
+      sx={{ maxWidth: 400 }}
+    />
   );
 }

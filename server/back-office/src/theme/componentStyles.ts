@@ -30,6 +30,7 @@ const inputStyles: RaThemeOptions['components'] = {
       },
     },
   },
+  MuiSelect: { defaultProps: { displayEmpty: true } },
   MuiFormHelperText: { styleOverrides: { root: { marginInline: 2 } } },
   RaCheckboxGroupInput: {
     styleOverrides: { root: { '& .RaCheckboxGroupInput-label': { transform: 'none' } } },
@@ -70,6 +71,7 @@ const pageStyles: RaThemeOptions['components'] = {
       },
     },
   },
+  RaConfirm: { styleOverrides: { root: { '& .MuiButton-startIcon': { display: 'none' } } } },
   RaButton: { defaultProps: { size: 'medium' } },
   RaNotification: { defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } } },
 };
