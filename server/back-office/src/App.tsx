@@ -7,6 +7,7 @@ import { authProvider } from './auth/authProvider';
 import { SignInScreen } from './auth/SignInScreen';
 import { AppLayout } from './layout/AppLayout';
 import { LandingScreen } from './layout/LandingScreen';
+import { NotFoundScreen } from './layout/NotFoundScreen';
 import { getAllowedSections } from './sections';
 import { i18nProvider } from './theme/i18nProvider';
 import { theme } from './theme/theme';
@@ -29,6 +30,8 @@ export function App(): ReactElement {
       layout={AppLayout}
       loginPage={SignInScreen}
       dashboard={LandingScreen}
+      catchAll={NotFoundScreen}
+      title="Back office"
       requireAuth
       disableTelemetry
     >

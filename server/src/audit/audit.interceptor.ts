@@ -9,7 +9,7 @@ import { from, lastValueFrom, type Observable } from 'rxjs';
 import type { AuthenticatedRequest } from '../auth/current-user.decorator.js';
 import { poiIdSchema } from '../common/schemas.js';
 import { AuditService } from './audit.service.js';
-import { describeRoute, pickAuditValues } from './describe-change.js';
+import { describeRoute } from './describe-change.js';
 import { IS_AUDIT_SKIPPED } from './skip-audit.decorator.js';
 
 const READ_METHODS = ['GET', 'HEAD'];
@@ -39,8 +39,7 @@ export class AuditInterceptor implements NestInterceptor {
       ...describeRoute(request.method, route),
       actorEmail: request.user.email,
       recordId: poiIdSchema.safeParse(firstParameter).data ?? null,
-      values: pickAuditValues(request.body),
     };
-    return from(this.audit.recordChange(change, () => lastValueFrom(next.handle())));
+    return from(this.audit.recordChange(change, request.body, () => lastValueFrom(next.handle())));
   }
 }

@@ -7,7 +7,7 @@ import { VenueSettingsService } from '../venue-settings/venue-settings.service.j
 import type { AuditEntryResponse } from './audit.dto.js';
 import { AuditRepository } from './audit.repository.js';
 import type { NewAuditEntry } from './audit.table.js';
-import { describeRecord } from './describe-change.js';
+import { describeRecord, pickAuditValues } from './describe-change.js';
 
 @Injectable()
 export class AuditService {
@@ -20,11 +20,13 @@ export class AuditService {
 
   /** Writes the entry before applyChange runs, so that a crash leaves no change unrecorded. */
   async recordChange(
-    change: Omit<NewAuditEntry, 'createdAt'>,
+    change: Omit<NewAuditEntry, 'values' | 'createdAt'>,
+    body: unknown,
     applyChange: () => Promise<unknown>,
   ): Promise<unknown> {
     const entry = await this.repository.insertEntry(this.database, {
       ...change,
+      values: pickAuditValues(body),
       createdAt: this.clock.getTime(),
     });
     const response = await applyChange().catch(async (error: unknown) => {
@@ -35,6 +37,7 @@ export class AuditService {
     await this.repository.updateEntry(this.database, entry.id, {
       recordId: entry.recordId ?? id,
       recordName: name ?? null,
+      values: pickAuditValues(body, response),
     });
     return response;
   }

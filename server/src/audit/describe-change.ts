@@ -29,9 +29,11 @@ export function describeRoute(
   return { resource, action: verbs.join('-') || (ACTION_BY_METHOD[method] ?? 'update') };
 }
 
-export function pickAuditValues(body: unknown): AuditValues {
-  const entries = Object.entries(body instanceof Object ? body : {}).flatMap(([name, value]) => {
-    const result = valueSchema.safeParse(value);
+/** The fields of `body`, each with its saved value where `response` has one. */
+export function pickAuditValues(body: unknown, response?: unknown): AuditValues {
+  const savedValues = new Map(getEntries(response));
+  const entries = getEntries(body).flatMap(([name, value]) => {
+    const result = valueSchema.safeParse(savedValues.get(name) ?? value);
     return result.success && /^\w{1,40}$/.test(name) ? [[name, result.data] as const] : [];
   });
   return Object.fromEntries(entries.slice(0, MAX_VALUE_COUNT));
@@ -40,4 +42,8 @@ export function pickAuditValues(body: unknown): AuditValues {
 export function describeRecord(response: unknown): { id?: string; name?: string } {
   const { id, name, title, displayName } = recordSchema.safeParse(response).data ?? {};
   return { id, name: name ?? title ?? displayName };
+}
+
+function getEntries(value: unknown): [string, unknown][] {
+  return value instanceof Object ? Object.entries(value).filter(([name]) => name !== 'id') : [];
 }

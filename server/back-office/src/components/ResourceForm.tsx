@@ -15,13 +15,24 @@ import {
 
 const pageStyle = { maxWidth: 860 };
 
+// A refetched record resets the form, which would discard what was typed.
+const EDIT_QUERY_OPTIONS = { refetchOnWindowFocus: false, refetchOnReconnect: false };
+
 export function ResourceCreate(props: CreateProps): ReactElement {
   return <Create redirect="list" sx={pageStyle} {...props} />;
 }
 
 /** Pessimistic, because react-admin's default shows a save seconds before it sends it. */
 export function ResourceEdit(props: EditProps): ReactElement {
-  return <Edit mutationMode="pessimistic" actions={false} sx={pageStyle} {...props} />;
+  return (
+    <Edit
+      queryOptions={EDIT_QUERY_OPTIONS}
+      mutationMode="pessimistic"
+      actions={false}
+      sx={pageStyle}
+      {...props}
+    />
+  );
 }
 
 interface ResourceFormProps extends SimpleFormProps {

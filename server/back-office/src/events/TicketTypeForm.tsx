@@ -120,12 +120,14 @@ function LayoutInput({ occupiedCount }: { occupiedCount: number }): ReactElement
           source="name"
           label="Row"
           validate={[required(), maxLength(10)]}
+          helperText={false}
           sx={{ maxWidth: 140 }}
         />
         <NumberInput
           source="seatCount"
           label="Seats"
           validate={[required(), minValue(1), maxValue(500)]}
+          helperText={false}
           sx={{ maxWidth: 140 }}
         />
       </SimpleFormIterator>

@@ -6,7 +6,10 @@ const labelStyle = { fontSize: 13, lineHeight: '18px', fontWeight: 500, marginBo
 const inputStyles: RaThemeOptions['components'] = {
   MuiTextField: { defaultProps: { variant: 'outlined', margin: 'dense', fullWidth: true } },
   MuiFormControl: { defaultProps: { variant: 'outlined', margin: 'dense', fullWidth: true } },
-  MuiAutocomplete: { defaultProps: { fullWidth: true } },
+  MuiAutocomplete: {
+    defaultProps: { fullWidth: true },
+    styleOverrides: { inputRoot: { paddingBlock: 4 } },
+  },
   MuiFormLabel: { styleOverrides: { root: labelStyle } },
   // Labels sit above their input, as in the app.
   MuiInputLabel: {
@@ -32,6 +35,21 @@ const inputStyles: RaThemeOptions['components'] = {
   },
   MuiSelect: { defaultProps: { displayEmpty: true } },
   MuiFormHelperText: { styleOverrides: { root: { marginInline: 2 } } },
+  RaArrayInput: {
+    styleOverrides: {
+      root: { '& .RaArrayInput-label': { left: 0, fontSize: 15, fontWeight: 600 } },
+    },
+  },
+  // A tablet has no hover, so a row's buttons are always visible.
+  RaSimpleFormIterator: {
+    styleOverrides: {
+      root: {
+        '& .RaSimpleFormIterator-line': { border: 0, marginBottom: 0 },
+        '& .RaSimpleFormIterator-action': { visibility: 'visible', marginTop: 32 },
+        '& .RaSimpleFormIterator-action button': { width: 44, height: 44 },
+      },
+    },
+  },
   RaCheckboxGroupInput: {
     styleOverrides: { root: { '& .RaCheckboxGroupInput-label': { transform: 'none' } } },
   },
@@ -73,7 +91,12 @@ const pageStyles: RaThemeOptions['components'] = {
   },
   RaConfirm: { styleOverrides: { root: { '& .MuiButton-startIcon': { display: 'none' } } } },
   RaButton: { defaultProps: { size: 'medium' } },
-  RaNotification: { defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } } },
+  RaNotification: {
+    styleOverrides: {
+      root: { '& .RaNotification-success': { backgroundColor: colors.textPrimary } },
+    },
+    defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } },
+  },
 };
 
 export const componentStyles: RaThemeOptions['components'] = {
@@ -103,6 +126,9 @@ export const componentStyles: RaThemeOptions['components'] = {
     },
   },
   MuiCardContent: { styleOverrides: { root: { padding: '16px 24px' } } },
+  MuiToggleButton: {
+    styleOverrides: { root: { borderColor: colors.strongBorder, color: colors.textSecondary } },
+  },
   MuiChip: { styleOverrides: { root: { fontWeight: 600 }, sizeSmall: { paddingInline: 2 } } },
   MuiDialog: { styleOverrides: { paper: { borderRadius: 20, padding: 8 } } },
   MuiAlert: {
@@ -119,7 +145,14 @@ export const componentStyles: RaThemeOptions['components'] = {
     },
   },
   MuiSnackbarContent: {
-    styleOverrides: { root: { borderRadius: 14, fontSize: 15, fontWeight: 500 } },
+    styleOverrides: {
+      root: {
+        borderRadius: 14,
+        fontSize: 15,
+        fontWeight: 500,
+        backgroundColor: colors.textPrimary,
+      },
+    },
   },
   MuiTableCell: {
     styleOverrides: {

@@ -11,7 +11,6 @@ const messages = {
       ...ra.message,
       delete_title: 'Remove %{recordRepresentation}?',
       invalid_form: 'Not saved. Check the fields marked in red.',
-      not_found: 'This page does not exist, or your role does not include it.',
     },
     notification: {
       ...ra.notification,
