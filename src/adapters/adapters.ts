@@ -1,0 +1,22 @@
+import type { Browser } from './browser';
+import type { Crypto } from './crypto';
+import type { Display } from './display';
+import type { Haptics } from './haptics';
+import type { Network } from './network';
+import type { PaymentSheet, PurchaseClient } from './paymentSheet';
+import type { SecureStorage } from './secureStorage';
+import type { KeyValueStorage } from './storage';
+
+/** Everything that an entry point hands to <App>. */
+export interface Adapters {
+  apiUrl: string;
+  requestTimeoutMs: number;
+  browser: Browser;
+  createPaymentSheet: (purchases: PurchaseClient) => PaymentSheet;
+  crypto: Crypto;
+  display: Display;
+  haptics: Haptics;
+  network: Network;
+  secureStorage: SecureStorage;
+  storage: KeyValueStorage;
+}

@@ -1,0 +1,25 @@
+import { REQUEST_TIMEOUT_MS } from '@/constants/time';
+import type { Adapters } from './adapters';
+import { expoBrowser } from './browser';
+import { expoCrypto } from './crypto';
+import { expoDisplay } from './display';
+import { expoHaptics } from './haptics';
+import { createNetInfoNetwork } from './network';
+import { createWalletPaymentSheet } from './paymentSheet';
+import { expoSecureStorage } from './secureStorage';
+import { asyncStorage } from './storage';
+
+export function createDeviceAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl,
+    requestTimeoutMs: REQUEST_TIMEOUT_MS,
+    browser: expoBrowser,
+    createPaymentSheet: (purchases) => createWalletPaymentSheet(expoBrowser, purchases),
+    crypto: expoCrypto,
+    display: expoDisplay,
+    haptics: expoHaptics,
+    network: createNetInfoNetwork(apiUrl),
+    secureStorage: expoSecureStorage,
+    storage: asyncStorage,
+  };
+}
