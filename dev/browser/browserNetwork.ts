@@ -1,0 +1,10 @@
+import type { Network } from '@/adapters/network';
+
+export const browserNetwork: Network = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+    return () => controller.abort();
+  },
+};

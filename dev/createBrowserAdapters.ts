@@ -1,0 +1,27 @@
+import type { Adapters } from '@/adapters/adapters';
+import { expoBrowser } from '@/adapters/browser';
+import { expoCrypto } from '@/adapters/crypto';
+import { asyncStorage } from '@/adapters/storage';
+import { REQUEST_TIMEOUT_MS } from '@/constants/time';
+import { getDevApiUrl } from './apiUrl';
+import { browserNetwork } from './browser/browserNetwork';
+import { browserSecureStorage } from './browser/browserSecureStorage';
+import { createStandInPaymentSheet } from './payment/createStandInPaymentSheet';
+
+function doNothing(): void {}
+
+export function createBrowserAdapters(): Adapters {
+  return {
+    // The end-to-end tests set dev.apiUrl, because their server runs on a free port.
+    apiUrl: localStorage.getItem('dev.apiUrl') ?? getDevApiUrl(location.hostname),
+    requestTimeoutMs: REQUEST_TIMEOUT_MS,
+    browser: expoBrowser,
+    createPaymentSheet: createStandInPaymentSheet,
+    crypto: expoCrypto,
+    display: { maximizeBrightness: () => doNothing, keepAwake: () => doNothing },
+    haptics: { signalSelection: doNothing, signalSuccess: doNothing, signalError: doNothing },
+    network: browserNetwork,
+    secureStorage: browserSecureStorage,
+    storage: asyncStorage,
+  };
+}

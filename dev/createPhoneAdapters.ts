@@ -1,0 +1,14 @@
+import Constants from 'expo-constants';
+import type { Adapters } from '@/adapters/adapters';
+import { createDeviceAdapters } from '@/adapters/createDeviceAdapters';
+import { getDevApiUrl } from './apiUrl';
+import { createStandInPaymentSheet } from './payment/createStandInPaymentSheet';
+
+/** The production adapters, except for what needs an outside account. */
+export function createPhoneAdapters(): Adapters {
+  const hostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  return {
+    ...createDeviceAdapters(getDevApiUrl(hostname)),
+    createPaymentSheet: createStandInPaymentSheet,
+  };
+}

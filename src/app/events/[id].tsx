@@ -1,0 +1,30 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EventDetail } from '@/components/events/EventDetail';
+import { QueryPlaceholder } from '@/components/ui/QueryBoundary';
+import { Screen } from '@/components/ui/Screen';
+import { CardListSkeleton } from '@/components/ui/Skeleton';
+import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
+import { useEventQuery } from '@/hooks/events/useEventQueries';
+
+export default function EventScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const eventQuery = useEventQuery(id);
+  if (!eventQuery.data) {
+    return (
+      <Screen title="Event">
+        <QueryPlaceholder
+          query={eventQuery}
+          skeleton={<CardListSkeleton count={1} picture="top" />}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <EventDetail
+      event={eventQuery.data}
+      banner={<StaleDataBanner query={eventQuery} />}
+      onRefresh={eventQuery.refetch}
+    />
+  );
+}

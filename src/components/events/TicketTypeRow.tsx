@@ -1,0 +1,55 @@
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { SelectableRow } from '@/components/ui/SelectableRow';
+import { isAvailable } from '@/domain/events';
+import { formatShortMoney } from '@/domain/money';
+import { joinFacts } from '@/domain/text';
+import type { TicketType } from '@/types/events';
+
+const LOW_STOCK_COUNT = 10;
+
+interface TicketTypeRowProps {
+  ticketType: TicketType;
+  isOnSale: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TicketTypeRow({
+  ticketType,
+  isOnSale,
+  ...rowProps
+}: TicketTypeRowProps): ReactElement {
+  const { name, description, isAccessible, priceCents, remaining } = ticketType;
+  const isBuyable = isOnSale && isAvailable(ticketType);
+  const isLowStock = isBuyable && remaining <= LOW_STOCK_COUNT;
+  const stockText = isLowStock
+    ? `Only ${remaining} left`
+    : `${remaining.toLocaleString('en-US')} left`;
+
+  return (
+    <SelectableRow {...rowProps} isDisabled={!isBuyable}>
+      <View className="flex-1 items-start">
+        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="label" color={isLowStock ? 'warning' : 'secondary'}>
+          {joinFacts(description, isBuyable && stockText)}
+        </AppText>
+        {isAccessible && (
+          <View className="mt-1.5 max-w-full">
+            <Badge tone="brand" icon={Accessibility} label="Wheelchair and companion" />
+          </View>
+        )}
+      </View>
+      {isAvailable(ticketType) ? (
+        <AppText variant="headline" isTabular>
+          {formatShortMoney(priceCents)}
+        </AppText>
+      ) : (
+        <Badge tone="danger" label="Sold out" />
+      )}
+    </SelectableRow>
+  );
+}

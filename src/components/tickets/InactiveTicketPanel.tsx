@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SuccessHeading } from '@/components/ui/SuccessHeading';
+import type { TicketStatus } from '@/domain/tickets';
+import { formatTime } from '@/domain/venueTime';
+import type { Ticket } from '@/types/tickets';
+
+interface InactiveTicketPanelProps {
+  ticket: Ticket;
+  status: Exclude<TicketStatus, 'active'>;
+}
+
+/** Stands where the entry code would be, and says why there is none. */
+export function InactiveTicketPanel({ ticket, status }: InactiveTicketPanelProps): ReactElement {
+  switch (status) {
+    case 'used':
+      return (
+        <SuccessHeading
+          title="Admitted"
+          message={ticket.admittedAt ? `Scanned at ${formatTime(ticket.admittedAt)}` : 'Scanned'}
+        />
+      );
+    case 'transfer_pending':
+      return (
+        <EmptyState
+          illustration="envelope"
+          title="Transfer pending"
+          message="The entry code comes back if the transfer is cancelled or expires."
+        />
+      );
+    case 'void':
+      return (
+        <EmptyState
+          illustration="receipt"
+          title="Refunded"
+          message="This ticket no longer admits anyone."
+        />
+      );
+    case 'ended':
+      return (
+        <EmptyState
+          illustration="checkeredFlag"
+          title="This event has ended"
+          message="The ticket was not used."
+        />
+      );
+  }
+}

@@ -1,0 +1,33 @@
+import { type ReactElement, useState } from 'react';
+import { Screen } from '@/components/ui/Screen';
+import { hasEventEnded } from '@/domain/events';
+import { getTicketStatus } from '@/domain/tickets';
+import { useScannableDisplay } from '@/hooks/tickets/useScannableDisplay';
+import { useNow } from '@/hooks/useNow';
+import type { Ticket } from '@/types/tickets';
+import { TicketActions } from './TicketActions';
+import { TicketPager } from './TicketPager';
+
+interface TicketDetailProps {
+  /** The visitor's tickets for one event. */
+  tickets: Ticket[];
+  initialTicketId: string;
+}
+
+export function TicketDetail({ tickets, initialTicketId }: TicketDetailProps): ReactElement {
+  const nowMs = useNow();
+  const [pageIndex, setPageIndex] = useState(tickets.findIndex(({ id }) => id === initialTicketId));
+  const ticketIndex = Math.min(pageIndex, tickets.length - 1);
+  const ticket = tickets[ticketIndex];
+  useScannableDisplay(tickets.some((each) => getTicketStatus(each, nowMs) === 'active'));
+
+  const hasSeat = ticket && ticket.state !== 'void' && !hasEventEnded(ticket.event, nowMs);
+  return (
+    <Screen
+      title={tickets.length > 1 ? `Ticket ${ticketIndex + 1} of ${tickets.length}` : 'Ticket'}
+      actions={hasSeat && <TicketActions ticket={ticket} />}
+    >
+      <TicketPager tickets={tickets} pageIndex={ticketIndex} onPageChange={setPageIndex} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { colors, type Tone, tones } from '@/constants/tokens';
+import { AppText } from './AppText';
+
+interface NoticeProps {
+  message: string;
+  tone: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline message. A screen reader announces one whose tone is danger. */
+export function Notice({ message, tone, icon: Icon = Info, action }: NoticeProps): ReactElement {
+  const { text, fill } = tones[tone];
+  useEffect(() => {
+    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
+  return (
+    <View
+      style={{ backgroundColor: colors[fill] }}
+      className="min-h-11 flex-row items-center gap-2.5 rounded-input px-3.5"
+    >
+      <Icon size={16} color={colors[text]} />
+      <AppText variant="label" color={text} className="flex-1 py-2.5">
+        {message}
+      </AppText>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => action.onPress()}
+          className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
+        >
+          <AppText variant="labelStrong" color={text} className="underline">
+            {action.label}
+          </AppText>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useGoBack } from '@/hooks/useGoBack';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** The root of a tab has a large title and no back button. */
+  isTab?: boolean;
+  headerRight?: ReactNode;
+  /** Replaces going back in history. */
+  onBack?: () => void;
+}
+
+export function ScreenHeader({
+  title,
+  isTab,
+  headerRight,
+  onBack,
+}: ScreenHeaderProps): ReactElement {
+  return (
+    <View className={`min-h-[52px] flex-row items-center gap-2 pr-5 ${isTab ? 'pl-5' : 'pl-4'}`}>
+      {!isTab && <BackButton onBack={onBack} />}
+      <AppText role="heading" variant={isTab ? 'display' : 'title'} className="flex-1">
+        {title}
+      </AppText>
+      {headerRight}
+    </View>
+  );
+}
+
+interface BackButtonProps {
+  onBack?: () => void;
+  isFloating?: boolean;
+}
+
+export function BackButton({ onBack, isFloating }: BackButtonProps): ReactElement {
+  const goBack = useGoBack();
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label="Back"
+      onPress={onBack ?? goBack}
+      isFloating={isFloating}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '@/constants/tokens';
+
+// Clears the raised disc of the tab bar.
+const BOTTOM_PADDING = 32;
+
+interface ScrollContentProps extends Pick<ScrollViewProps, 'onScroll'> {
+  children: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** False when a tab bar or an action bar below already clears the home indicator. */
+  hasBottomInset: boolean;
+}
+
+export function ScrollContent({
+  children,
+  onRefresh,
+  onScroll,
+  hasBottomInset,
+}: ScrollContentProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refresh(): void {
+    setIsRefreshing(true);
+    void onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
+      scrollEventThrottle={32}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingBottom: BOTTOM_PADDING + (hasBottomInset ? bottom : 0),
+      }}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            tintColor={colors.brand}
+            colors={[colors.brand]}
+          />
+        )
+      }
+    >
+      {children}
+    </ScrollView>
+  );
+}
