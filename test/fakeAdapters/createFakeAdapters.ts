@@ -1,0 +1,25 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { Adapters } from '@/adapters/adapters';
+import type { PaymentSheet } from '@/adapters/paymentSheet';
+import { REQUEST_TIMEOUT_MS } from '@/constants/time';
+import type { Digest } from '@/domain/hmac';
+import { FakeNetwork } from './FakeNetwork';
+import { MemoryStorage } from './MemoryStorage';
+
+export const digestSha256: Digest = async (message) =>
+  new Uint8Array(createHash('sha256').update(message).digest());
+
+export function createFakeAdapters(apiUrl: string, paymentSheet: PaymentSheet) {
+  return {
+    apiUrl,
+    requestTimeoutMs: REQUEST_TIMEOUT_MS,
+    browser: { openPage: jest.fn(async () => {}), openSession: jest.fn(async () => null) },
+    createPaymentSheet: () => paymentSheet,
+    crypto: { digestSha256, createUuid: randomUUID },
+    display: { maximizeBrightness: jest.fn(() => jest.fn()), keepAwake: jest.fn(() => jest.fn()) },
+    haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn(), signalError: jest.fn() },
+    network: new FakeNetwork(),
+    secureStorage: new MemoryStorage(),
+    storage: new MemoryStorage(),
+  } satisfies Adapters;
+}

@@ -1,0 +1,20 @@
+import { createSession } from '../factories/account';
+import { createEvent, createPurchase, createTicketCheckout } from '../factories/events';
+import { createVenueSettings } from '../factories/venueSettings';
+import type { FixedResponses } from './FakeApi';
+
+export function createDefaultResponses(): FixedResponses {
+  return {
+    'DELETE /auth/session': undefined,
+    'GET /events': { items: [createEvent()] },
+    'GET /events/{id}': createEvent(),
+    'GET /health/live': undefined,
+    'GET /tickets': { items: [] },
+    'GET /venue/settings': createVenueSettings(),
+    'POST /auth/code': { challengeId: 'challenge-1', codeLength: 6 },
+    'POST /auth/verify': createSession(),
+    'POST /purchases': createTicketCheckout(),
+    'POST /purchases/{id}/cancel': createPurchase({ state: 'failed', failureReason: 'cancelled' }),
+    'POST /purchases/{id}/confirm': createPurchase({ state: 'paid' }),
+  };
+}
