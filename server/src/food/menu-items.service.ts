@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { StaffList } from '../common/staff-list.js';
 import { Database } from '../database/database.js';
 import { InvalidRequestProblem, NotFoundProblem } from '../http/problem.js';
-import { MediaRepository } from '../media/media.repository.js';
+import { MediaService } from '../media/media.service.js';
 import type { User } from '../users/users.table.js';
 import type { AvailabilityInput, MenuItemInput, MenuItemQuery } from './menu-items.dto.js';
 import { MenuItemsRepository } from './menu-items.repository.js';
@@ -16,7 +16,7 @@ export class MenuItemsService {
     private readonly database: Database,
     private readonly menuItems: MenuItemsRepository,
     private readonly stands: StandsRepository,
-    private readonly media: MediaRepository,
+    private readonly media: MediaService,
   ) {}
 
   listItems(staffMember: User, query: MenuItemQuery): Promise<StaffList<MenuItem>> {
@@ -31,7 +31,11 @@ export class MenuItemsService {
     return item;
   }
 
-  async createItem(staffMember: User, idempotencyKey: string, input: MenuItemInput): Promise<MenuItem> {
+  async createItem(
+    staffMember: User,
+    idempotencyKey: string,
+    input: MenuItemInput,
+  ): Promise<MenuItem> {
     await this.validateReferences(staffMember, input);
     return this.menuItems.insertItem(this.database, { ...input, idempotencyKey });
   }
@@ -42,7 +46,11 @@ export class MenuItemsService {
     return this.menuItems.updateItem(this.database, itemId, input);
   }
 
-  async setAvailability(staffMember: User, itemId: string, input: AvailabilityInput): Promise<MenuItem> {
+  async setAvailability(
+    staffMember: User,
+    itemId: string,
+    input: AvailabilityInput,
+  ): Promise<MenuItem> {
     await this.getItem(staffMember, itemId);
     return this.menuItems.updateItem(this.database, itemId, input);
   }
@@ -60,10 +68,6 @@ export class MenuItemsService {
       throw new InvalidRequestProblem(`standPoiId: no concession POI has the id ${standPoiId}`);
     }
     assertStandAccess(staffMember, standPoiId);
-    if (!imageId) return;
-    const image = await this.media.findPublicMetadata(this.database, imageId);
-    if (!image?.contentType.startsWith('image/')) {
-      throw new InvalidRequestProblem(`imageId: no uploaded image has the id ${imageId}`);
-    }
+    await this.media.assertPublicImage(imageId);
   }
 }

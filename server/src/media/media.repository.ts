@@ -28,13 +28,6 @@ export class MediaRepository {
     return id;
   }
 
-  findPublicMetadata(
-    transaction: Transaction,
-    mediaId: string,
-  ): Promise<MediaMetadata | undefined> {
-    return this.findMetadata(transaction, mediaId, null);
-  }
-
   /** A null `ownerId` finds public media only. */
   async findMetadata(
     transaction: Transaction,

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { StaffList, StaffListQuery } from '../common/staff-list.js';
 import { Database } from '../database/database.js';
 import { InvalidRequestProblem, NotFoundProblem } from '../http/problem.js';
-import { MediaRepository } from '../media/media.repository.js';
+import { MediaService } from '../media/media.service.js';
 import type { Poi } from './pois.table.js';
 import type {
   StaffLandmark,
@@ -21,7 +21,7 @@ export class StaffVenueService {
   constructor(
     private readonly database: Database,
     private readonly repository: StaffVenueRepository,
-    private readonly media: MediaRepository,
+    private readonly media: MediaService,
     private readonly venue: VenueService,
   ) {}
 
@@ -72,10 +72,7 @@ export class StaffVenueService {
   }
 
   async updateLandmark(poiId: string, update: StaffLandmarkUpdate): Promise<StaffLandmark> {
-    const image = await this.media.findPublicMetadata(this.database, update.imageId);
-    if (!image?.contentType.startsWith('image/')) {
-      throw new InvalidRequestProblem('imageId: must be the id of an uploaded image');
-    }
+    await this.media.assertPublicImage(update.imageId);
     await this.repository.updateLandmark(this.database, poiId, update);
     this.venue.clearCache();
     return this.getLandmark(poiId);

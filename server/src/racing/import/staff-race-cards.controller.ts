@@ -1,4 +1,5 @@
 import { Body, Controller, Post } from '@nestjs/common';
+import { SkipAudit } from '../../audit/skip-audit.decorator.js';
 import { Access } from '../../auth/access.decorator.js';
 import { RespondsWith } from '../../http/responds-with.decorator.js';
 import { RaceCardImportService } from './race-card-import.service.js';
@@ -15,6 +16,7 @@ export class StaffRaceCardsController {
 
   @Post('preview')
   @Access('editor')
+  @SkipAudit()
   @RespondsWith(raceCardPreviewSchema)
   previewRaceCard(
     @Body({ schema: raceCardRequestSchema }) body: RaceCardRequest,
