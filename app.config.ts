@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#2563EB';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.homestretch.visitor';
+// Transfer links are served by the API, under /accept/.
+const API_URL = process.env.EXPO_PUBLIC_API_URL;
+const LINK_HOSTS = API_URL ? [new URL(API_URL).hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Homestretch',
@@ -14,6 +17,7 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: LINK_HOSTS.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -22,6 +26,13 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    intentFilters: LINK_HOSTS.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/accept/' },
+    })),
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
@@ -30,7 +41,18 @@ const config: ExpoConfig = {
       'android.permission.WRITE_SETTINGS',
     ],
   },
+  extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
   plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'The camera scans ticket transfer codes and takes photos for your reports.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
     'expo-router',
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -5,6 +5,8 @@ import { asyncStorage } from '@/adapters/storage';
 import { REQUEST_TIMEOUT_MS } from '@/constants/time';
 import { getDevApiUrl } from './apiUrl';
 import { browserNetwork } from './browser/browserNetwork';
+import { browserNotifications } from './browser/browserNotifications';
+import { browserQrScanner } from './browser/browserQrScanner';
 import { browserSecureStorage } from './browser/browserSecureStorage';
 import { createStandInPaymentSheet } from './payment/createStandInPaymentSheet';
 
@@ -21,6 +23,8 @@ export function createBrowserAdapters(): Adapters {
     display: { maximizeBrightness: () => doNothing, keepAwake: () => doNothing },
     haptics: { signalSelection: doNothing, signalSuccess: doNothing, signalError: doNothing },
     network: browserNetwork,
+    notifications: browserNotifications,
+    qrScanner: browserQrScanner,
     secureStorage: browserSecureStorage,
     storage: asyncStorage,
   };

@@ -3,12 +3,15 @@ import type { Adapters } from '@/adapters/adapters';
 import { createDeviceAdapters } from '@/adapters/createDeviceAdapters';
 import { getDevApiUrl } from './apiUrl';
 import { createStandInPaymentSheet } from './payment/createStandInPaymentSheet';
+import { getStandInPushToken } from './standInPushToken';
 
 /** The production adapters, except for what needs an outside account. */
 export function createPhoneAdapters(): Adapters {
   const hostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  const adapters = createDeviceAdapters(getDevApiUrl(hostname));
   return {
-    ...createDeviceAdapters(getDevApiUrl(hostname)),
+    ...adapters,
     createPaymentSheet: createStandInPaymentSheet,
+    notifications: { ...adapters.notifications, getPushToken: getStandInPushToken },
   };
 }

@@ -3,7 +3,9 @@ import type { Crypto } from './crypto';
 import type { Display } from './display';
 import type { Haptics } from './haptics';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { PaymentSheet, PurchaseClient } from './paymentSheet';
+import type { QrScanner } from './qrScanner';
 import type { SecureStorage } from './secureStorage';
 import type { KeyValueStorage } from './storage';
 
@@ -17,6 +19,8 @@ export interface Adapters {
   display: Display;
   haptics: Haptics;
   network: Network;
+  notifications: Notifications;
+  qrScanner: QrScanner;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
 }

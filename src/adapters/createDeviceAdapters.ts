@@ -5,7 +5,9 @@ import { expoCrypto } from './crypto';
 import { expoDisplay } from './display';
 import { expoHaptics } from './haptics';
 import { createNetInfoNetwork } from './network';
+import { createExpoNotifications } from './notifications';
 import { createWalletPaymentSheet } from './paymentSheet';
+import { expoQrScanner } from './qrScanner';
 import { expoSecureStorage } from './secureStorage';
 import { asyncStorage } from './storage';
 
@@ -19,6 +21,8 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     display: expoDisplay,
     haptics: expoHaptics,
     network: createNetInfoNetwork(apiUrl),
+    notifications: createExpoNotifications(),
+    qrScanner: expoQrScanner,
     secureStorage: expoSecureStorage,
     storage: asyncStorage,
   };

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
+import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { colors } from '@/constants/tokens';
@@ -24,6 +25,7 @@ export default function RootLayout(): ReactElement {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="(auth)/sign-in" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
+      <NotificationHost />
       <ToastHost />
     </>
   );

@@ -1,10 +1,12 @@
 import type { Adapters } from '@/adapters/adapters';
 import { createClockStore } from './clockStore';
+import { createNotificationPrimerStore } from './notificationPrimerStore';
 import { createSessionStore } from './sessionStore';
 import { createToastStore } from './toastStore';
 
 export interface Stores {
   clockStore: ReturnType<typeof createClockStore>;
+  notificationPrimerStore: ReturnType<typeof createNotificationPrimerStore>;
   sessionStore: ReturnType<typeof createSessionStore>;
   toastStore: ReturnType<typeof createToastStore>;
 }
@@ -12,6 +14,7 @@ export interface Stores {
 export function createStores(adapters: Adapters): Stores {
   return {
     clockStore: createClockStore(adapters.storage),
+    notificationPrimerStore: createNotificationPrimerStore(),
     sessionStore: createSessionStore(adapters.storage),
     toastStore: createToastStore(),
   };

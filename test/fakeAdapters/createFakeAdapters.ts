@@ -4,6 +4,8 @@ import type { PaymentSheet } from '@/adapters/paymentSheet';
 import { REQUEST_TIMEOUT_MS } from '@/constants/time';
 import type { Digest } from '@/domain/hmac';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeNotifications } from './FakeNotifications';
+import { FakeQrScanner } from './FakeQrScanner';
 import { MemoryStorage } from './MemoryStorage';
 
 export const digestSha256: Digest = async (message) =>
@@ -19,6 +21,8 @@ export function createFakeAdapters(apiUrl: string, paymentSheet: PaymentSheet) {
     display: { maximizeBrightness: jest.fn(() => jest.fn()), keepAwake: jest.fn(() => jest.fn()) },
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn(), signalError: jest.fn() },
     network: new FakeNetwork(),
+    notifications: new FakeNotifications(),
+    qrScanner: new FakeQrScanner(),
     secureStorage: new MemoryStorage(),
     storage: new MemoryStorage(),
   } satisfies Adapters;

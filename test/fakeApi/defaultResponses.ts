@@ -6,15 +6,20 @@ import type { FixedResponses } from './FakeApi';
 export function createDefaultResponses(): FixedResponses {
   return {
     'DELETE /auth/session': undefined,
+    'DELETE /notifications/push-token': undefined,
     'GET /events': { items: [createEvent()] },
     'GET /events/{id}': createEvent(),
     'GET /health/live': undefined,
+    'GET /notifications': { items: [] },
     'GET /tickets': { items: [] },
+    'GET /transfers': { items: [] },
     'GET /venue/settings': createVenueSettings(),
     'POST /auth/code': { challengeId: 'challenge-1', codeLength: 6 },
     'POST /auth/verify': createSession(),
+    'POST /notifications/read': undefined,
     'POST /purchases': createTicketCheckout(),
     'POST /purchases/{id}/cancel': createPurchase({ state: 'failed', failureReason: 'cancelled' }),
     'POST /purchases/{id}/confirm': createPurchase({ state: 'paid' }),
+    'PUT /notifications/push-token': undefined,
   };
 }

@@ -1,0 +1,14 @@
+import type { PermissionResponse } from 'expo';
+
+/** `undetermined`: the system prompt can be shown. `denied`: only Settings can grant it. */
+export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
+
+export interface PermissionSource {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+}
+
+export function toPermissionStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}

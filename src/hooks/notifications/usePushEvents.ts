@@ -1,0 +1,38 @@
+import { useRouter } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { z } from 'zod';
+import { useRefreshAccountQuery } from '@/hooks/account/useAccountQuery';
+import { useAdapters } from '@/hooks/useDependencies';
+import { useMarkRead } from './useInbox';
+
+const pushDataSchema = z.object({
+  notificationId: z.string(),
+  // The router would hand any other address to the system browser.
+  path: z.string().regex(/^\/\w/),
+});
+
+/** A push refreshes the account's data, and a tap on one opens its screen. */
+export function usePushEvents(): void {
+  const { notifications } = useAdapters();
+  const router = useRouter();
+  const refreshAccountData = useRefreshAccountQuery([]);
+  const markRead = useMarkRead();
+
+  const handleReceive = useEffectEvent(() => void refreshAccountData());
+  const handleOpen = useEffectEvent((data: unknown) => {
+    const push = pushDataSchema.safeParse(data).data;
+    if (!push) return;
+    router.navigate(push.path);
+    markRead([push.notificationId]);
+    void refreshAccountData();
+  });
+
+  useEffect(
+    () =>
+      notifications.subscribe({
+        onReceive: () => handleReceive(),
+        onOpen: (data) => handleOpen(data),
+      }),
+    [notifications],
+  );
+}
