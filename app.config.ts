@@ -5,6 +5,7 @@ const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.homestretch.visitor';
 // Transfer links are served by the API, under /accept/.
 const API_URL = process.env.EXPO_PUBLIC_API_URL;
 const LINK_HOSTS = API_URL ? [new URL(API_URL).hostname] : [];
+const { GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_MAPS_IOS_API_KEY } = process.env;
 
 const config: ExpoConfig = {
   name: 'Homestretch',
@@ -41,8 +42,31 @@ const config: ExpoConfig = {
       'android.permission.WRITE_SETTINGS',
     ],
   },
-  extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
+  extra: {
+    eas: { projectId: process.env.EXPO_PROJECT_ID },
+    hasGoogleMapsKey: {
+      android: Boolean(GOOGLE_MAPS_ANDROID_API_KEY),
+      ios: Boolean(GOOGLE_MAPS_IOS_API_KEY),
+    },
+  },
   plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Homestretch uses your location to guide you to your seat, the nearest restroom and your car.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
     [
       'expo-camera',
       {

@@ -1,9 +1,11 @@
 import type { Adapters } from '@/adapters/adapters';
 import { expoBrowser } from '@/adapters/browser';
 import { expoCrypto } from '@/adapters/crypto';
+import { SvgMapRenderer } from '@/adapters/map/SvgMapRenderer';
 import { asyncStorage } from '@/adapters/storage';
 import { REQUEST_TIMEOUT_MS } from '@/constants/time';
 import { getDevApiUrl } from './apiUrl';
+import { createBrowserLocation } from './browser/browserLocation';
 import { browserNetwork } from './browser/browserNetwork';
 import { browserNotifications } from './browser/browserNotifications';
 import { browserQrScanner } from './browser/browserQrScanner';
@@ -22,6 +24,9 @@ export function createBrowserAdapters(): Adapters {
     crypto: expoCrypto,
     display: { maximizeBrightness: () => doNothing, keepAwake: () => doNothing },
     haptics: { signalSelection: doNothing, signalSuccess: doNothing, signalError: doNothing },
+    locale: { getMeasurementSystem: () => (navigator.language === 'en-US' ? 'us' : 'metric') },
+    location: createBrowserLocation(),
+    mapRenderers: { OnlineRenderer: null, OfflineRenderer: SvgMapRenderer },
     network: browserNetwork,
     notifications: browserNotifications,
     qrScanner: browserQrScanner,

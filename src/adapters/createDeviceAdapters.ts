@@ -4,6 +4,9 @@ import { expoBrowser } from './browser';
 import { expoCrypto } from './crypto';
 import { expoDisplay } from './display';
 import { expoHaptics } from './haptics';
+import { expoLocale } from './locale';
+import { expoLocation } from './location';
+import { createMapRenderers } from './map/createMapRenderers';
 import { createNetInfoNetwork } from './network';
 import { createExpoNotifications } from './notifications';
 import { createWalletPaymentSheet } from './paymentSheet';
@@ -20,6 +23,9 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     crypto: expoCrypto,
     display: expoDisplay,
     haptics: expoHaptics,
+    locale: expoLocale,
+    location: expoLocation,
+    mapRenderers: createMapRenderers(),
     network: createNetInfoNetwork(apiUrl),
     notifications: createExpoNotifications(),
     qrScanner: expoQrScanner,

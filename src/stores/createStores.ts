@@ -1,22 +1,34 @@
 import type { Adapters } from '@/adapters/adapters';
+import { createCarPinStore } from './carPinStore';
 import { createClockStore } from './clockStore';
 import { createNotificationPrimerStore } from './notificationPrimerStore';
+import { createPositionStore } from './positionStore';
 import { createSessionStore } from './sessionStore';
 import { createToastStore } from './toastStore';
+import { createTourStore } from './tourStore';
+import { createWalkingStore } from './walkingStore';
 
 export interface Stores {
+  carPinStore: ReturnType<typeof createCarPinStore>;
   clockStore: ReturnType<typeof createClockStore>;
   notificationPrimerStore: ReturnType<typeof createNotificationPrimerStore>;
+  positionStore: ReturnType<typeof createPositionStore>;
   sessionStore: ReturnType<typeof createSessionStore>;
   toastStore: ReturnType<typeof createToastStore>;
+  tourStore: ReturnType<typeof createTourStore>;
+  walkingStore: ReturnType<typeof createWalkingStore>;
 }
 
 export function createStores(adapters: Adapters): Stores {
   return {
+    carPinStore: createCarPinStore(adapters.storage),
     clockStore: createClockStore(adapters.storage),
     notificationPrimerStore: createNotificationPrimerStore(),
+    positionStore: createPositionStore(adapters.location),
     sessionStore: createSessionStore(adapters.storage),
     toastStore: createToastStore(),
+    tourStore: createTourStore(adapters.storage),
+    walkingStore: createWalkingStore(adapters.storage),
   };
 }
 

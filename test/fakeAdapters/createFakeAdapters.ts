@@ -1,8 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { Adapters } from '@/adapters/adapters';
+import { SvgMapRenderer } from '@/adapters/map/SvgMapRenderer';
 import type { PaymentSheet } from '@/adapters/paymentSheet';
 import { REQUEST_TIMEOUT_MS } from '@/constants/time';
 import type { Digest } from '@/domain/hmac';
+import { FakeLocation } from './FakeLocation';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
 import { FakeQrScanner } from './FakeQrScanner';
@@ -20,6 +22,9 @@ export function createFakeAdapters(apiUrl: string, paymentSheet: PaymentSheet) {
     crypto: { digestSha256, createUuid: randomUUID },
     display: { maximizeBrightness: jest.fn(() => jest.fn()), keepAwake: jest.fn(() => jest.fn()) },
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn(), signalError: jest.fn() },
+    locale: { getMeasurementSystem: () => 'metric' as const },
+    location: new FakeLocation(),
+    mapRenderers: { OnlineRenderer: null, OfflineRenderer: SvgMapRenderer },
     network: new FakeNetwork(),
     notifications: new FakeNotifications(),
     qrScanner: new FakeQrScanner(),

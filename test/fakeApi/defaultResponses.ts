@@ -1,5 +1,6 @@
 import { createSession } from '../factories/account';
 import { createEvent, createPurchase, createTicketCheckout } from '../factories/events';
+import { createVenueStatus } from '../factories/venue';
 import { createVenueSettings } from '../factories/venueSettings';
 import type { FixedResponses } from './FakeApi';
 
@@ -7,13 +8,16 @@ export function createDefaultResponses(): FixedResponses {
   return {
     'DELETE /auth/session': undefined,
     'DELETE /notifications/push-token': undefined,
+    'GET /car-pin': { pin: null, changedAt: null },
     'GET /events': { items: [createEvent()] },
     'GET /events/{id}': createEvent(),
     'GET /health/live': undefined,
     'GET /notifications': { items: [] },
     'GET /tickets': { items: [] },
     'GET /transfers': { items: [] },
+    'GET /tour/visits': { items: [] },
     'GET /venue/settings': createVenueSettings(),
+    'GET /venue/status': createVenueStatus(),
     'POST /auth/code': { challengeId: 'challenge-1', codeLength: 6 },
     'POST /auth/verify': createSession(),
     'POST /notifications/read': undefined,

@@ -3,7 +3,13 @@ export { buildGraph, type RoutingGraph } from './graph';
 export { getGuidance, getPointAlongRoute, type Guidance } from './guidance';
 export { findNearest, rankByWalk, type NearestResult, type RankedPoi } from './nearest';
 export { planRoute, type RouteResult } from './planRoute';
-export { describePosition, getMetersFromVenue, isAccuracyPoor, isFarFromVenue } from './position';
+export {
+  describePosition,
+  FAR_FROM_VENUE_METERS,
+  getMetersFromVenue,
+  isAccuracyPoor,
+  isFarFromVenue,
+} from './position';
 export {
   confirmLevelChange,
   INITIAL_PROGRESS,

@@ -1,0 +1,112 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { type Camera, type MapStyleElement, PROVIDER_GOOGLE } from 'react-native-maps';
+import {
+  createCamera,
+  fromGoogleZoom,
+  getVisibleCenter,
+  MAX_METERS_PER_POINT,
+  MIN_METERS_PER_POINT,
+  toGoogleZoom,
+} from '@/domain/map/camera';
+import { fromCoordinate, toCoordinate } from './googleCoordinates';
+import { GoogleLabel, GoogleMarker, GooglePosition } from './GoogleMarkers';
+import { GoogleBaseLayer, GoogleLines } from './GoogleShapes';
+import { CAMERA_ANIMATION_MS, type MapRendererProps } from './mapRenderers';
+
+// The venue's own markers replace Google's.
+const MAP_STYLE: MapStyleElement[] = [
+  { featureType: 'poi', stylers: [{ visibility: 'off' }] },
+  { featureType: 'transit', stylers: [{ visibility: 'off' }] },
+];
+const ROUTE_Z_INDEX = 100_000;
+
+export function GoogleMapRenderer({
+  scene,
+  annotations,
+  camera,
+  insets,
+  onCameraChange,
+  onPress,
+  onLoad,
+}: MapRendererProps & { onLoad: () => void }): ReactElement {
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  // Google's camera is centered on the area inside mapPadding.
+  const { lat, lng } = getVisibleCenter(camera, insets);
+  const zoom = toGoogleZoom(camera.metersPerPoint, lat);
+  const [initialCamera] = useState(() => createGoogleCamera(lat, lng, zoom));
+  const venueLat = scene.base.bounds.southWest.lat;
+
+  useEffect(() => {
+    if (!isReady) return;
+    mapRef.current?.animateCamera(createGoogleCamera(lat, lng, zoom), {
+      duration: CAMERA_ANIMATION_MS,
+    });
+  }, [isReady, lat, lng, zoom]);
+
+  async function reportCamera(): Promise<void> {
+    // getCamera rejects when the map has unmounted since the gesture.
+    const googleCamera = await mapRef.current?.getCamera().catch(() => undefined);
+    if (googleCamera?.zoom === undefined) return;
+    const center = fromCoordinate(googleCamera.center);
+    onCameraChange(createCamera(center, fromGoogleZoom(googleCamera.zoom, center.lat), insets));
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialCamera={initialCamera}
+      // Keeps Google's logo uncovered, as its terms require. Android crashes on it before onMapReady.
+      mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
+      paddingAdjustmentBehavior="never"
+      customMapStyle={MAP_STYLE}
+      userInterfaceStyle="light"
+      minZoomLevel={toGoogleZoom(MAX_METERS_PER_POINT, venueLat)}
+      maxZoomLevel={toGoogleZoom(MIN_METERS_PER_POINT, venueLat)}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsBuildings={false}
+      showsIndoors={false}
+      onMapReady={() => setIsReady(true)}
+      onMapLoaded={onLoad}
+      onRegionChangeStart={(_region, { isGesture }) => {
+        if (isGesture) onCameraChange(camera);
+      }}
+      onRegionChangeComplete={(_region, { isGesture }) => {
+        if (isGesture) void reportCamera();
+      }}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') onPress(fromCoordinate(nativeEvent.coordinate));
+      }}
+    >
+      {/* Android ignores a polygon's zIndex and stacks by insertion, so a new level remounts all. */}
+      <GoogleBaseLayer
+        key={scene.base.level}
+        base={scene.base}
+        metersPerPoint={camera.metersPerPoint}
+      />
+      <GoogleLines
+        lines={scene.routeLines}
+        metersPerPoint={camera.metersPerPoint}
+        zIndex={ROUTE_Z_INDEX}
+      />
+      {annotations.labels.map((label) => (
+        <GoogleLabel key={`${label.id}:${label.text}`} label={label} onPress={onPress} />
+      ))}
+      {annotations.markers.map((marker) => (
+        // Android reads a marker's zIndex only when it is created.
+        <GoogleMarker key={`${marker.id}:${marker.size}`} marker={marker} onPress={onPress} />
+      ))}
+      {scene.position && <GooglePosition position={scene.position} onPress={onPress} />}
+    </MapView>
+  );
+}
+
+function createGoogleCamera(lat: number, lng: number, zoom: number): Camera {
+  return { center: toCoordinate({ lat, lng }), zoom, heading: 0, pitch: 0 };
+}

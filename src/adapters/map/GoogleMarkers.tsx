@@ -1,0 +1,90 @@
+import { type ReactElement, useRef } from 'react';
+import { View } from 'react-native';
+import { Circle, type MapMarker, Marker } from 'react-native-maps';
+import { MAP_COLORS } from '@/constants/mapStyle';
+import { MARKER_IMAGES } from '@/constants/markerImages.generated';
+import type { LabelAnnotation, MarkerAnnotation } from '@/domain/map/annotations';
+import type { ScenePosition } from '@/domain/map/scene';
+import { toCoordinate } from './googleCoordinates';
+import { getLabelBoxWidth, MapLabelText } from './MapLabelText';
+import type { MapRendererProps } from './mapRenderers';
+import { getMarkerImage } from './markerImages';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const Z_INDEXES = { label: 1, dot: 2, regular: 3, large: 4, position: 5 };
+// Shapes are ordered apart from markers. This lies between the base layer and the route.
+const ACCURACY_Z_INDEX = 99_999;
+
+// A marker takes a tap away from the map, so each passes it on at its own coordinate.
+type PressProps = Pick<MapRendererProps, 'onPress'>;
+
+export function GoogleMarker({
+  marker,
+  onPress,
+}: PressProps & { marker: MarkerAnnotation }): ReactElement {
+  return (
+    <Marker
+      coordinate={toCoordinate(marker)}
+      icon={getMarkerImage(marker)}
+      anchor={CENTER_ANCHOR}
+      zIndex={Z_INDEXES[marker.size]}
+      tracksViewChanges={false}
+      onPress={() => onPress(marker)}
+    />
+  );
+}
+
+export function GoogleLabel({
+  label,
+  onPress,
+}: PressProps & { label: LabelAnnotation }): ReactElement {
+  const markerRef = useRef<MapMarker>(null);
+  // An anchor must lie inside the view, so the view extends up to mirror the text's offset.
+  const height = label.height + 2 * label.offsetY;
+  return (
+    <Marker
+      ref={markerRef}
+      coordinate={toCoordinate(label)}
+      anchor={CENTER_ANCHOR}
+      zIndex={Z_INDEXES.label}
+      tracksViewChanges={false}
+      onPress={() => onPress(label)}
+    >
+      {/* Android sizes the bitmap from the first native child, and clips it if that is flattened. */}
+      <View
+        collapsable={false}
+        onLayout={() => markerRef.current?.redraw()}
+        style={{ width: getLabelBoxWidth(label), height, justifyContent: 'flex-end' }}
+      >
+        <MapLabelText label={label} />
+      </View>
+    </Marker>
+  );
+}
+
+export function GooglePosition({
+  position,
+  onPress,
+}: PressProps & { position: ScenePosition }): ReactElement {
+  return (
+    <>
+      {position.accuracyMeters !== null && (
+        <Circle
+          center={toCoordinate(position)}
+          radius={position.accuracyMeters}
+          fillColor={MAP_COLORS.accuracy}
+          strokeColor={MAP_COLORS.accuracy}
+          zIndex={ACCURACY_Z_INDEX}
+        />
+      )}
+      <Marker
+        coordinate={toCoordinate(position)}
+        icon={MARKER_IMAGES.position}
+        anchor={CENTER_ANCHOR}
+        zIndex={Z_INDEXES.position}
+        tracksViewChanges={false}
+        onPress={() => onPress(position)}
+      />
+    </>
+  );
+}
