@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+const CAMERA_PERMISSION =
+  'The camera scans ticket transfer codes and takes photos for your reports.';
 const BRAND_COLOR = '#2563EB';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.homestretch.visitor';
 // Transfer links are served by the API, under /accept/.
@@ -70,14 +72,21 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission:
-          'The camera scans ticket transfer codes and takes photos for your reports.',
+        cameraPermission: CAMERA_PERMISSION,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
     'expo-router',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        photosPermission: 'Homestretch adds the photo you choose to your report.',
+        microphonePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

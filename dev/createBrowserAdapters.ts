@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { expoBrowser } from '@/adapters/browser';
 import { expoCrypto } from '@/adapters/crypto';
 import { SvgMapRenderer } from '@/adapters/map/SvgMapRenderer';
+import { createExpoPhotoPicker } from '@/adapters/photoPicker';
 import { asyncStorage } from '@/adapters/storage';
 import { REQUEST_TIMEOUT_MS } from '@/constants/time';
 import { getDevApiUrl } from './apiUrl';
@@ -9,6 +10,7 @@ import { createBrowserLocation } from './browser/browserLocation';
 import { browserNetwork } from './browser/browserNetwork';
 import { browserNotifications } from './browser/browserNotifications';
 import { browserQrScanner } from './browser/browserQrScanner';
+import { browserPhotoFiles, getBlobByteLength } from './browser/browserPhotoFiles';
 import { browserSecureStorage } from './browser/browserSecureStorage';
 import { createStandInPaymentSheet } from './payment/createStandInPaymentSheet';
 
@@ -30,6 +32,8 @@ export function createBrowserAdapters(): Adapters {
     network: browserNetwork,
     notifications: browserNotifications,
     qrScanner: browserQrScanner,
+    photoFiles: browserPhotoFiles,
+    photoPicker: createExpoPhotoPicker(getBlobByteLength),
     secureStorage: browserSecureStorage,
     storage: asyncStorage,
   };

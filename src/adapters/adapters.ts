@@ -9,6 +9,8 @@ import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PaymentSheet, PurchaseClient } from './paymentSheet';
 import type { QrScanner } from './qrScanner';
+import type { PhotoFiles } from './photoFiles';
+import type { PhotoPicker } from './photoPicker';
 import type { SecureStorage } from './secureStorage';
 import type { KeyValueStorage } from './storage';
 
@@ -27,6 +29,8 @@ export interface Adapters {
   network: Network;
   notifications: Notifications;
   qrScanner: QrScanner;
+  photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
 }

@@ -11,6 +11,8 @@ import { createNetInfoNetwork } from './network';
 import { createExpoNotifications } from './notifications';
 import { createWalletPaymentSheet } from './paymentSheet';
 import { expoQrScanner } from './qrScanner';
+import { expoPhotoFiles, getFileByteLength } from './photoFiles';
+import { createExpoPhotoPicker } from './photoPicker';
 import { expoSecureStorage } from './secureStorage';
 import { asyncStorage } from './storage';
 
@@ -29,6 +31,8 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     network: createNetInfoNetwork(apiUrl),
     notifications: createExpoNotifications(),
     qrScanner: expoQrScanner,
+    photoFiles: expoPhotoFiles,
+    photoPicker: createExpoPhotoPicker(getFileByteLength),
     secureStorage: expoSecureStorage,
     storage: asyncStorage,
   };

@@ -8,6 +8,7 @@ export const ILLUSTRATIONS = {
   clapperBoard: require('../../assets/illustrations/clapper-board.webp'),
   classicalBuilding: require('../../assets/illustrations/classical-building.webp'),
   compass: require('../../assets/illustrations/compass.webp'),
+  droplets: require('../../assets/illustrations/droplets.webp'),
   envelope: require('../../assets/illustrations/envelope.webp'),
   horseFace: require('../../assets/illustrations/horse-face.webp'),
   horseRacing: require('../../assets/illustrations/horse-racing.webp'),
@@ -24,9 +25,11 @@ export const ILLUSTRATIONS = {
   satelliteAntenna: require('../../assets/illustrations/satellite-antenna.webp'),
   shoppingBags: require('../../assets/illustrations/shopping-bags.webp'),
   speechBalloon: require('../../assets/illustrations/speech-balloon.webp'),
+  sponge: require('../../assets/illustrations/sponge.webp'),
   ticket: require('../../assets/illustrations/ticket.webp'),
   trophy: require('../../assets/illustrations/trophy.webp'),
   warning: require('../../assets/illustrations/warning.webp'),
+  wheelchair: require('../../assets/illustrations/wheelchair.webp'),
 } satisfies Record<string, number>;
 
 export type IllustrationName = keyof typeof ILLUSTRATIONS;

@@ -3,6 +3,7 @@ import { createCarPinStore } from './carPinStore';
 import { createClockStore } from './clockStore';
 import { createNotificationPrimerStore } from './notificationPrimerStore';
 import { createPositionStore } from './positionStore';
+import { createRequestQueueStore } from './requestQueueStore';
 import { createSessionStore } from './sessionStore';
 import { createToastStore } from './toastStore';
 import { createTourStore } from './tourStore';
@@ -13,6 +14,7 @@ export interface Stores {
   clockStore: ReturnType<typeof createClockStore>;
   notificationPrimerStore: ReturnType<typeof createNotificationPrimerStore>;
   positionStore: ReturnType<typeof createPositionStore>;
+  requestQueueStore: ReturnType<typeof createRequestQueueStore>;
   sessionStore: ReturnType<typeof createSessionStore>;
   toastStore: ReturnType<typeof createToastStore>;
   tourStore: ReturnType<typeof createTourStore>;
@@ -25,6 +27,7 @@ export function createStores(adapters: Adapters): Stores {
     clockStore: createClockStore(adapters.storage),
     notificationPrimerStore: createNotificationPrimerStore(),
     positionStore: createPositionStore(adapters.location),
+    requestQueueStore: createRequestQueueStore(adapters.storage, adapters.photoFiles),
     sessionStore: createSessionStore(adapters.storage),
     toastStore: createToastStore(),
     tourStore: createTourStore(adapters.storage),

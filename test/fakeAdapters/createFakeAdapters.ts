@@ -8,6 +8,7 @@ import { FakeLocation } from './FakeLocation';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
 import { FakeQrScanner } from './FakeQrScanner';
+import { MemoryPhotoFiles } from './MemoryPhotoFiles';
 import { MemoryStorage } from './MemoryStorage';
 
 export const digestSha256: Digest = async (message) =>
@@ -28,6 +29,11 @@ export function createFakeAdapters(apiUrl: string, paymentSheet: PaymentSheet) {
     network: new FakeNetwork(),
     notifications: new FakeNotifications(),
     qrScanner: new FakeQrScanner(),
+    photoFiles: new MemoryPhotoFiles(),
+    photoPicker: {
+      requestCameraPermission: jest.fn(async () => true),
+      pickPhoto: jest.fn(async () => 'file:///cache/picked.jpg'),
+    },
     secureStorage: new MemoryStorage(),
     storage: new MemoryStorage(),
   } satisfies Adapters;

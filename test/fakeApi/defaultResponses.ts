@@ -13,6 +13,7 @@ export function createDefaultResponses(): FixedResponses {
     'GET /events/{id}': createEvent(),
     'GET /health/live': undefined,
     'GET /notifications': { items: [] },
+    'GET /requests': { items: [] },
     'GET /tickets': { items: [] },
     'GET /transfers': { items: [] },
     'GET /tour/visits': { items: [] },
