@@ -17,12 +17,17 @@ export function HomeLayout({ children }: { children: ReactNode }): ReactElement 
   return (
     <View className="flex-1 bg-canvas">
       {isFocused && <StatusBar style="light" />}
-      <View style={{ height: top }} className="bg-brandDeep" />
+      {/* Repeats the top of the hero, so that content scrolls under a legible status bar. */}
+      <View style={{ height: top }} className="overflow-hidden">
+        <View style={{ height: top + HERO_HEIGHT }}>
+          <BrandGradient />
+        </View>
+      </View>
       <ScrollContent
         hasBottomInset={false}
         onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       >
-        <View style={{ height: HERO_HEIGHT }} className="absolute inset-x-0 top-0">
+        <View style={{ top: -top, height: top + HERO_HEIGHT }} className="absolute inset-x-0">
           <BrandGradient />
         </View>
         <View className="gap-2.5 px-5">

@@ -13,7 +13,7 @@ interface Payment {
 
 /** Runs the pay sheet for a purchase of any kind. */
 export function usePayment(): Payment {
-  const { api, paymentSheet } = useDependencies();
+  const { api, paymentSheet, stores } = useDependencies();
   const showToast = useToast();
 
   async function abandonPurchase(purchase: Purchase): Promise<void> {
@@ -22,6 +22,8 @@ export function usePayment(): Payment {
   }
 
   async function payPurchase(purchase: Purchase): Promise<PaymentOutcome> {
+    // An earlier attempt's failure must not still show over this attempt's confirmation.
+    stores.toastStore.setState({ toast: null });
     if (purchase.state !== 'pending') return 'submitted';
     const result = await paymentSheet.pay(purchase.totalCents, purchase.id).catch(() => 'unknown');
     if (result === 'paid' || result === 'unknown') return 'submitted';

@@ -1,0 +1,59 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { createEvent } from '../factories/events';
+import { adapters, api, renderApp, restartApp, setOnline, waitUntilCached } from '../testPhone';
+
+describe('query states', () => {
+  it('shows a skeleton while the request is pending', async () => {
+    api.delay('GET /events');
+
+    await renderApp('/events');
+
+    expect(await screen.findByRole('progressbar')).toBeVisible();
+  });
+
+  it('offers a retry after the request timeout', async () => {
+    api.delay('GET /events');
+
+    await renderApp('/events', { ...adapters, requestTimeoutMs: 200 });
+
+    expect(await screen.findByText(/taking longer/)).toBeVisible();
+  });
+
+  it('loads the content on retry after a server error', async () => {
+    api.fail('GET /events');
+    await renderApp('/events');
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    api.respond('GET /events', { items: [createEvent()] });
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByText('From $68')).toBeVisible();
+  });
+
+  it('shows cached data and its age after an offline restart', async () => {
+    await renderApp('/events');
+    await waitUntilCached('Twilight Stakes');
+    setOnline(false);
+
+    await restartApp('/events');
+
+    expect(await screen.findByText('You’re offline. Updated just now.')).toBeVisible();
+    expect(screen.getByText('Twilight Stakes')).toBeVisible();
+  });
+
+  it('refetches when the connection returns', async () => {
+    setOnline(false);
+    await renderApp('/events');
+    await screen.findByText('You’re offline');
+
+    setOnline(true);
+
+    expect(await screen.findByText('From $68')).toBeVisible();
+  });
+
+  it('shows the not-found screen for an unknown route', async () => {
+    await renderApp('/no-such-screen');
+
+    expect(await screen.findByText('This link leads nowhere')).toBeVisible();
+  });
+});
