@@ -32,5 +32,6 @@ export default defineConfig({
       testMatch: '**/*.capture.ts',
       use: { timezoneId: 'America/New_York', viewport: SMALL_PHONE_VIEWPORT },
     },
+    { name: 'tablet', testMatch: '**/*.tablet.ts', use: { deviceScaleFactor: 1 } },
   ],
 });

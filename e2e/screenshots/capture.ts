@@ -8,7 +8,7 @@ export const SERVER_ERROR = { title: 'Error', status: 500, code: 'server_error',
 const WEB_ONLY_RULES = ['document-title', 'scrollable-region-focusable', 'aria-hidden-focus'];
 
 /** Saves output/screenshots/<project>/<name>.png, and checks the screen against WCAG 2.1 AA. */
-export async function captureScreen({ page }: Phone, name: string): Promise<void> {
+export async function captureScreen({ page }: Pick<Phone, 'page'>, name: string): Promise<void> {
   // Images load lazily, so one that is hidden or below the fold never completes.
   await page.waitForFunction(() =>
     Array.from(document.images).every(

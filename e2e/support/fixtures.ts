@@ -5,6 +5,7 @@ import { test as base, type Page } from '@playwright/test';
 import sirv from 'sirv';
 import { startServerProcess } from '../../scripts/serverProcess';
 import { Backend, type BackendAddresses } from './Backend';
+import { BackOffice, TABLET_VIEWPORT } from './BackOffice';
 import { PREVIEW_DIRECTORY } from './exportPreview';
 import { Phone } from './Phone';
 
@@ -19,6 +20,7 @@ interface TestFixtures {
   phone: Phone;
   /** Another visitor's phone, with its own storage. */
   secondPhone: Phone;
+  backOffice: BackOffice;
 }
 
 async function createPhone(page: Page, backend: Backend): Promise<Phone> {
@@ -57,6 +59,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
   baseURL: ({ previewUrl }, use) => use(previewUrl),
   phone: async ({ page, backend }, use) => use(await createPhone(page, backend)),
+  backOffice: async ({ browser, backend }, use) => {
+    const context = await browser.newContext({ viewport: TABLET_VIEWPORT });
+    await use(new BackOffice(await context.newPage(), backend));
+    await context.close();
+  },
   secondPhone: async ({ browser, backend }, use) => {
     const context = await browser.newContext();
     await use(await createPhone(await context.newPage(), backend));

@@ -24,7 +24,7 @@ export function EmptyState({
           display: 'flex',
           p: 3,
           borderRadius: '50%',
-          bgcolor: colors.brandTint,
+          bgcolor: colors.tint,
           color: 'primary.main',
         }}
       >

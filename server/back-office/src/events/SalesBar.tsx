@@ -19,7 +19,7 @@ export function SalesBar({
         aria-hidden
         variant="determinate"
         value={capacity && (100 * soldCount) / capacity}
-        sx={{ mt: 0.75, borderRadius: 1, bgcolor: colors.brandTintBorder }}
+        sx={{ mt: 0.75, borderRadius: 1, bgcolor: colors.tintBorder }}
       />
     </Box>
   );

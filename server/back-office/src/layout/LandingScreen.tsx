@@ -51,7 +51,7 @@ function SectionTile({ entry }: { entry: MenuEntry }): ReactElement {
             display: 'flex',
             p: 1.5,
             borderRadius: '14px',
-            bgcolor: colors.brandTint,
+            bgcolor: colors.tint,
             color: 'primary.main',
           }}
         >

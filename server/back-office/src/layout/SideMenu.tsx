@@ -20,8 +20,8 @@ const linkStyle = {
   fontSize: 15,
   fontWeight: 500,
   color: 'text.secondary',
-  '&:hover': { bgcolor: colors.mutedFill },
-  '&.active': { bgcolor: colors.brandTint, color: 'primary.main', fontWeight: 600 },
+  '&:hover': { bgcolor: colors.muted },
+  '&.active': { bgcolor: colors.tint, color: 'primary.main', fontWeight: 600 },
 };
 
 export function SideMenu({ onNavigate }: { onNavigate: () => void }): ReactElement {

@@ -12,7 +12,16 @@ import { StandInput } from './StandInput';
 
 type MenuItem = Schemas['StaffMenuItem'];
 
-const FILTERS = [<StandInput key="stand" source="standPoiId" label="Stand" emptyText="All stands" helperText={false} alwaysOn />];
+const FILTERS = [
+  <StandInput
+    key="stand"
+    source="standPoiId"
+    label="Stand"
+    emptyText="All stands"
+    helperText={false}
+    alwaysOn
+  />,
+];
 
 export function MenuItemList(): ReactElement {
   return (
@@ -26,7 +35,7 @@ export function MenuItemList(): ReactElement {
                 variant="rounded"
                 alt=""
                 src={imageId ? `/media/${imageId}` : undefined}
-                sx={{ bgcolor: colors.mutedFill, color: colors.textTertiary }}
+                sx={{ bgcolor: colors.muted, color: colors.tertiary }}
               >
                 <UtensilsCrossed size={18} />
               </Avatar>
@@ -37,12 +46,19 @@ export function MenuItemList(): ReactElement {
         <Column<MenuItem> label="Stand">
           <ReferenceField source="standPoiId" reference="stands" link={false} />
         </Column>
-        <Column<MenuItem> label="Price" align="right" render={({ priceCents }) => formatMoney(priceCents)} />
+        <Column<MenuItem>
+          label="Price"
+          align="right"
+          render={({ priceCents }) => formatMoney(priceCents)}
+        />
         <Column<MenuItem>
           label="Status"
           render={({ available, ageRestricted }) => (
             <Stack direction="row" spacing={1}>
-              <StatusChip label={available ? 'On sale' : 'Sold out'} tone={available ? 'success' : 'danger'} />
+              <StatusChip
+                label={available ? 'On sale' : 'Sold out'}
+                tone={available ? 'success' : 'danger'}
+              />
               {ageRestricted && <StatusChip label="ID needed" tone="warning" />}
             </Stack>
           )}

@@ -19,7 +19,7 @@ export function HorseList(): ReactElement {
                 variant="rounded"
                 alt=""
                 src={photoId ? `/media/${photoId}` : undefined}
-                sx={{ width: 56, bgcolor: colors.brandTint, color: 'primary.main' }}
+                sx={{ width: 56, bgcolor: colors.tint, color: 'primary.main' }}
               >
                 {name.charAt(0)}
               </Avatar>

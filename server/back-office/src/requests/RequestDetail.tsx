@@ -49,7 +49,7 @@ export function RequestDetail({ listedRequest, ...draftProps }: RequestDetailPro
               px: 2,
               py: 1.25,
               borderRadius: '16px 16px 4px 16px',
-              bgcolor: colors.brandTint,
+              bgcolor: colors.tint,
             }}
           >
             <Typography sx={{ whiteSpace: 'pre-wrap' }}>{text}</Typography>

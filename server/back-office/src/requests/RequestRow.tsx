@@ -26,7 +26,7 @@ export function RequestRow({ request, isSelected, onSelect }: RequestRowProps): 
         textAlign: 'left',
         borderTop: 1,
         borderColor: 'divider',
-        bgcolor: isSelected ? colors.brandTint : undefined,
+        bgcolor: isSelected ? colors.tint : undefined,
       }}
     >
       <CategoryIcon category={category} />

@@ -1,5 +1,5 @@
 import type { RaThemeOptions } from 'react-admin';
-import { colors, tones } from './tokens';
+import { colors, radii, shadows, tones } from './tokens';
 
 const labelStyle = { fontSize: 13, lineHeight: '18px', fontWeight: 500, marginBottom: 6 };
 
@@ -23,12 +23,12 @@ const inputStyles: RaThemeOptions['components'] = {
       root: { minHeight: 48, backgroundColor: colors.card },
       input: {
         '&:not(textarea)': { paddingBlock: 12 },
-        '&::placeholder': { color: colors.textTertiary, opacity: 1 },
+        '&::placeholder': { color: colors.tertiary, opacity: 1 },
       },
       notchedOutline: {
         top: 0,
         borderWidth: 1.5,
-        borderColor: colors.strongBorder,
+        borderColor: colors.borderStrong,
         legend: { display: 'none' },
       },
     },
@@ -93,7 +93,7 @@ const pageStyles: RaThemeOptions['components'] = {
   RaButton: { defaultProps: { size: 'medium' } },
   RaNotification: {
     styleOverrides: {
-      root: { '& .RaNotification-success': { backgroundColor: colors.textPrimary } },
+      root: { '& .RaNotification-success': { backgroundColor: colors.primary } },
     },
     defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } },
   },
@@ -109,7 +109,7 @@ export const componentStyles: RaThemeOptions['components'] = {
       root: {
         minHeight: 44,
         paddingInline: 16,
-        borderRadius: 14,
+        borderRadius: radii.button,
         fontSize: 15,
         whiteSpace: 'nowrap',
       },
@@ -119,18 +119,18 @@ export const componentStyles: RaThemeOptions['components'] = {
   MuiCard: {
     styleOverrides: {
       root: {
-        borderRadius: 16,
+        borderRadius: radii.card,
         border: `1px solid ${colors.divider}`,
-        boxShadow: '0 2px 12px rgb(15 23 42 / 4%)',
+        ...shadows.card,
       },
     },
   },
   MuiCardContent: { styleOverrides: { root: { padding: '16px 24px' } } },
   MuiToggleButton: {
-    styleOverrides: { root: { borderColor: colors.strongBorder, color: colors.textSecondary } },
+    styleOverrides: { root: { borderColor: colors.borderStrong, color: colors.secondary } },
   },
   MuiChip: { styleOverrides: { root: { fontWeight: 600 }, sizeSmall: { paddingInline: 2 } } },
-  MuiDialog: { styleOverrides: { paper: { borderRadius: 20, padding: 8 } } },
+  MuiDialog: { styleOverrides: { paper: { borderRadius: radii.sheet, padding: 8 } } },
   MuiAlert: {
     styleOverrides: {
       root: {
@@ -147,10 +147,10 @@ export const componentStyles: RaThemeOptions['components'] = {
   MuiSnackbarContent: {
     styleOverrides: {
       root: {
-        borderRadius: 14,
+        borderRadius: radii.button,
         fontSize: 15,
         fontWeight: 500,
-        backgroundColor: colors.textPrimary,
+        backgroundColor: colors.primary,
       },
     },
   },
@@ -162,7 +162,7 @@ export const componentStyles: RaThemeOptions['components'] = {
         fontWeight: 700,
         letterSpacing: 1.2,
         textTransform: 'uppercase',
-        color: colors.textTertiary,
+        color: colors.tertiary,
       },
     },
   },

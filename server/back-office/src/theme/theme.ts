@@ -1,6 +1,6 @@
 import type { RaThemeOptions } from 'react-admin';
 import { componentStyles } from './componentStyles';
-import { colors, tones } from './tokens';
+import { colors, radii, tones } from './tokens';
 
 function createTextStyle(
   fontSize: number,
@@ -18,10 +18,10 @@ export const theme: RaThemeOptions = {
     warning: { main: tones.warning.text },
     error: { main: tones.danger.text },
     background: { default: colors.canvas, paper: colors.card },
-    text: { primary: colors.textPrimary, secondary: colors.textSecondary },
+    text: { primary: colors.primary, secondary: colors.secondary },
     divider: colors.divider,
   },
-  shape: { borderRadius: 12 },
+  shape: { borderRadius: radii.input },
   typography: {
     fontFamily: "'Google Sans', system-ui, sans-serif",
     h1: createTextStyle(26, 32, 700),
@@ -33,7 +33,7 @@ export const theme: RaThemeOptions = {
     body1: createTextStyle(15, 21, 400),
     body2: createTextStyle(14, 20, 400),
     caption: createTextStyle(12, 16, 400),
-    overline: { ...createTextStyle(11, 14, 700), letterSpacing: 1.2, color: colors.textTertiary },
+    overline: { ...createTextStyle(11, 14, 700), letterSpacing: 1.2, color: colors.tertiary },
     button: { ...createTextStyle(15, 21, 600), textTransform: 'none' },
   },
   components: componentStyles,

@@ -1,25 +1,16 @@
-export const colors = {
-  brand: '#2563EB',
-  brandPressed: '#1D4ED8',
-  brandTint: '#EFF6FF',
-  brandTintBorder: '#DBEAFE',
-  canvas: '#F7F8FA',
-  card: '#FFFFFF',
-  mutedFill: '#F4F6F8',
-  divider: '#ECEFF3',
-  strongBorder: '#CBD5E1',
-  textPrimary: '#0F172A',
-  textSecondary: '#475569',
-  textTertiary: '#617088',
-};
+import { colors, type Tone, tones as appTones } from '../../../../src/constants/tokens';
 
-/** Text on tint, each with a contrast of at least 4.5. */
+export { colors, radii, shadows, type Tone } from '../../../../src/constants/tokens';
+
+function resolveTone(tone: Tone): { text: string; tint: string } {
+  return { text: colors[appTones[tone].text], tint: colors[appTones[tone].fill] };
+}
+
+/** The app's tones, with colour values in place of colour names. */
 export const tones = {
-  neutral: { text: colors.textSecondary, tint: colors.mutedFill },
-  brand: { text: colors.brandPressed, tint: colors.brandTint },
-  success: { text: '#15803D', tint: '#DCFCE7' },
-  warning: { text: '#B45309', tint: '#FEF3C7' },
-  danger: { text: '#B91C1C', tint: '#FEE2E2' },
+  neutral: resolveTone('neutral'),
+  brand: resolveTone('brand'),
+  success: resolveTone('success'),
+  warning: resolveTone('warning'),
+  danger: resolveTone('danger'),
 };
-
-export type Tone = keyof typeof tones;
