@@ -4,6 +4,7 @@ import { expoCrypto } from '@/adapters/crypto';
 import { SvgMapRenderer } from '@/adapters/map/SvgMapRenderer';
 import { createExpoPhotoPicker } from '@/adapters/photoPicker';
 import { asyncStorage } from '@/adapters/storage';
+import { ExpoVideoPlayer } from '@/adapters/videoPlayer';
 import { REQUEST_TIMEOUT_MS } from '@/constants/time';
 import { getDevApiUrl } from './apiUrl';
 import { createBrowserLocation } from './browser/browserLocation';
@@ -35,6 +36,9 @@ export function createBrowserAdapters(): Adapters {
     photoFiles: browserPhotoFiles,
     photoPicker: createExpoPhotoPicker(getBlobByteLength),
     secureStorage: browserSecureStorage,
+    // A desktop browser has no share sheet, so this shows the page that would be shared.
+    shareSheet: { shareLink: (_title, url) => expoBrowser.openPage(url) },
     storage: asyncStorage,
+    VideoPlayer: ExpoVideoPlayer,
   };
 }

@@ -12,7 +12,9 @@ import type { QrScanner } from './qrScanner';
 import type { PhotoFiles } from './photoFiles';
 import type { PhotoPicker } from './photoPicker';
 import type { SecureStorage } from './secureStorage';
+import type { ShareSheet } from './shareSheet';
 import type { KeyValueStorage } from './storage';
+import type { VideoPlayer } from './videoPlayer';
 
 /** Everything that an entry point hands to <App>. */
 export interface Adapters {
@@ -32,5 +34,7 @@ export interface Adapters {
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
   storage: KeyValueStorage;
+  VideoPlayer: VideoPlayer;
 }

@@ -14,7 +14,9 @@ import { expoQrScanner } from './qrScanner';
 import { expoPhotoFiles, getFileByteLength } from './photoFiles';
 import { createExpoPhotoPicker } from './photoPicker';
 import { expoSecureStorage } from './secureStorage';
+import { systemShareSheet } from './shareSheet';
 import { asyncStorage } from './storage';
+import { ExpoVideoPlayer } from './videoPlayer';
 
 export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
@@ -34,6 +36,8 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     photoFiles: expoPhotoFiles,
     photoPicker: createExpoPhotoPicker(getFileByteLength),
     secureStorage: expoSecureStorage,
+    shareSheet: systemShareSheet,
     storage: asyncStorage,
+    VideoPlayer: ExpoVideoPlayer,
   };
 }

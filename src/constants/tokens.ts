@@ -50,6 +50,8 @@ export const textStyles = {
   instruction: { fontSize: 22, lineHeight: 26, fontFamily: fonts.bold },
   title: { fontSize: 19, lineHeight: 24, fontFamily: fonts.bold },
   headline: { fontSize: 17, lineHeight: 22, fontFamily: fonts.bold },
+  quote: { fontSize: 19, lineHeight: 27, fontFamily: fonts.medium },
+  reading: { fontSize: 17, lineHeight: 27, fontFamily: fonts.regular },
   body: { fontSize: 15, lineHeight: 21, fontFamily: fonts.regular },
   bodyStrong: { fontSize: 15, lineHeight: 21, fontFamily: fonts.semiBold },
   label: { fontSize: 13, lineHeight: 18, fontFamily: fonts.medium },

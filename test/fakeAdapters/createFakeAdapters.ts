@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { Adapters } from '@/adapters/adapters';
 import { SvgMapRenderer } from '@/adapters/map/SvgMapRenderer';
 import type { PaymentSheet } from '@/adapters/paymentSheet';
+import type { VideoPlayerProps } from '@/adapters/videoPlayer';
 import { REQUEST_TIMEOUT_MS } from '@/constants/time';
 import type { Digest } from '@/domain/hmac';
 import { FakeLocation } from './FakeLocation';
@@ -35,6 +36,8 @@ export function createFakeAdapters(apiUrl: string, paymentSheet: PaymentSheet) {
       pickPhoto: jest.fn(async () => 'file:///cache/picked.jpg'),
     },
     secureStorage: new MemoryStorage(),
+    shareSheet: { shareLink: jest.fn(async () => {}) },
     storage: new MemoryStorage(),
+    VideoPlayer: jest.fn((_props: VideoPlayerProps) => null),
   } satisfies Adapters;
 }
