@@ -31,7 +31,7 @@ export function SignInScreen(): ReactElement {
         display: 'grid',
         minHeight: '100dvh',
         bgcolor: 'background.paper',
-        gridTemplate: { xs: '32dvh 1fr / 1fr', md: '1fr / 1fr 460px' },
+        gridTemplate: { xs: '32dvh 1fr / 1fr', md: '1fr / 1fr 440px' },
       }}
     >
       <Box sx={{ background: `92% center / cover url(${posterUrl})` }} />

@@ -16,7 +16,15 @@ export function ArticleList(): ReactElement {
     <ResourceList
       searchPlaceholder="Search by title"
       createLabel="Add article or video"
-      filters={[<SelectInput key="status" source="status" choices={STATUS_CHOICES} alwaysOn />]}
+      filters={[
+        <SelectInput
+          key="status"
+          source="status"
+          choices={STATUS_CHOICES}
+          emptyText="All"
+          alwaysOn
+        />,
+      ]}
     >
       <RecordTable emptyTitle="No articles or videos found">
         <Column<Article> label="Title" render={(article) => <ArticleCell article={article} />} />

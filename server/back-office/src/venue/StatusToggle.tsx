@@ -1,11 +1,12 @@
 import { ToggleButton, ToggleButtonGroup } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useAction } from '../hooks/useAction';
+import { tones } from '../theme/tokens';
 
 const STATUSES = {
-  open: { label: 'Open', color: 'success' },
-  full: { label: 'Full', color: 'warning' },
-  closed: { label: 'Closed', color: 'error' },
+  open: { label: 'Open', tone: 'success' },
+  full: { label: 'Full', tone: 'warning' },
+  closed: { label: 'Closed', tone: 'danger' },
 } as const;
 
 export type Status = keyof typeof STATUSES;
@@ -34,8 +35,16 @@ export function StatusToggle({
     >
       {Object.entries(STATUSES)
         .filter(([value]) => canBeFull || value !== 'full')
-        .map(([value, { label, color }]) => (
-          <ToggleButton key={value} value={value} color={color} sx={{ minWidth: 84, height: 44 }}>
+        .map(([value, { label, tone }]) => (
+          <ToggleButton
+            key={value}
+            value={value}
+            sx={{
+              minWidth: 84,
+              height: 44,
+              '&&.Mui-selected': { color: tones[tone].text, bgcolor: tones[tone].tint },
+            }}
+          >
             {label}
           </ToggleButton>
         ))}
