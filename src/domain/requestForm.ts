@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { RequestCategory, ServiceRequestInput } from '@/types/requests';
 import type { Ticket } from '@/types/tickets';
-import { hasEventEnded } from './events';
 import { formatSection } from './tickets';
 
 const MIN_DESCRIPTION_LENGTH = 10;
@@ -35,18 +34,16 @@ export const requestFormSchema = z.object({
       (text) => countCharacters(text) <= MAX_DESCRIPTION_LENGTH,
       `Use at most ${MAX_DESCRIPTION_LENGTH} characters.`,
     ),
+  lat: z.number().optional(),
+  lng: z.number().optional(),
   photoUri: z.string().nullable(),
 });
 
 export type RequestFormValues = z.infer<typeof requestFormSchema>;
 
-/** "Section 114, Row F, Seat 7" for a ticket whose event is under way, otherwise undefined. */
-export function describeCurrentSeat(tickets: Ticket[], nowMs: number): string | undefined {
-  const ticket = tickets.find(
-    ({ state, event }) =>
-      state !== 'void' && Date.parse(event.gatesOpenAt) <= nowMs && !hasEventEnded(event, nowMs),
-  );
-  if (!ticket) return undefined;
+/** "Section 114, Row F, Seat 7", or undefined before the gates of the ticket's event open. */
+export function describeCurrentSeat(ticket: Ticket, nowMs: number): string | undefined {
+  if (Date.parse(ticket.event.gatesOpenAt) > nowMs) return undefined;
   const section = formatSection(ticket.section);
   return ticket.row === null ? section : `${section}, Row ${ticket.row}, Seat ${ticket.seat}`;
 }

@@ -1,15 +1,13 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { RequestFormValues, RequestLocation } from '@/domain/requestForm';
+import type { RequestFormValues } from '@/domain/requestForm';
 import { useUser } from '../account/useSession';
 import { useDependencies } from '../useDependencies';
-
-type NewRequest = RequestFormValues & RequestLocation;
 
 /** Every request is queued first, online too, so that no outcome of the network can lose it. */
 export function useQueueRequestMutation(
   editedKey?: string,
-): UseMutationResult<void, Error, NewRequest> {
+): UseMutationResult<void, Error, RequestFormValues> {
   const { adapters, stores } = useDependencies();
   const accountId = useUser()?.id;
   const [idempotencyKey] = useState(() => editedKey ?? adapters.crypto.createUuid());

@@ -1,8 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { SECOND_MS, STALE_TIME_MS } from '@/constants/time';
-import { mergeRequests, type RequestEntry } from '@/domain/requests';
+import { findRequest, mergeRequests, type RequestEntry } from '@/domain/requests';
 import { listRequests } from '@/services/requests.service';
-import type { ServiceRequest } from '@/types/requests';
 import { useAccountQuery } from '../account/useAccountQuery';
 import { useDependencies } from '../useDependencies';
 import { usePolling } from '../usePolling';
@@ -11,21 +10,31 @@ import { useQueuedRequests } from './useRequestQueue';
 export const REQUESTS_QUERY_KEY = ['requests'];
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
-interface Requests {
-  /** Has the queued requests even while `query` has no data. */
-  entries: RequestEntry[];
-  query: UseQueryResult<ServiceRequest[]>;
+interface RequestsQuery<Data> extends Pick<
+  UseQueryResult,
+  'dataUpdatedAt' | 'error' | 'isError' | 'isFetchedAfterMount' | 'refetch'
+> {
+  data: Data | undefined;
 }
 
-export function useRequests(): Requests {
+/** The queued and the sent requests. The queued ones show even when the list has never loaded. */
+export function useRequests(): RequestsQuery<RequestEntry[]> {
   const { api } = useDependencies();
   const queue = useQueuedRequests();
-  const query = useAccountQuery({
+  const { data, dataUpdatedAt, error, isError, isFetchedAfterMount, refetch } = useAccountQuery({
     queryKey: REQUESTS_QUERY_KEY,
     queryFn: () => listRequests(api),
     staleTime: STALE_TIME_MS.live,
     refetchInterval: usePolling(POLL_INTERVAL_MS),
     meta: { isPersisted: true },
   });
-  return { entries: mergeRequests(queue, query.data ?? []), query };
+  const entries = data || queue.length > 0 ? mergeRequests(queue, data ?? []) : undefined;
+  return { data: entries, dataUpdatedAt, error, isError, isFetchedAfterMount, refetch };
+}
+
+/** `data` is null only once a fresh list lacks the request: a push can be newer than the cache. */
+export function useRequest(id: string): RequestsQuery<RequestEntry | null> {
+  const query = useRequests();
+  const isFresh = query.isFetchedAfterMount && !query.isError;
+  return { ...query, data: findRequest(query.data ?? [], id) ?? (isFresh ? null : undefined) };
 }

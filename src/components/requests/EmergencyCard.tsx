@@ -1,0 +1,37 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { useCallPhoneNumber } from '@/hooks/useCallPhoneNumber';
+import { useVenueSettingsQuery } from '@/hooks/useVenueSettingsQuery';
+
+const TITLE = 'Is anyone hurt or in danger?';
+
+export function EmergencyCard(): ReactElement {
+  const emergencyPhone = useVenueSettingsQuery().data?.emergencyPhone;
+  const callPhoneNumber = useCallPhoneNumber();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+
+  return (
+    <View className="gap-1 rounded-card bg-dangerTint p-4">
+      <AppText role="heading" variant="headline" color="danger">
+        {TITLE}
+      </AppText>
+      <AppText>
+        Don’t wait for a reply. Call{' '}
+        {emergencyPhone ? 'the track’s emergency line' : 'emergency services'}, or tell the nearest
+        staff member.
+      </AppText>
+      {emergencyPhone ? (
+        <Button
+          variant="danger"
+          icon={Phone}
+          label={`Call ${emergencyPhone}`}
+          onPress={() => callPhoneNumber(emergencyPhone)}
+          className="mt-2"
+        />
+      ) : null}
+    </View>
+  );
+}
