@@ -7,7 +7,8 @@ import { AppText } from './AppText';
 
 interface ChipProps {
   label: string;
-  isSelected: boolean;
+  /** Omitted for a chip that is a plain button. */
+  isSelected?: boolean;
   onPress: () => void;
   icon?: LucideIcon;
   /** `radio` when one chip of the row is selected, `checkbox` when several can be. */
@@ -24,7 +25,7 @@ export function Chip({
   const { haptics } = useAdapters();
   return (
     <Pressable
-      role={role}
+      role={isSelected === undefined ? 'button' : role}
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => {
