@@ -21,6 +21,7 @@ export function createBrowserAdapters(): Adapters {
   return {
     // The end-to-end tests set dev.apiUrl, because their server runs on a free port.
     apiUrl: localStorage.getItem('dev.apiUrl') ?? getDevApiUrl(location.hostname),
+    isWageringEnabled: process.env.EXPO_PUBLIC_HIDE_WAGERING !== 'true',
     requestTimeoutMs: REQUEST_TIMEOUT_MS,
     browser: expoBrowser,
     createPaymentSheet: createStandInPaymentSheet,

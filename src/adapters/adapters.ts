@@ -19,6 +19,8 @@ import type { VideoPlayer } from './videoPlayer';
 /** Everything that an entry point hands to <App>. */
 export interface Adapters {
   apiUrl: string;
+  /** Google Play allows a wager button only in an approved gambling app. */
+  isWageringEnabled: boolean;
   requestTimeoutMs: number;
   browser: Browser;
   createPaymentSheet: (purchases: PurchaseClient) => PaymentSheet;

@@ -21,6 +21,7 @@ import { ExpoVideoPlayer } from './videoPlayer';
 export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
+    isWageringEnabled: process.env.EXPO_PUBLIC_HIDE_WAGERING !== 'true',
     requestTimeoutMs: REQUEST_TIMEOUT_MS,
     browser: expoBrowser,
     createPaymentSheet: (purchases) => createWalletPaymentSheet(expoBrowser, purchases),

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { colors } from '@/constants/tokens';
 import { useSignInAfterExpiry } from '@/hooks/account/useSession';
+import { useReminderSync } from '@/hooks/racing/useReminderSync';
 import { useRequestQueueSender } from '@/hooks/requests/useRequestQueueSender';
 
 /** Puts the tabs under a screen that a link opens from a cold start, so that Back leads Home. */
@@ -16,6 +17,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactElement {
   useEffect(hideSplashScreen, []);
   useSignInAfterExpiry();
+  useReminderSync();
   useRequestQueueSender();
 
   return (

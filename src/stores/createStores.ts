@@ -4,8 +4,10 @@ import { createClockStore } from './clockStore';
 import { createNotificationPrimerStore } from './notificationPrimerStore';
 import { createPositionStore } from './positionStore';
 import { createRequestQueueStore } from './requestQueueStore';
+import { createReminderStore } from './reminderStore';
 import { createSessionStore } from './sessionStore';
 import { createToastStore } from './toastStore';
+import { createWagerNoticeStore } from './wagerNoticeStore';
 import { createTourStore } from './tourStore';
 import { createWalkingStore } from './walkingStore';
 
@@ -15,8 +17,10 @@ export interface Stores {
   notificationPrimerStore: ReturnType<typeof createNotificationPrimerStore>;
   positionStore: ReturnType<typeof createPositionStore>;
   requestQueueStore: ReturnType<typeof createRequestQueueStore>;
+  reminderStore: ReturnType<typeof createReminderStore>;
   sessionStore: ReturnType<typeof createSessionStore>;
   toastStore: ReturnType<typeof createToastStore>;
+  wagerNoticeStore: ReturnType<typeof createWagerNoticeStore>;
   tourStore: ReturnType<typeof createTourStore>;
   walkingStore: ReturnType<typeof createWalkingStore>;
 }
@@ -28,8 +32,10 @@ export function createStores(adapters: Adapters): Stores {
     notificationPrimerStore: createNotificationPrimerStore(),
     positionStore: createPositionStore(adapters.location),
     requestQueueStore: createRequestQueueStore(adapters.storage, adapters.photoFiles),
+    reminderStore: createReminderStore(adapters.storage),
     sessionStore: createSessionStore(adapters.storage),
     toastStore: createToastStore(),
+    wagerNoticeStore: createWagerNoticeStore(adapters.storage),
     tourStore: createTourStore(adapters.storage),
     walkingStore: createWalkingStore(adapters.storage),
   };

@@ -18,6 +18,7 @@ export const digestSha256: Digest = async (message) =>
 export function createFakeAdapters(apiUrl: string, paymentSheet: PaymentSheet) {
   return {
     apiUrl,
+    isWageringEnabled: true,
     requestTimeoutMs: REQUEST_TIMEOUT_MS,
     browser: { openPage: jest.fn(async () => {}), openSession: jest.fn(async () => null) },
     createPaymentSheet: () => paymentSheet,

@@ -1,6 +1,7 @@
 import { createSession } from '../factories/account';
 import { createEvent, createPurchase, createTicketCheckout } from '../factories/events';
 import { createVenueStatus } from '../factories/venue';
+import { createRaceCalendar } from '../factories/racing';
 import { createVenueSettings } from '../factories/venueSettings';
 import type { FixedResponses } from './FakeApi';
 
@@ -17,6 +18,8 @@ export function createDefaultResponses(): FixedResponses {
     'GET /notifications': { items: [] },
     'GET /requests': { items: [] },
     'GET /news': { items: [], nextCursor: null },
+    'GET /races': { date: createRaceCalendar().currentDate, items: [] },
+    'GET /races/calendar': createRaceCalendar(),
     'GET /tickets': { items: [] },
     'GET /transfers': { items: [] },
     'GET /tour/visits': { items: [] },

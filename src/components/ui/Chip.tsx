@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { colors, shadows } from '@/constants/tokens';
 import { useAdapters } from '@/hooks/useDependencies';
@@ -47,10 +47,16 @@ export function Chip({
   );
 }
 
+interface ChipRowProps {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}
+
 /** Scrolls sideways. It brings its own gutter, so place it outside padded content. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ children, ref }: ChipRowProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -6,7 +6,8 @@ import { useAdapters } from '@/hooks/useDependencies';
 import { useMarkRead } from './useInbox';
 
 const pushDataSchema = z.object({
-  notificationId: z.string(),
+  // A race reminder has no inbox row.
+  notificationId: z.string().optional(),
   // The router would hand any other address to the system browser.
   path: z.string().regex(/^\/\w/),
 });
@@ -23,7 +24,7 @@ export function usePushEvents(): void {
     const push = pushDataSchema.safeParse(data).data;
     if (!push) return;
     router.navigate(push.path);
-    markRead([push.notificationId]);
+    if (push.notificationId) markRead([push.notificationId]);
     void refreshAccountData();
   });
 

@@ -1,0 +1,110 @@
+import { createEmailAddress } from '../support/Backend';
+import { findRace } from '../support/findRace';
+import { test } from '../support/fixtures';
+import { captureQueryStates, captureScreen } from './capture';
+
+test('race day', async ({ phone, backend }) => {
+  await phone.open('/races');
+  await phone.getText('Still to run').waitFor();
+  await captureScreen(phone, 'races');
+
+  await phone.getText('Nightcap Handicap').click();
+  await phone.getButton('Previous race').click();
+  await phone.getText('Copper Lantern').first().waitFor();
+  await captureScreen(phone, 'race-flagship');
+  await phone.getText(/Priya Raman/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'race-picks');
+  await phone.getButton('Previous race').click();
+  await captureScreen(phone, 'race-coupled');
+
+  await phone.getButton('Back').click();
+  await phone.page.getByRole('radio').nth(2).click();
+  await phone.getText('Spring Classic').waitFor();
+  await captureScreen(phone, 'races-results');
+  await phone.getText('Spring Classic').click();
+  await captureScreen(phone, 'race-result');
+
+  await phone.open(`/races/${(await findRace(backend, 'Bluegrass Sprint')).id}`);
+  await phone.getText('Scratched').waitFor();
+  await captureScreen(phone, 'race');
+  await phone.goOffline();
+  await captureScreen(phone, 'race-offline');
+});
+
+test('race statuses', async ({ phone, backend }) => {
+  const { data: card } = await backend.guestApi.get('/races');
+  card.items[6].status = 'off';
+  card.items[9].status = 'cancelled';
+  await phone.overrideResponse('/races', card);
+  await phone.open('/races');
+  await phone.getText('On the track').waitFor();
+  await captureScreen(phone, 'races-off');
+
+  await phone.open(`/races/wager?raceId=${card.items[6].id}`);
+  await phone.getButton('Go to the next race').waitFor();
+  await captureScreen(phone, 'wager-closed');
+});
+
+test('empty card', async ({ phone }) => {
+  await phone.overrideResponse('/races', { date: '2027-05-01', items: [] });
+  await phone.overrideResponse('/horses', { items: [] });
+  await phone.open('/races/wager');
+  await phone.getButton('See the races').waitFor();
+  await captureScreen(phone, 'wager-empty');
+  await phone.getButton('See the races').click();
+  await phone.getText('No entries posted yet').waitFor();
+  await captureScreen(phone, 'races-empty');
+  await phone.getButton('Meet the contenders').click();
+  await phone.getText('No points awarded yet').waitFor();
+  await captureScreen(phone, 'contenders-empty');
+});
+
+test('wager', async ({ phone }) => {
+  await phone.open('/races/wager');
+  await phone.getButton('Sign in to continue').waitFor();
+  await captureScreen(phone, 'wager-signed-out');
+  await phone.getButton('Sign in to continue').click();
+  await phone.completeSignIn(createEmailAddress());
+  await captureScreen(phone, 'wager');
+  await phone.getButton(/^Continue to/).click();
+  await phone.getButton(/again$/).waitFor();
+  await captureScreen(phone, 'wager-opened');
+  await phone.goOffline();
+  await captureScreen(phone, 'wager-offline');
+});
+
+test('horses', async ({ phone, backend }) => {
+  await phone.open('/horses');
+  await phone.getText('Night Ferry').waitFor();
+  await captureScreen(phone, 'contenders');
+  await phone.getText('Night Ferry').click();
+  await phone.getText('Recent races').waitFor();
+  await captureScreen(phone, 'horse');
+
+  await phone.page.getByRole('switch', { name: 'Follow' }).click();
+  await captureScreen(phone, 'horse-follow-primer');
+  await phone.getButton('Not now').click();
+  await captureScreen(phone, 'horse-notifications-off');
+  await phone.getButton('Turn on').click();
+  await phone.getText(/We’ll alert you/).waitFor();
+  await captureScreen(phone, 'horse-following');
+  await phone.page.mouse.wheel(0, 2000);
+  await captureScreen(phone, 'horse-scrolled');
+
+  await phone.open(`/horses/${(await findRace(backend, 'Bluegrass Sprint')).entries[2]?.horseId}`);
+  await phone.getText('Recent races').waitFor();
+  await captureScreen(phone, 'horse-without-picture');
+});
+
+test('races states', async ({ phone }) => {
+  await captureQueryStates(phone, { name: 'races', route: '/races', apiPath: '/races' });
+});
+
+test('race states', async ({ phone, backend }) => {
+  const route = `/races/${(await findRace(backend, 'Bluegrass Sprint')).id}`;
+  await captureQueryStates(phone, { name: 'race', route, apiPath: route });
+});
+
+test('contenders states', async ({ phone }) => {
+  await captureQueryStates(phone, { name: 'contenders', route: '/horses', apiPath: '/horses' });
+});

@@ -1,0 +1,70 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Phone from 'lucide-react-native/icons/phone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { Linking, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Illustration } from '@/components/ui/Illustration';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { joinFacts } from '@/domain/text';
+import { formatDay, formatTime } from '@/domain/venueTime';
+import { useNow } from '@/hooks/useNow';
+import { useToast } from '@/hooks/useToast';
+import type { VenueSettings } from '@/types/api';
+import type { Race } from '@/types/racing';
+
+interface WagerNoticeProps {
+  race: Race;
+  settings: VenueSettings;
+}
+
+export function WagerNotice({ race, settings }: WagerNoticeProps): ReactElement {
+  const nowMs = useNow();
+  const showToast = useToast();
+  const { wagerPartnerName, wagerMinimumAge, gamblingHelplinePhone } = settings;
+
+  function callHelpline(phoneNumber: string): void {
+    Linking.openURL(`tel:${phoneNumber.replace(/[^+\w]/g, '')}`).catch(() =>
+      showToast(`This device can’t place calls. Dial ${phoneNumber}.`, 'danger'),
+    );
+  }
+
+  return (
+    <>
+      <View className="items-center gap-1 pb-3 pt-2">
+        <View className="mb-2 h-24 w-24 items-center justify-center rounded-full bg-tintBorder/70">
+          <Illustration name="horseRacing" size={60} />
+        </View>
+        <AppText
+          role="heading"
+          variant="display"
+          className="text-center"
+        >{`Race ${race.number}`}</AppText>
+        <AppText color="secondary" className="text-center">
+          {joinFacts(race.name, `${formatDay(race.postTime, nowMs)}, ${formatTime(race.postTime)}`)}
+        </AppText>
+      </View>
+      <RowGroup>
+        <ListRow
+          icon={ShieldCheck}
+          title={`You wager with ${wagerPartnerName ?? 'the track’s partner'}`}
+          subtitle="The official betting partner opens on this race. Homestretch never holds your money or your bets."
+        />
+        <ListRow
+          icon={BadgeCheck}
+          title={`You must be ${wagerMinimumAge} or older`}
+          subtitle="Bet only what you can afford to lose."
+        />
+        {gamblingHelplinePhone ? (
+          <ListRow
+            icon={Phone}
+            title="Gambling problem?"
+            subtitle={`Call ${gamblingHelplinePhone}`}
+            onPress={() => callHelpline(gamblingHelplinePhone)}
+          />
+        ) : null}
+      </RowGroup>
+    </>
+  );
+}
