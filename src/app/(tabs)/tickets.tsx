@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { TicketGroupList } from '@/components/tickets/TicketGroupList';
+import { IncomingTransferCard } from '@/components/transfers/IncomingTransferCard';
+import { TransferSection } from '@/components/transfers/TransferSection';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { SignedOutState } from '@/components/ui/SignedOutState';
@@ -9,6 +11,7 @@ import { TextLink } from '@/components/ui/TextLink';
 import { SECOND_MS } from '@/constants/time';
 import { useUser } from '@/hooks/account/useSession';
 import { useTicketsQuery } from '@/hooks/tickets/useTicketsQuery';
+import { useTransfersQuery } from '@/hooks/transfers/useTransferQueries';
 
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
@@ -16,16 +19,25 @@ export default function MyTicketsScreen(): ReactElement {
   const router = useRouter();
   const user = useUser();
   const ticketsQuery = useTicketsQuery(POLL_INTERVAL_MS);
+  const transfersQuery = useTransfersQuery(POLL_INTERVAL_MS);
   return (
     <Screen
       isTab
       title="My tickets"
       headerRight={<TextLink label="Browse events" onPress={() => router.push('/events')} />}
-      onRefresh={user ? ticketsQuery.refetch : undefined}
+      onRefresh={
+        user ? () => Promise.all([ticketsQuery.refetch(), transfersQuery.refetch()]) : undefined
+      }
     >
       {user ? (
         <QueryBoundary query={ticketsQuery} skeleton={<CardListSkeleton count={2} picture="top" />}>
-          {(tickets) => <TicketGroupList tickets={tickets} />}
+          {(tickets) => (
+            <>
+              <IncomingTransferCard />
+              <TicketGroupList tickets={tickets} />
+              <TransferSection />
+            </>
+          )}
         </QueryBoundary>
       ) : (
         <SignedOutState

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PendingTransferPanel } from '@/components/transfers/PendingTransferPanel';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SuccessHeading } from '@/components/ui/SuccessHeading';
 import type { TicketStatus } from '@/domain/tickets';
@@ -21,13 +22,7 @@ export function InactiveTicketPanel({ ticket, status }: InactiveTicketPanelProps
         />
       );
     case 'transfer_pending':
-      return (
-        <EmptyState
-          illustration="envelope"
-          title="Transfer pending"
-          message="The entry code comes back if the transfer is cancelled or expires."
-        />
-      );
+      return <PendingTransferPanel ticket={ticket} />;
     case 'void':
       return (
         <EmptyState

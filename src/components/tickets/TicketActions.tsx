@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { TicketTransferButton } from '@/components/transfers/TicketTransferButton';
 import { Button } from '@/components/ui/Button';
 import type { Ticket } from '@/types/tickets';
 
@@ -10,6 +11,7 @@ export function TicketActions({ ticket }: { ticket: Ticket }): ReactElement {
   const routeParams = { poiId: ticket.seatPoiId, ticketId: ticket.id };
   return (
     <View className="flex-row flex-wrap gap-2.5">
+      <TicketTransferButton ticket={ticket} />
       <Button
         label="Directions to seat"
         icon={Navigation}

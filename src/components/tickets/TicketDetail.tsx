@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { TransferDeadline } from '@/components/transfers/TransferDeadline';
 import { Screen } from '@/components/ui/Screen';
 import { hasEventEnded } from '@/domain/events';
 import { getTicketStatus } from '@/domain/tickets';
@@ -28,6 +29,7 @@ export function TicketDetail({ tickets, initialTicketId }: TicketDetailProps): R
       actions={hasSeat && <TicketActions ticket={ticket} />}
     >
       <TicketPager tickets={tickets} pageIndex={ticketIndex} onPageChange={setPageIndex} />
+      {ticket && <TransferDeadline ticket={ticket} />}
     </Screen>
   );
 }

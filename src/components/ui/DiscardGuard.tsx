@@ -1,0 +1,32 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useState } from 'react';
+import { Dialog } from './Dialog';
+
+interface DiscardGuardProps {
+  hasUnsavedInput: boolean;
+  title: string;
+}
+
+/** Asks before the back button or gesture removes a screen with typed text. */
+export function DiscardGuard({ hasUnsavedInput, title }: DiscardGuardProps): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
+
+  function discardInput(): void {
+    setBlockedAction(undefined);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <Dialog
+      isVisible={blockedAction !== undefined}
+      title={title}
+      message="What you typed will be lost."
+      action={{ label: 'Discard', variant: 'danger', onPress: discardInput }}
+      cancelLabel="Keep editing"
+      onCancel={() => setBlockedAction(undefined)}
+    />
+  );
+}
