@@ -10,7 +10,13 @@ interface PaymentRoute {
 export function addPaymentGatewayRoutes(
   server: FastifyInstance,
   gateway: StandInPaymentGateway,
+  publicUrl: string,
 ): void {
+  function sendReceipt(reply: FastifyReply, payment: StandInPayment | undefined): FastifyReply {
+    if (!payment) return reply.status(404).send();
+    return reply.send({ ...payment, checkoutUrl: `${publicUrl}/checkout/${payment.reference}` });
+  }
+
   async function checkRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     if (gateway.availability === 'hanging') reply.hijack();
     else if (gateway.availability === 'failing') await reply.status(500).send();
@@ -45,10 +51,4 @@ export function addPaymentGatewayRoutes(
   server.post<PaymentRoute>('/checkout/:reference/decline', ({ params }, reply) =>
     sendReceipt(reply, gateway.finishPayment(params.reference, 'declined')),
   );
-}
-
-function sendReceipt(reply: FastifyReply, payment: StandInPayment | undefined): FastifyReply {
-  if (!payment) return reply.status(404).send();
-  const checkoutUrl = `http://${reply.request.host}/checkout/${payment.reference}`;
-  return reply.send({ ...payment, checkoutUrl });
 }

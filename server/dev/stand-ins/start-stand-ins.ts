@@ -47,7 +47,7 @@ export async function startStandIns(options: StandInOptions): Promise<StandIns> 
   await server.register(cors);
 
   const paymentGateway = new StandInPaymentGateway(options.clock);
-  addPaymentGatewayRoutes(server, paymentGateway);
+  addPaymentGatewayRoutes(server, paymentGateway, url);
 
   const pushService = new StandInPushService();
   addPushServiceRoutes(server, pushService);
