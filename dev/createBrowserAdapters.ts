@@ -1,3 +1,4 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import type { Adapters } from '@/adapters/adapters';
 import { expoBrowser } from '@/adapters/browser';
 import { expoCrypto } from '@/adapters/crypto';
@@ -18,6 +19,8 @@ import { createStandInPaymentSheet } from './payment/createStandInPaymentSheet';
 function doNothing(): void {}
 
 export function createBrowserAdapters(): Adapters {
+  // In the sign-in popup, this hands the return address to the window that opened it.
+  maybeCompleteAuthSession();
   return {
     // The end-to-end tests set dev.apiUrl, because their server runs on a free port.
     apiUrl: localStorage.getItem('dev.apiUrl') ?? getDevApiUrl(location.hostname),

@@ -2,10 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { CodeForm } from '@/components/account/CodeForm';
 import { EmailForm } from '@/components/account/EmailForm';
+import { ProviderButtons } from '@/components/account/ProviderButtons';
 import { SignInHeading } from '@/components/account/SignInHeading';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import type { SentCode } from '@/hooks/account/useEmailSignIn';
+import { useSocialSignIn } from '@/hooks/account/useSocialSignIn';
 import { useGoBack } from '@/hooks/useGoBack';
 
 /** Opens on top of the screen that asked for it, and goes back there. */
@@ -14,10 +16,16 @@ export default function SignInScreen(): ReactElement {
   const [email, setEmail] = useState(params.email ?? '');
   const [sentCode, setSentCode] = useState<SentCode>();
   const goBack = useGoBack();
+  const socialSignIn = useSocialSignIn({ onSignedIn: goBack, onCodeSent: showCodeForm });
 
   function showCodeForm(nextSentCode: SentCode): void {
     setEmail(nextSentCode.email);
     setSentCode(nextSentCode);
+  }
+
+  function finishEmailSignIn(): void {
+    socialSignIn.linkConfirmedIdentity();
+    goBack();
   }
 
   if (sentCode) {
@@ -32,7 +40,7 @@ export default function SignInScreen(): ReactElement {
           key={sentCode.challengeId}
           sentCode={sentCode}
           onCodeSent={showCodeForm}
-          onSignedIn={goBack}
+          onSignedIn={finishEmailSignIn}
         />
       </Screen>
     );
@@ -48,6 +56,7 @@ export default function SignInScreen(): ReactElement {
         message="Keep your tickets, order from your seat and get help from staff. New here? Your email is all you need."
       />
       <EmailForm initialEmail={email} onCodeSent={showCodeForm} />
+      <ProviderButtons socialSignIn={socialSignIn} />
     </Screen>
   );
 }

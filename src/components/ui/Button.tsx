@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { type ColorName, colors } from '@/constants/tokens';
 import { AppText } from './AppText';
@@ -7,17 +7,23 @@ import { AppText } from './AppText';
 const VARIANTS = {
   primary: { className: 'bg-brand active:bg-brandPressed', color: 'inverse' },
   outline: { className: 'border-[1.5px] border-tintBorder bg-card active:bg-tint', color: 'brand' },
+  neutral: { className: 'border border-borderStrong bg-card active:bg-muted', color: 'primary' },
   tint: { className: 'bg-tint active:bg-tintBorder', color: 'brandPressed' },
   muted: { className: 'bg-muted active:bg-divider', color: 'primary' },
   danger: { className: 'bg-danger active:opacity-90', color: 'inverse' },
   text: { className: 'active:bg-tint', color: 'brand' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
+export interface ButtonIconProps {
+  size: number;
+  color: string;
+}
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
-  icon?: LucideIcon;
+  icon?: ComponentType<ButtonIconProps>;
   trailingIcon?: LucideIcon;
   /** Shown at the right edge, such as a total. */
   detail?: string;

@@ -21,15 +21,23 @@ export function useStartSession(): (session: Session) => Promise<void> {
 }
 
 /** Erases everything that the account has on this phone, unsent work included. */
+export function useEraseLocalAccount(): (accountId: string | undefined) => Promise<void> {
+  const { endSession, stores } = useDependencies();
+  return async (accountId) => {
+    await endSession();
+    stores.sessionStore.setState({ hasExpired: false });
+    if (accountId) await eraseAccountFromStores(stores, accountId);
+  };
+}
+
 export function useSignOut(): () => Promise<void> {
-  const { api, endSession, stores } = useDependencies();
+  const { api, stores } = useDependencies();
+  const eraseLocalAccount = useEraseLocalAccount();
   return async () => {
     const accountId = stores.sessionStore.getState().user?.id;
     // Signing out must also work offline. The token is erased here either way.
     await deleteSession(api).catch(() => undefined);
-    await endSession();
-    stores.sessionStore.setState({ hasExpired: false });
-    if (accountId) await eraseAccountFromStores(stores, accountId);
+    await eraseLocalAccount(accountId);
   };
 }
 

@@ -1,0 +1,41 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserIcon from 'lucide-react-native/icons/user';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { colors } from '@/constants/tokens';
+import type { User } from '@/types/account';
+import { NameDialog } from './NameDialog';
+
+export function IdentityCard({ user: { displayName, email } }: { user: User }): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  const [initial] = Array.from(displayName);
+
+  return (
+    <>
+      <Card isFeatured className="flex-row items-center gap-3.5 py-4 pl-4 pr-3">
+        <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-brand">
+          {initial ? (
+            <AppText variant="instruction" color="inverse" maxFontSizeMultiplier={1.4}>
+              {initial.toUpperCase()}
+            </AppText>
+          ) : (
+            <UserIcon size={24} color={colors.inverse} />
+          )}
+        </View>
+        <View className="flex-1 gap-0.5">
+          <AppText variant="title" color={displayName ? 'primary' : 'tertiary'}>
+            {displayName || 'No name yet'}
+          </AppText>
+          <AppText variant="label" color="secondary">
+            {email}
+          </AppText>
+        </View>
+        <IconButton icon={Pencil} label="Edit name" onPress={() => setIsEditing(true)} />
+      </Card>
+      {isEditing && <NameDialog currentName={displayName} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
