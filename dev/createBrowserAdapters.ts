@@ -14,6 +14,7 @@ import { browserNotifications } from './browser/browserNotifications';
 import { browserQrScanner } from './browser/browserQrScanner';
 import { browserPhotoFiles, getBlobByteLength } from './browser/browserPhotoFiles';
 import { browserSecureStorage } from './browser/browserSecureStorage';
+import { recordRoute } from './location/recordRoute';
 import { createStandInPaymentSheet } from './payment/createStandInPaymentSheet';
 
 function doNothing(): void {}
@@ -33,7 +34,7 @@ export function createBrowserAdapters(): Adapters {
     haptics: { signalSelection: doNothing, signalSuccess: doNothing, signalError: doNothing },
     locale: { getMeasurementSystem: () => (navigator.language === 'en-US' ? 'us' : 'metric') },
     location: createBrowserLocation(),
-    mapRenderers: { OnlineRenderer: null, OfflineRenderer: SvgMapRenderer },
+    mapRenderers: recordRoute({ OnlineRenderer: null, OfflineRenderer: SvgMapRenderer }),
     network: browserNetwork,
     notifications: browserNotifications,
     qrScanner: browserQrScanner,

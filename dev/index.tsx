@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import type { Adapters } from '@/adapters/adapters';
 import { App } from '@/App';
 import { createBrowserAdapters } from './createBrowserAdapters';
+import { PositionControls } from './location/PositionControls';
 import { StandInPaymentSheet } from './payment/StandInPaymentSheet';
 
 async function loadAdapters(): Promise<Adapters> {
@@ -23,6 +24,7 @@ function DevApp(): ReactElement {
   return (
     <>
       <App adapters={use(adaptersPromise)} />
+      <PositionControls hasDeviceLocation={Platform.OS !== 'web'} />
       <StandInPaymentSheet />
     </>
   );

@@ -10,6 +10,8 @@ function loadSimulation(): void {
 
 /** The simulated location, kept across reloads. */
 export function createBrowserLocation(): LocationProvider {
+  // The controls would cover a part of every screenshot.
+  simulationStore.setState({ hasControls: !navigator.webdriver });
   loadSimulation();
   window.addEventListener('storage', loadSimulation);
   simulationStore.subscribe((state) => localStorage.setItem(STORAGE_KEY, JSON.stringify(state)));

@@ -1,18 +1,21 @@
 import { focusManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import type { LocationFix, LocationPermission, LocationProvider } from '@/adapters/location';
+import type { LatLng } from '@/domain/routing';
 
-const FIX_INTERVAL_MS = 500;
+export const FIX_INTERVAL_MS = 500;
 
-export interface Simulation {
+interface Simulation {
   /** False passes the phone's own location through. */
   isEnabled: boolean;
+  hasControls: boolean;
   permission: LocationPermission;
   fix: LocationFix;
 }
 
 export const simulationStore = createStore<Simulation>(() => ({
   isEnabled: true,
+  hasControls: true,
   permission: 'undetermined',
   // On the Main Walk, just inside the Main Gate of the sample venue.
   fix: { lat: 38.16318, lng: -84.62, accuracyMeters: 8 },
@@ -24,6 +27,10 @@ simulationStore.subscribe((state, previous) => {
     focusManager.onFocus();
   }
 });
+
+export function moveSimulatedPosition({ lat, lng }: LatLng): void {
+  simulationStore.setState(({ fix }) => ({ fix: { ...fix, lat, lng } }));
+}
 
 export const simulatedLocation: LocationProvider = {
   getPermission: async () => simulationStore.getState().permission,

@@ -13,10 +13,12 @@ interface PositionState {
   pickedPoint: LevelPoint | null;
   /** All callers share one watch. Returns the function that releases it. */
   watchPosition: () => () => void;
+  /** Resolves with the current or next fix, or with null after the timeout. */
+  waitForFix: () => Promise<LocationFix | null>;
 }
 
 export function createPositionStore(location: LocationProvider): StoreApi<PositionState> {
-  return createStore<PositionState>((set) => {
+  return createStore<PositionState>((set, get, store) => {
     let watcherCount = 0;
     let stopWatch: (() => void) | undefined;
 
@@ -49,6 +51,18 @@ export function createPositionStore(location: LocationProvider): StoreApi<Positi
           setTimeout(stopUnusedWatch, 0);
         };
       },
+      waitForFix: () =>
+        new Promise((resolve) => {
+          const releaseWatch = get().watchPosition();
+          const unsubscribe = store.subscribe(resolveWhenSettled);
+          function resolveWhenSettled({ fix, hasTimedOut }: PositionState): void {
+            if (!fix && !hasTimedOut) return;
+            unsubscribe();
+            releaseWatch();
+            resolve(fix);
+          }
+          resolveWhenSettled(get());
+        }),
     };
   });
 }

@@ -7,6 +7,7 @@ import {
   type PositionFix,
 } from '@/domain/routing';
 import type { Venue } from '@/types/map';
+import type { SceneMarker } from './scene';
 
 export interface WalkingOrigin extends LevelPoint {
   source: 'position' | 'picked' | 'seat';
@@ -37,6 +38,13 @@ export function getMetersAway(venue: Venue, position: PositionFix | null): numbe
   if (!position || !isFarFromVenue(venue, position)) return null;
   const meters = getMetersFromVenue(venue, position);
   return meters - (position.accuracyMeters ?? 0) > FAR_FROM_VENUE_METERS ? meters : null;
+}
+
+/** A picked origin gets a marker. The position has its own dot. */
+export function getOriginMarkers(origin: WalkingOrigin | null): SceneMarker[] {
+  return origin?.source === 'picked'
+    ? [{ ...origin, id: 'origin', kind: 'point', name: 'You' }]
+    : [];
 }
 
 function toOrigin({ lat, lng, level }: LevelPoint, source: WalkingOrigin['source']): WalkingOrigin {

@@ -1,3 +1,4 @@
+import type { Walk } from '@/domain/routing';
 import type { Poi, Venue, VenueStatus } from '@/types/map';
 
 import type { SceneMarker } from './scene';
@@ -55,6 +56,17 @@ export function matchesSearch(poi: Poi, searchText: string): boolean {
   return normalizeText(searchText)
     .split(/\s+/)
     .every((word) => text.includes(word));
+}
+
+/** Shortest walk first. POIs without a walk follow, by name. */
+export function sortByWalk<Item extends Poi>(
+  pois: Item[],
+  walks: ReadonlyMap<string, Walk>,
+): Item[] {
+  const getMeters = (poi: Poi): number => walks.get(poi.id)?.meters ?? Number.MAX_SAFE_INTEGER;
+  return [...pois].sort(
+    (first, second) => getMeters(first) - getMeters(second) || (first.name < second.name ? -1 : 1),
+  );
 }
 
 export function toPoiMarker(poi: PoiWithStatus, isSelected = false): SceneMarker {

@@ -32,6 +32,14 @@ export function getGuidance(route: Route, progress: RouteProgress): Guidance {
   };
 }
 
+/** Moves on by one step, for a visitor whose position cannot do it. */
+export function skipStep(route: Route, progress: RouteProgress): RouteProgress {
+  if (hasArrived(route, progress)) return progress;
+  const stepIndex = progress.stepIndex + 1;
+  const { metersFromStart } = getStepPoint(route, stepIndex);
+  return { stepIndex, metersFromStart, offRouteFixCount: 0 };
+}
+
 /** The point `meters` along the route. During a level change it is on the level being left. */
 export function getPointAlongRoute({ points }: Route, meters: number): LevelPoint {
   const endIndex = points.findIndex((point) => point.metersFromStart > meters);

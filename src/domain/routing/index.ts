@@ -1,6 +1,12 @@
-export { getBearingDegrees, getDistanceMeters, toLatLng, toPlanarPoint } from './geometry';
+export {
+  getBearingDegrees,
+  getDistanceMeters,
+  interpolatePoint,
+  toLatLng,
+  toPlanarPoint,
+} from './geometry';
 export { buildGraph, type RoutingGraph } from './graph';
-export { getGuidance, getPointAlongRoute, type Guidance } from './guidance';
+export { getGuidance, getPointAlongRoute, skipStep, type Guidance } from './guidance';
 export { findNearest, rankByWalk, type NearestResult, type RankedPoi } from './nearest';
 export { planRoute, type RouteResult } from './planRoute';
 export {

@@ -9,6 +9,8 @@ import { useVenue } from './useVenue';
 
 interface WalkingOriginState {
   origin: WalkingOrigin | null;
+  /** `origin` unless it is the seat: a guess that suits a walking time, but not directions. */
+  knownOrigin: WalkingOrigin | null;
   /** The distance to the venue when the visitor is far from it, else null. */
   metersAway: number | null;
   pickOrigin: (point: LevelPoint) => void;
@@ -34,6 +36,7 @@ export function useWalkingOrigin(): WalkingOriginState {
 
   return {
     origin,
+    knownOrigin: origin?.source === 'seat' ? null : origin,
     metersAway: useMemo(() => getMetersAway(venue, position), [position, venue]),
     pickOrigin: ({ lat, lng, level }) => {
       positionStore.setState({ pickedPoint: { lat, lng, level } });

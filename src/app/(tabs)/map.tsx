@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { AccessibleOnlyRow } from '@/components/map/AccessibleOnlyRow';
+import { CurrentLevelButton } from '@/components/map/CurrentLevelButton';
+import { ExploreSummary } from '@/components/map/ExploreSummary';
+import { FilterChips } from '@/components/map/FilterChips';
+import { LevelSelector } from '@/components/map/LevelSelector';
+import { MapLayout } from '@/components/map/MapLayout';
+import { MapNotice } from '@/components/map/MapNotice';
+import { PoiSearchModal } from '@/components/map/PoiSearchModal';
+import { SelectionSummary } from '@/components/map/SelectionSummary';
+import { StartPointRow } from '@/components/map/StartPointRow';
+import { Divider, RuledRows } from '@/components/ui/RowGroup';
+import { getOriginMarkers } from '@/domain/map/origin';
+import { useMapScene } from '@/hooks/map/useMapScene';
+import { useMapSelection } from '@/hooks/map/useMapSelection';
+import { useMapView } from '@/hooks/map/useMapView';
+import { usePosition } from '@/hooks/map/usePosition';
+import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
+
+export default function MapScreen(): ReactElement {
+  const view = useMapView(usePosition().level);
+  const { origin } = useWalkingOrigin();
+  const { filters, markers, selection, nearestFailure, select, showMarker, toggleFilter } =
+    useMapSelection(view);
+  const scene = useMapScene({
+    level: view.level,
+    markers: [...getOriginMarkers(origin), ...markers],
+  });
+  const [isSearching, setIsSearching] = useState(false);
+
+  return (
+    <>
+      <MapLayout
+        isTab
+        scene={scene}
+        focus={view.focus}
+        focusKey={view.focusKey}
+        onPress={(_point, marker) =>
+          select(
+            marker && markers.some(({ id }) => id === marker.id)
+              ? { kind: 'marker', id: marker.id }
+              : null,
+          )
+        }
+        onRecenter={() => select({ kind: 'origin' })}
+        subjectKey={JSON.stringify(selection)}
+        header={
+          <>
+            <FilterChips filters={filters} onToggle={toggleFilter} />
+            <View pointerEvents="box-none" className="gap-2 px-5">
+              <View pointerEvents="box-none" className="flex-row items-start gap-1">
+                <CurrentLevelButton onChange={view.showLevel} />
+                <LevelSelector level={view.level} onChange={view.showLevel} />
+              </View>
+              <MapNotice />
+            </View>
+          </>
+        }
+        summary={
+          selection ? (
+            <SelectionSummary
+              selection={selection}
+              nearestFailure={nearestFailure}
+              onClose={() => select(null)}
+            />
+          ) : (
+            <ExploreSummary
+              onSearch={() => setIsSearching(true)}
+              onFindNearest={(type) => select({ kind: 'nearest', type })}
+            />
+          )
+        }
+      >
+        {(!selection || selection.kind === 'marker') && (
+          <>
+            <Divider />
+            <RuledRows>
+              <AccessibleOnlyRow subtitle="Step-free routes and accessible restrooms" />
+              {origin?.source !== 'position' && <StartPointRow />}
+            </RuledRows>
+          </>
+        )}
+      </MapLayout>
+      {isSearching && (
+        <PoiSearchModal onSelect={showMarker} onClose={() => setIsSearching(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { ModalSheet } from '@/components/ui/ModalSheet';
+import { SelectableRow } from '@/components/ui/SelectableRow';
+import { colors, shadows } from '@/constants/tokens';
+import { resolveLevel } from '@/domain/map/levels';
+import { isAccuracyPoor } from '@/domain/routing';
+import { usePosition } from '@/hooks/map/usePosition';
+import { useVenue } from '@/hooks/map/useVenue';
+import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
+
+/** Shows and edits the level that the visitor is on. A picked start carries its own level. */
+export function CurrentLevelButton({
+  onChange,
+}: {
+  onChange?: (level: number) => void;
+}): ReactElement | null {
+  const { venue } = useVenue();
+  const { position, level, confirmLevel } = usePosition();
+  const { origin } = useWalkingOrigin();
+  const [isOpen, setIsOpen] = useState(false);
+  if (venue.levels.length < 2 || !position || origin?.source !== 'position') return null;
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        accessibilityHint="Changes your level"
+        onPress={() => setIsOpen(true)}
+        className="min-h-11 shrink justify-center active:opacity-70"
+      >
+        <View
+          style={shadows.floating}
+          className="min-h-9 flex-row items-center gap-1 rounded-full bg-card pl-3.5 pr-2.5"
+        >
+          <AppText
+            variant="labelStrong"
+            color="secondary"
+            maxFontSizeMultiplier={1.4}
+            className="shrink"
+          >
+            You’re on Level {level}
+          </AppText>
+          <ChevronDown size={16} color={colors.secondary} />
+        </View>
+      </Pressable>
+      <ModalSheet
+        isVisible={isOpen}
+        title="Which level are you on?"
+        message="Your phone can’t tell floors apart. Routes start from the level you choose."
+        onClose={() => setIsOpen(false)}
+      >
+        {venue.levels.map((option) => {
+          const isOutside =
+            !isAccuracyPoor(position.accuracyMeters) &&
+            resolveLevel(venue, position, option) !== option;
+          return (
+            <SelectableRow
+              key={option}
+              isSelected={option === level}
+              isDisabled={isOutside}
+              onPress={() => {
+                confirmLevel(option);
+                onChange?.(option);
+                setIsOpen(false);
+              }}
+            >
+              <AppText
+                variant="bodyStrong"
+                color={isOutside ? 'tertiary' : 'primary'}
+                className="flex-1"
+              >
+                Level {option}
+              </AppText>
+              {isOutside && (
+                <AppText variant="label" color="tertiary">
+                  Not where you are
+                </AppText>
+              )}
+            </SelectableRow>
+          );
+        })}
+      </ModalSheet>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useRouter } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import type { TourStop } from '@/hooks/map/useTour';
+
+interface TourStopCardProps {
+  stop: TourStop;
+  isNext: boolean;
+  onSetVisited: (isVisited: boolean) => void;
+}
+
+export function TourStopCard({ stop, isNext, onSetVisited }: TourStopCardProps): ReactElement {
+  const router = useRouter();
+  return (
+    <Card isFeatured className="">
+      <RemoteImage path={stop.imageUrl} style={{ width: '100%', aspectRatio: 16 / 9 }} />
+      <View role="group" aria-label={stop.title} className="gap-2 p-4">
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 gap-0.5">
+            <AppText variant="overline" color="tertiary">
+              Stop {stop.stopNumber}
+            </AppText>
+            <AppText role="heading" variant="title">
+              {stop.title}
+            </AppText>
+          </View>
+          {stop.isVisited && <Badge label="Visited" tone="success" icon={Check} />}
+          {!stop.isVisited && !stop.isOpen && <Badge label="Closed" tone="neutral" />}
+          {isNext && <Badge label="Up next" tone="brand" />}
+        </View>
+        <AppText color="secondary">{stop.story}</AppText>
+        <View className="mt-1.5 flex-row flex-wrap gap-2">
+          <Button
+            label="Route"
+            icon={Navigation}
+            variant="tint"
+            onPress={() => router.push({ pathname: '/map/route', params: { poiId: stop.poiId } })}
+            className="grow"
+          />
+          <Button
+            label={stop.isVisited ? 'Undo visit' : 'Mark visited'}
+            variant="muted"
+            onPress={() => onSetVisited(!stop.isVisited)}
+            className="grow"
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import { buildBaseLayer } from '@/domain/map/baseLayer';
+import { buildRouteLines } from '@/domain/map/routeLines';
+import type { MapScene, SceneMarker } from '@/domain/map/scene';
+import type { LevelPoint } from '@/domain/routing';
+import { usePosition } from './usePosition';
+import { useVenue } from './useVenue';
+
+interface MapSceneOptions {
+  level: number;
+  /** Most important first. Of those on other levels, only a selected one is drawn. */
+  markers: SceneMarker[];
+  routePoints?: LevelPoint[];
+}
+
+export function useMapScene({ level, markers, routePoints = [] }: MapSceneOptions): MapScene {
+  const { venue, closedPathIds } = useVenue();
+  const { position } = usePosition();
+  const highlightedPoiId = markers.find((marker) => marker.isSelected)?.id ?? null;
+  const base = useMemo(
+    () => buildBaseLayer(venue, { level, closedPathIds, highlightedPoiId }),
+    [closedPathIds, highlightedPoiId, level, venue],
+  );
+  return {
+    base,
+    routeLines: buildRouteLines(routePoints, level),
+    markers: markers.filter((marker) => marker.level === level || marker.isSelected),
+    position,
+  };
+}

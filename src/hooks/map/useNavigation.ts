@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { advanceNavigation, completeStep, type Navigation } from '@/domain/map/navigation';
+import type { Destination } from '@/domain/routing';
+import { useIsScreenVisible } from '@/hooks/useAppStatus';
+import { useAdapters } from '@/hooks/useDependencies';
+import { usePosition } from './usePosition';
+import { useRoutingGraph } from './useRoutingGraph';
+import { useWalkingOrigin } from './useWalkingOrigin';
+
+interface NavigationControls {
+  /** Null until there is a start point. */
+  navigation: Navigation | null;
+  completeCurrentStep: () => void;
+}
+
+/** Plans a route to `destination`, which must be memoized, and follows the visitor along it. */
+export function useNavigation(destination: Destination): NavigationControls {
+  const { display } = useAdapters();
+  const isVisible = useIsScreenVisible();
+  const graph = useRoutingGraph();
+  const { position, confirmLevel } = usePosition();
+  const { knownOrigin } = useWalkingOrigin();
+  const [storedNavigation, setNavigation] = useState<Navigation | null>(null);
+
+  const navigation = advanceNavigation(storedNavigation, {
+    graph,
+    destination,
+    origin: knownOrigin,
+    position,
+  });
+  if (navigation !== storedNavigation) setNavigation(navigation);
+
+  const isGuiding = isVisible && navigation?.result.status === 'found';
+  useEffect(() => (isGuiding ? display.keepAwake('route') : undefined), [display, isGuiding]);
+
+  return {
+    navigation,
+    completeCurrentStep: () => {
+      if (!navigation) return;
+      const nextNavigation = completeStep(navigation);
+      setNavigation(nextNavigation);
+      confirmLevel(nextNavigation.level);
+    },
+  };
+}
