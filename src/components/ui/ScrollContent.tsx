@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/tokens';
+import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
 
 // Clears the raised disc of the tab bar.
 const BOTTOM_PADDING = 32;
@@ -21,6 +22,9 @@ export function ScrollContent({
 }: ScrollContentProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+  useRevealFocusedInput(scrollViewRef, scrollOffsetRef);
 
   function refresh(): void {
     setIsRefreshing(true);
@@ -29,8 +33,12 @@ export function ScrollContent({
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      onScroll={onScroll}
+      onScroll={(event) => {
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
       scrollEventThrottle={32}
       contentContainerStyle={{
         flexGrow: 1,
