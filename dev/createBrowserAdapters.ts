@@ -12,7 +12,7 @@ import { createBrowserLocation } from './browser/browserLocation';
 import { browserNetwork } from './browser/browserNetwork';
 import { browserNotifications } from './browser/browserNotifications';
 import { browserQrScanner } from './browser/browserQrScanner';
-import { browserPhotoFiles, getBlobByteLength } from './browser/browserPhotoFiles';
+import { browserPhotoFiles, browserTemporaryFiles } from './browser/browserPhotoFiles';
 import { browserSecureStorage } from './browser/browserSecureStorage';
 import { recordRoute } from './location/recordRoute';
 import { createStandInPaymentSheet } from './payment/createStandInPaymentSheet';
@@ -39,7 +39,7 @@ export function createBrowserAdapters(): Adapters {
     notifications: browserNotifications,
     qrScanner: browserQrScanner,
     photoFiles: browserPhotoFiles,
-    photoPicker: createExpoPhotoPicker(getBlobByteLength),
+    photoPicker: createExpoPhotoPicker(browserTemporaryFiles),
     secureStorage: browserSecureStorage,
     // A desktop browser has no share sheet, so this shows the page that would be shared.
     shareSheet: { shareLink: (_title, url) => expoBrowser.openPage(url) },

@@ -1,4 +1,5 @@
 import type { PhotoFiles } from '@/adapters/photoFiles';
+import type { TemporaryFiles } from '@/adapters/photoPicker';
 
 function getKey(name: string): string {
   return `dev.photo.${name}`;
@@ -25,6 +26,7 @@ export const browserPhotoFiles: PhotoFiles = {
   deletePhoto: (name) => localStorage.removeItem(getKey(name)),
 };
 
-export async function getBlobByteLength(uri: string): Promise<number> {
-  return (await readBlob(uri)).size;
-}
+export const browserTemporaryFiles: TemporaryFiles = {
+  getByteLength: async (uri) => (await readBlob(uri)).size,
+  deleteFile: (uri) => URL.revokeObjectURL(uri),
+};

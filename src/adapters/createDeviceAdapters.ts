@@ -11,7 +11,7 @@ import { createNetInfoNetwork } from './network';
 import { createExpoNotifications } from './notifications';
 import { createWalletPaymentSheet } from './paymentSheet';
 import { expoQrScanner } from './qrScanner';
-import { expoPhotoFiles, getFileByteLength } from './photoFiles';
+import { expoPhotoFiles, expoTemporaryFiles } from './photoFiles';
 import { createExpoPhotoPicker } from './photoPicker';
 import { expoSecureStorage } from './secureStorage';
 import { systemShareSheet } from './shareSheet';
@@ -35,7 +35,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     notifications: createExpoNotifications(),
     qrScanner: expoQrScanner,
     photoFiles: expoPhotoFiles,
-    photoPicker: createExpoPhotoPicker(getFileByteLength),
+    photoPicker: createExpoPhotoPicker(expoTemporaryFiles),
     secureStorage: expoSecureStorage,
     shareSheet: systemShareSheet,
     storage: asyncStorage,

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import type { TemporaryFiles } from './photoPicker';
 
 /** Photos that wait to be sent. They are known by name, because iOS moves the directory on update. */
 export interface PhotoFiles {
@@ -18,6 +19,10 @@ function getFile(name: string): File {
   return new File(getDirectory(), name);
 }
 
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
+}
+
 export const expoPhotoFiles: PhotoFiles = {
   async savePhoto(uri, name) {
     getDirectory().create({ idempotent: true });
@@ -29,12 +34,13 @@ export const expoPhotoFiles: PhotoFiles = {
     // React Native's FormData streams a file from this object, which the DOM types do not know.
     return exists ? ({ uri, name, type: 'image/jpeg' } as unknown as Blob) : undefined;
   },
-  deletePhoto(name) {
-    const file = getFile(name);
-    if (file.exists) file.delete();
-  },
+  deletePhoto: (name) => deleteIfExists(getFile(name)),
 };
 
-export async function getFileByteLength(uri: string): Promise<number> {
-  return new File(uri).size;
-}
+export const expoTemporaryFiles: TemporaryFiles = {
+  getByteLength: async (uri) => new File(uri).size,
+  deleteFile(uri) {
+    // Anything outside the cache directory is the visitor's own file, not the picker's copy.
+    if (uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
+  },
+};

@@ -12,11 +12,16 @@ export interface PhotoPicker {
   requestCameraPermission(): Promise<boolean>;
   /** The URI of a temporary JPEG of at most `maxBytes`, or null when the visitor cancelled. */
   pickPhoto(source: PhotoSource, maxBytes: number): Promise<string | null>;
+  /** Deletes a result of pickPhoto, which would otherwise outlast a sign-out. */
+  discardPhoto(uri: string): void;
 }
 
-export function createExpoPhotoPicker(
-  getByteLength: (uri: string) => Promise<number>,
-): PhotoPicker {
+export interface TemporaryFiles {
+  getByteLength(uri: string): Promise<number>;
+  deleteFile(uri: string): void;
+}
+
+export function createExpoPhotoPicker(files: TemporaryFiles): PhotoPicker {
   // Always re-encodes: the picked file can be HEIC, and can carry GPS tags.
   async function shrinkPhoto(uri: string, maxBytes: number): Promise<string> {
     // The picker's own width and height can be 0, so the decoded image is measured.
@@ -24,7 +29,8 @@ export function createExpoPhotoPicker(
     try {
       for (const maxEdgePixels of MAX_EDGES_PIXELS) {
         const jpegUri = await saveAsJpeg(image, maxEdgePixels);
-        if ((await getByteLength(jpegUri)) <= maxBytes) return jpegUri;
+        if ((await files.getByteLength(jpegUri)) <= maxBytes) return jpegUri;
+        files.deleteFile(jpegUri);
       }
       throw new Error(`The photo exceeds maxBytes ${maxBytes} at every size`);
     } finally {
@@ -39,8 +45,11 @@ export function createExpoPhotoPicker(
       const launchPicker =
         source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
       const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-      return asset ? shrinkPhoto(asset.uri, maxBytes) : null;
+      return asset
+        ? shrinkPhoto(asset.uri, maxBytes).finally(() => files.deleteFile(asset.uri))
+        : null;
     },
+    discardPhoto: files.deleteFile,
   };
 }
 

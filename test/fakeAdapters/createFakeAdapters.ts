@@ -33,6 +33,7 @@ export function createFakeAdapters(apiUrl: string, paymentSheet: PaymentSheet) {
     qrScanner: new FakeQrScanner(),
     photoFiles: new MemoryPhotoFiles(),
     photoPicker: {
+      discardPhoto: jest.fn(),
       requestCameraPermission: jest.fn(async () => true),
       pickPhoto: jest.fn(async () => 'file:///cache/picked.jpg'),
     },

@@ -2,6 +2,7 @@ import { createSession } from '../factories/account';
 import { createEvent, createPurchase, createTicketCheckout } from '../factories/events';
 import { createVenueStatus } from '../factories/venue';
 import { createRaceCalendar } from '../factories/racing';
+import { createServiceRequest } from '../factories/requests';
 import { createVenueSettings } from '../factories/venueSettings';
 import type { FixedResponses } from './FakeApi';
 
@@ -31,6 +32,7 @@ export function createDefaultResponses(): FixedResponses {
     'POST /purchases': createTicketCheckout(),
     'POST /purchases/{id}/cancel': createPurchase({ state: 'failed', failureReason: 'cancelled' }),
     'POST /purchases/{id}/confirm': createPurchase({ state: 'paid' }),
+    'POST /requests': createServiceRequest(),
     'PUT /notifications/push-token': undefined,
   };
 }

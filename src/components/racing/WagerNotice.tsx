@@ -2,7 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Illustration } from '@/components/ui/Illustration';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,7 +10,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { joinFacts } from '@/domain/text';
 import { formatDay, formatTime } from '@/domain/venueTime';
 import { useNow } from '@/hooks/useNow';
-import { useToast } from '@/hooks/useToast';
+import { useCallPhoneNumber } from '@/hooks/useCallPhoneNumber';
 import type { VenueSettings } from '@/types/api';
 import type { Race } from '@/types/racing';
 
@@ -21,14 +21,8 @@ interface WagerNoticeProps {
 
 export function WagerNotice({ race, settings }: WagerNoticeProps): ReactElement {
   const nowMs = useNow();
-  const showToast = useToast();
+  const callPhoneNumber = useCallPhoneNumber();
   const { wagerPartnerName, wagerMinimumAge, gamblingHelplinePhone } = settings;
-
-  function callHelpline(phoneNumber: string): void {
-    Linking.openURL(`tel:${phoneNumber.replace(/[^+\w]/g, '')}`).catch(() =>
-      showToast(`This device can’t place calls. Dial ${phoneNumber}.`, 'danger'),
-    );
-  }
 
   return (
     <>
@@ -61,7 +55,7 @@ export function WagerNotice({ race, settings }: WagerNoticeProps): ReactElement 
             icon={Phone}
             title="Gambling problem?"
             subtitle={`Call ${gamblingHelplinePhone}`}
-            onPress={() => callHelpline(gamblingHelplinePhone)}
+            onPress={() => callPhoneNumber(gamblingHelplinePhone)}
           />
         ) : null}
       </RowGroup>

@@ -23,7 +23,9 @@ export function LocationField({ form, isAutoFilled, onTyped }: LocationFieldProp
   const { position, seat } = useSuggestedLocations();
   const { permission, requestPermission } = useLocationPermission();
   const showToast = useToast();
-  const canAutoFill = useRef(isAutoFilled);
+  const autoFillSource = useRef<'position_or_seat' | 'position' | 'none'>(
+    isAutoFilled ? 'position_or_seat' : 'none',
+  );
 
   const setLocation = useCallback(
     ({ locationText, lat, lng }: RequestLocation) => {
@@ -36,20 +38,24 @@ export function LocationField({ form, isAutoFilled, onTyped }: LocationFieldProp
 
   // The seat stands in until the first usable fix. After that, walking does not change the text.
   useEffect(() => {
-    const suggestion = position ?? seat;
-    if (!canAutoFill.current || !suggestion || suggestion.locationText === field.value) return;
-    canAutoFill.current = !position;
-    setLocation(suggestion);
+    const source = autoFillSource.current;
+    if (position && source !== 'none') {
+      autoFillSource.current = 'none';
+      setLocation(position);
+    } else if (seat && source === 'position_or_seat' && seat.locationText !== field.value) {
+      setLocation(seat);
+    }
   }, [field.value, position, seat, setLocation]);
 
   function chooseLocation(location: RequestLocation): void {
-    canAutoFill.current = false;
+    autoFillSource.current = 'none';
     setLocation(location);
   }
 
   async function enablePosition(): Promise<void> {
-    canAutoFill.current = (await requestPermission()) === 'granted';
-    if (!canAutoFill.current) showToast('Location is off. Type where it is instead.', 'neutral');
+    autoFillSource.current = 'position';
+    if ((await requestPermission()) === 'granted') return;
+    showToast('Location is off. Type where it is instead.', 'neutral');
   }
 
   const isPositionOffered = position && position.locationText !== field.value;
@@ -63,7 +69,7 @@ export function LocationField({ form, isAutoFilled, onTyped }: LocationFieldProp
         value={field.value}
         errorMessage={fieldState.error?.message}
         onChangeText={(text) => {
-          canAutoFill.current = false;
+          autoFillSource.current = 'none';
           field.onChange(text);
           onTyped();
         }}

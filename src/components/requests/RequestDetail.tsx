@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -32,6 +33,9 @@ export function RequestDetail({ entry }: { entry: RequestEntry }): ReactElement 
       </Card>
       <SectionHeading title="Messages" />
       <RequestThread entry={entry} />
+      {sent && status !== 'resolved' && (
+        <NotificationPrompt reason="Get an alert when staff reply." />
+      )}
     </>
   );
 }
