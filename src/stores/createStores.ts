@@ -1,5 +1,6 @@
 import type { Adapters } from '@/adapters/adapters';
 import { createCarPinStore } from './carPinStore';
+import { createCartStore } from './cartStore';
 import { createClockStore } from './clockStore';
 import { createNotificationPrimerStore } from './notificationPrimerStore';
 import { createPositionStore } from './positionStore';
@@ -13,6 +14,7 @@ import { createWalkingStore } from './walkingStore';
 
 export interface Stores {
   carPinStore: ReturnType<typeof createCarPinStore>;
+  cartStore: ReturnType<typeof createCartStore>;
   clockStore: ReturnType<typeof createClockStore>;
   notificationPrimerStore: ReturnType<typeof createNotificationPrimerStore>;
   positionStore: ReturnType<typeof createPositionStore>;
@@ -28,6 +30,7 @@ export interface Stores {
 export function createStores(adapters: Adapters): Stores {
   return {
     carPinStore: createCarPinStore(adapters.storage),
+    cartStore: createCartStore(adapters.storage),
     clockStore: createClockStore(adapters.storage),
     notificationPrimerStore: createNotificationPrimerStore(),
     positionStore: createPositionStore(adapters.location),

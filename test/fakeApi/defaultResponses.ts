@@ -21,6 +21,7 @@ export function createDefaultResponses(): FixedResponses {
     'GET /news': { items: [], nextCursor: null },
     'GET /races': { date: createRaceCalendar().currentDate, items: [] },
     'GET /races/calendar': createRaceCalendar(),
+    'GET /orders': { items: [], nextCursor: null },
     'GET /tickets': { items: [] },
     'GET /transfers': { items: [] },
     'GET /tour/visits': { items: [] },

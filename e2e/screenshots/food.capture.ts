@@ -1,0 +1,113 @@
+import { createEmailAddress } from '../support/Backend';
+import { test } from '../support/fixtures';
+import { getGrillMenu, GRILL_ID, KITCHEN_EMAIL, placeOrder } from '../support/food';
+import { captureQueryStates, captureScreen } from './capture';
+
+test('stands, menu and cart', async ({ backend, phone }) => {
+  await phone.signIn('dana@example.com');
+  await phone.open('/food');
+  await phone
+    .getText(/min walk/)
+    .first()
+    .waitFor();
+  await captureScreen(phone, 'food-stands');
+
+  await phone.getText('Paddock Grill').click();
+  for (const name of ['Chili dog', 'Mint julep', 'Chili dog'])
+    await phone.getButton(`Add one ${name}`).click();
+  await phone.getText('Wait').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'food-menu');
+
+  await phone.open('/food/stands/stand-sweet-shop');
+  await phone.getButton('Add one Soft serve').click();
+  await captureScreen(phone, 'food-replace-cart');
+
+  await phone.getButton('Keep my cart').click();
+  await phone.getButton(/^View cart/).click();
+  await phone.getText('Subtotal').waitFor();
+  await captureScreen(phone, 'food-cart');
+
+  await phone.getButton(/^Check out/).click();
+  await captureScreen(phone, 'food-age-confirmation');
+
+  await phone.getButton('Back to cart').click();
+  await phone.goOffline();
+  await phone.getText('Ordering needs a connection').waitFor();
+  await captureScreen(phone, 'food-cart-offline');
+
+  const menu = await getGrillMenu(backend.guestApi);
+  const menuPath = `/stands/${GRILL_ID}/menu`;
+  const items = menu.items.map((item) => ({
+    ...item,
+    priceCents: item.priceCents + 50,
+    available: !item.ageRestricted,
+  }));
+  await phone.goOnline();
+  await phone.overrideResponse(menuPath, { ...menu, items });
+  await phone.open('/food/cart');
+  await phone.getButton(/^Accept new total/).waitFor();
+  await captureScreen(phone, 'food-cart-changed');
+
+  await phone.getButton('Clear').click();
+  await captureScreen(phone, 'food-cart-empty');
+
+  await phone.overrideResponse(menuPath, { ...menu, stand: { ...menu.stand, open: false } });
+  await phone.open(`/food/stands/${GRILL_ID}`);
+  await phone.getText('Closed').waitFor();
+  await captureScreen(phone, 'food-menu-closed');
+});
+
+test('food orders', async ({ backend, phone }) => {
+  await phone.open('/food/orders');
+  await phone.getButton('Sign in').waitFor();
+  await captureScreen(phone, 'food-orders-signed-out');
+
+  const email = createEmailAddress();
+  await phone.signIn(email);
+  await phone.open('/food/orders');
+  await phone.getText('No orders yet').waitFor();
+  await captureScreen(phone, 'food-orders-empty');
+
+  const visitorApi = await backend.signIn(email);
+  const cancelledOrder = await placeOrder(visitorApi, 'Smash burger');
+  await phone.open(`/food/orders/${cancelledOrder.id}`);
+  await phone.getButton('Not now').click();
+  await captureScreen(phone, 'food-order-placed');
+
+  await phone.getButton('Cancel').click();
+  await captureScreen(phone, 'food-order-cancel');
+  await phone.getButton('Cancel order').click();
+  await phone.getText(/was refunded/).waitFor();
+  await captureScreen(phone, 'food-order-cancelled');
+
+  const order = await placeOrder(visitorApi, 'Chili dog', 'Pretzel and beer cheese', 'Mint julep');
+  const kitchenApi = await backend.signIn(KITCHEN_EMAIL);
+  const movePath = `/staff/orders/${order.id}/move`;
+  await kitchenApi.post(movePath, { fromState: 'placed', toState: 'preparing' });
+  await phone.page.addInitScript(() => localStorage.removeItem('queryCache'));
+  await phone.open('/food');
+  await phone.getText('Your order is being prepared').waitFor();
+  await phone.getText('Julep Bar').waitFor();
+  await captureScreen(phone, 'food-stands-live-order');
+
+  await phone.getButton('My orders').click();
+  await phone.getText('Preparing').waitFor();
+  await captureScreen(phone, 'food-orders');
+
+  await kitchenApi.post(movePath, { fromState: 'preparing', toState: 'ready' });
+  await phone.getText('Ready').click();
+  await captureScreen(phone, 'food-order-ready');
+
+  await phone.goOffline();
+  await phone.getText(/You’re offline/).waitFor();
+  await captureScreen(phone, 'food-order-offline');
+});
+
+test('stands without data', async ({ phone }) => {
+  await phone.overrideResponse('/stands', { items: [] });
+  await phone.open('/food');
+  await phone.getText('No menus yet').waitFor();
+  await captureScreen(phone, 'food-stands-empty');
+
+  await captureQueryStates(phone, { name: 'food-stands', route: '/food', apiPath: '/stands' });
+});
