@@ -26,7 +26,7 @@ test('send a transfer', async ({ backend, phone }) => {
 
   await phone.getButton('Back').click();
   await captureScreen(phone, 'transfer-discard');
-  await phone.getButton('Keep editing').click();
+  await phone.getButton('Keep writing').click();
   await phone.getButton('Review transfer').click();
   await captureScreen(phone, 'transfer-confirm');
 
@@ -80,7 +80,7 @@ test('receive a transfer', async ({ backend, phone }) => {
   await phone.getText('Transfer cancelled').waitFor();
   await captureScreen(phone, 'inbox');
 
-  await phone.getButton(/^Morgan Ellis sent you/).click();
+  await phone.getButton(/^2 tickets from Morgan/).click();
   await phone.getButton('Accept').waitFor();
   await captureScreen(phone, 'accept');
   await phone.getButton('Accept').click();

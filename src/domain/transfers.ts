@@ -59,9 +59,9 @@ export function formatTransferExpiry(expiresAt: string): string {
   return formatDate(expiresAt, DEADLINE_PATTERN);
 }
 
-/** Dana Whitfield sent you 2 tickets */
+/** 2 tickets from Dana Whitfield */
 export function formatInvitation({ senderName, tickets }: Transfer): string {
-  return `${senderName} sent you ${formatCount(tickets.length, 'ticket')}`;
+  return `${formatCount(tickets.length, 'ticket')} from ${senderName}`;
 }
 
 /** Applies the expiry, which can pass while the phone is offline. */

@@ -15,7 +15,7 @@ beforeEach(async () => {
 describe('Accept transfer', () => {
   it('stores the entry secret without a visit to My tickets', async () => {
     await renderApp(`/accept/${TRANSFER_ID}`);
-    await screen.findByText('Morgan Ellis sent you 1 ticket');
+    await screen.findByText('1 ticket from Morgan Ellis');
     api.respond('POST /transfers/{id}/accept', createTransfer({ state: 'accepted' }));
     api.respond('GET /transfers/{id}', createTransfer({ state: 'accepted' }));
     api.respond('GET /tickets', { items: [createTicket({ entrySecret: 'new-secret' })] });
@@ -30,7 +30,7 @@ describe('Accept transfer', () => {
 
   it('shows "No longer available" when a cancellation wins', async () => {
     await renderApp(`/transfers/${TRANSFER_ID}`);
-    await screen.findByText('Morgan Ellis sent you 1 ticket');
+    await screen.findByText('1 ticket from Morgan Ellis');
     api.refuse('POST /transfers/{id}/accept', 409, 'transfer_unavailable');
     api.respond('GET /transfers/{id}', createTransfer({ state: 'cancelled' }));
 
@@ -57,7 +57,7 @@ describe('Scan a transfer code', () => {
     fireEvent(viewfinder, 'scan', createTransfer().url);
     onScan(createTransfer().url);
 
-    await screen.findByText('Morgan Ellis sent you 1 ticket');
+    await screen.findByText('1 ticket from Morgan Ellis');
     expect(adapters.haptics.signalSuccess).toHaveBeenCalledTimes(1);
   });
 

@@ -16,7 +16,7 @@ describe('push', () => {
 
     await renderApp('/');
 
-    expect(await screen.findByText('Morgan Ellis sent you 1 ticket')).toBeOnTheScreen();
+    expect(await screen.findByText('1 ticket from Morgan Ellis')).toBeOnTheScreen();
   });
 
   it.each([
@@ -75,7 +75,7 @@ describe('Inbox', () => {
 
     await renderApp('/inbox');
 
-    expect(await screen.findByText('Morgan Ellis sent you 1 ticket')).toBeOnTheScreen();
+    expect(await screen.findByText('1 ticket from Morgan Ellis')).toBeOnTheScreen();
   });
 
   it('marks the unread notifications as read on leaving', async () => {

@@ -50,6 +50,10 @@ export class NotificationsRepository {
       );
   }
 
+  async deleteTransferNotifications(transaction: Transaction, transferId: string): Promise<void> {
+    await transaction.delete(notifications).where(eq(notifications.transferId, transferId));
+  }
+
   async deleteNotificationsBefore(transaction: Transaction, before: Date): Promise<void> {
     await transaction.delete(notifications).where(lte(notifications.createdAt, before));
   }

@@ -39,6 +39,11 @@ export class NotificationsService {
     await this.push.enqueuePushes(transaction, notification);
   }
 
+  /** Also drops their pushes that are still queued. */
+  deleteTransferNotifications(transaction: Transaction, transferId: string): Promise<void> {
+    return this.repository.deleteTransferNotifications(transaction, transferId);
+  }
+
   async listNotifications(userId: string): Promise<NotificationListResponse> {
     const { timeZone } = await this.venueSettings.getSettings();
     const notifications = await this.repository.findNewest(this.database, userId, MAX_INBOX_LENGTH);

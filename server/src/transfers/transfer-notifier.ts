@@ -39,6 +39,8 @@ export class TransferNotifier {
     actor?: Party,
   ): Promise<void> {
     const { id: transferId, state, fromUserId, toEmail } = details.transfer;
+    // The outcome replaces the invitation, which would still ask the recipient to accept.
+    await this.notifications.deleteTransferNotifications(transaction, transferId);
     const parties: Party[] = state === 'pending' ? ['recipient'] : ['sender', 'recipient'];
     for (const party of parties) {
       await this.jobs.enqueueJob(transaction, SEND_MAIL_JOB, { transferId, party, state });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { acceptTransfer, createPendingTransfer, listTickets } from '../factories/transfers.js';
+import { cancelTransfer, createPendingTransfer, listTickets } from '../factories/transfers.js';
+import { clock } from '../support/test-server.js';
 
 describe('account deletion', () => {
   it('returns the ticket of a pending transfer to the deleted address', async () => {
@@ -13,7 +14,9 @@ describe('account deletion', () => {
 
   it('deletes the notifications that name the deleted sender', async () => {
     const { sender, recipient, transfer } = await createPendingTransfer();
-    await acceptTransfer(recipient, transfer).expect(200);
+    await cancelTransfer(sender, transfer).expect(200);
+    clock.setTime(transfer.event.endsAt);
+    expect((await recipient.api.get('/notifications')).text).toContain(sender.displayName);
 
     await sender.api.delete('/account').expect(204);
 

@@ -83,7 +83,7 @@ describe('transfer outcome', () => {
       const subjects = (await receiveMail(user.email, 2)).map(({ subject }) => subject);
       const titles = await listInboxTitles(user);
       expect(subjects).toContain(`Transfer ${state}: Twilight Stakes`);
-      expect(titles.includes(`Transfer ${state}`)).toBe(notifiedParties.includes(party));
+      expect(titles).toEqual(notifiedParties.includes(party) ? [`Transfer ${state}`] : []);
     }
   });
 });

@@ -29,7 +29,7 @@ export function InboxList({ notifications }: { notifications: InboxNotification[
           message="Tickets sent to you, order updates and replies from staff arrive here."
           action={{
             label: 'Scan a transfer code',
-            variant: 'tint',
+            variant: 'outline',
             onPress: () => router.push('/transfers/scan'),
           }}
         />

@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -25,7 +26,6 @@ import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useToast } from '@/hooks/useToast';
 import type { QueuedRequest } from '@/types/requests';
 import { CategoryPicker } from './CategoryPicker';
-import { DiscardDialog } from './DiscardDialog';
 import { EmergencyCard } from './EmergencyCard';
 import { LocationField } from './LocationField';
 import { PhotoField } from './PhotoField';
@@ -59,7 +59,7 @@ export function RequestForm({ editedRequest }: { editedRequest?: QueuedRequest }
     description !== defaultValues.description ||
     photoUri !== defaultValues.photoUri;
 
-  // An effect, so that DiscardDialog has stopped guarding the screen by the time it is left.
+  // An effect, so that DiscardGuard has stopped guarding the screen by the time it is left.
   useEffect(() => {
     if (!isSuccess) return;
     haptics.signalSuccess();
@@ -122,7 +122,10 @@ export function RequestForm({ editedRequest }: { editedRequest?: QueuedRequest }
           onRemove={() => setValue('photoUri', null)}
         />
       </View>
-      <DiscardDialog hasUnsavedInput={hasInput && !isSuccess} />
+      <DiscardGuard
+        message="It hasn’t been sent to track staff."
+        hasUnsavedInput={hasInput && !isSuccess}
+      />
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ export function ClosedTransfer({ transfer, state }: ClosedTransferProps): ReactE
         ) : (
           <SuccessHeading
             title={tickets.length === 1 ? 'The ticket is yours' : 'The tickets are yours'}
-            message="Open My tickets at the gate to show your entry code."
+            message="Show your entry code at the gate."
           />
         )}
         <TransferFacts transfer={transfer} />

@@ -28,7 +28,7 @@ export function ConfirmTransferDialog({
       cancelLabel={isSending ? null : 'Edit'}
       onCancel={onCancel}
     >
-      <View className="rounded-input bg-tint px-4 py-3">
+      <View className="rounded-input bg-tint px-2 py-3">
         <AppText variant="headline" color="brandPressed" className="text-center">
           {values.toEmail}
         </AppText>

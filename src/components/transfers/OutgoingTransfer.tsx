@@ -47,11 +47,11 @@ export function OutgoingTransfer({ transfer, banner }: OutgoingTransferProps): R
       <Card isFeatured className="gap-4 p-5">
         <View className="items-center gap-1.5">
           <Badge tone="warning" label="Transfer pending" />
-          <AppText role="heading" variant="title" className="max-w-full text-center">
+          <AppText role="heading" variant="headline" className="max-w-full text-center">
             {transfer.toEmail}
           </AppText>
           <AppText variant="label" color="secondary" className="text-center">
-            We emailed them a link, open until {formatTransferExpiry(transfer.expiresAt)}.
+            Their emailed link works until {formatTransferExpiry(transfer.expiresAt)}.
           </AppText>
         </View>
         <Divider />

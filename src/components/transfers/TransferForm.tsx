@@ -98,7 +98,10 @@ export function TransferForm({ ticket, choices, senderEmail }: TransferFormProps
           onCancel={() => setReviewedValues(undefined)}
         />
       )}
-      <DiscardGuard hasUnsavedInput={Boolean(toEmail || note)} title="Discard this transfer?" />
+      <DiscardGuard
+        hasUnsavedInput={Boolean(toEmail || note)}
+        message="No tickets have been sent."
+      />
     </Screen>
   );
 }

@@ -5,11 +5,11 @@ import { Dialog } from './Dialog';
 
 interface DiscardGuardProps {
   hasUnsavedInput: boolean;
-  title: string;
+  message: string;
 }
 
 /** Asks before the back button or gesture removes a screen with typed text. */
-export function DiscardGuard({ hasUnsavedInput, title }: DiscardGuardProps): ReactElement {
+export function DiscardGuard({ hasUnsavedInput, message }: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
@@ -22,10 +22,10 @@ export function DiscardGuard({ hasUnsavedInput, title }: DiscardGuardProps): Rea
   return (
     <Dialog
       isVisible={blockedAction !== undefined}
-      title={title}
-      message="What you typed will be lost."
+      title="Discard what you wrote?"
+      message={message}
       action={{ label: 'Discard', variant: 'danger', onPress: discardInput }}
-      cancelLabel="Keep editing"
+      cancelLabel="Keep writing"
       onCancel={() => setBlockedAction(undefined)}
     />
   );
