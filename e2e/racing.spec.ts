@@ -23,17 +23,39 @@ test('acceptance 10: a scratched entry is struck through and the partner opens w
   await expect(partnerPage.getByText(race.date)).toBeVisible();
 });
 
-test('polling shows a scratch on an open race', async ({ phone, backend }) => {
+test('a scratch in the back office appears on the open race', async ({
+  phone,
+  backOffice,
+  backend,
+}) => {
   const race = await findRace(backend, 'Nightcap Handicap');
-  const entryPath = `/staff/entries/${race.entries[0]?.id}`;
-  const editorApi = await backend.signIn('editor@example.com');
+  await backOffice.signIn('editor@example.com');
+  await backOffice.open(`/races/${race.id}/show`);
   await phone.open(`/races/${race.id}`);
   await expect(phone.getButton(/Last Call Larry, morning line 5 to 1/)).toBeVisible();
 
-  await editorApi.post(`${entryPath}/scratch`, {});
-
+  await backOffice.getButton('Scratch Last Call Larry').click();
   await expect(phone.getButton(/Last Call Larry, scratched/)).toBeVisible();
-  await editorApi.post(`${entryPath}/reinstate`, {});
+
+  await backOffice.getButton('Undo scratch Last Call Larry').click();
+  await expect(phone.getButton(/Last Call Larry, morning line/)).toBeVisible();
+});
+
+test('a card imported in the back office appears in the app', async ({ phone, backOffice }) => {
+  const csv = 'Date;Race;Post time;Pgm;Horse;ML\n2020-05-02;1;1:05 PM;1A;Rivière (IRE);5/2\n';
+  await backOffice.signIn('editor@example.com');
+  await backOffice.open('/race-cards');
+
+  await backOffice.page
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'card.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await backOffice.getButton('Import 1 race').click();
+  await expect(backOffice.getText('Race card imported')).toBeVisible();
+
+  await phone.open('/races');
+  await phone.page.getByRole('radio', { name: 'Sat, May 2' }).first().click();
+  await phone.getButton(/1:05 pm/).click();
+  await expect(phone.getButton('Number 1A, Rivière (IRE), morning line 5 to 2')).toBeVisible();
 });
 
 test('the entries of an unopened race are readable after an offline restart', async ({

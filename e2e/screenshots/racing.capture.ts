@@ -105,6 +105,11 @@ test('race states', async ({ phone, backend }) => {
   await captureQueryStates(phone, { name: 'race', route, apiPath: route });
 });
 
+test('horse states', async ({ phone, backend }) => {
+  const route = `/horses/${(await findRace(backend, 'Larkspur Derby')).entries[0]?.horseId}`;
+  await captureQueryStates(phone, { name: 'horse', route, apiPath: route });
+});
+
 test('contenders states', async ({ phone }) => {
   await captureQueryStates(phone, { name: 'contenders', route: '/horses', apiPath: '/horses' });
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { MINUTE_MS } from '@/constants/time';
 import type { Race } from '@/types/racing';
-import { createEntry, createRace } from '../factories/racing';
+import { createEntry, createRace, createRaceCalendar } from '../factories/racing';
 import { createTimestamp } from '../factories/time';
 import {
   adapters,
@@ -16,6 +16,7 @@ import {
 const PARTNER_URL = 'https://partner.example/races?date=2027-05-01&race=7';
 
 function serveCard(race: Race = createRace(), ...laterRaces: Race[]) {
+  api.respond('GET /races/calendar', createRaceCalendar(race.date));
   api.respond('GET /races', { date: race.date, items: [race, ...laterRaces] });
   api.respond('GET /races/{id}', race);
 }
@@ -119,6 +120,13 @@ describe('Wagering', () => {
     await screen.findByText('Night Ferry');
 
     expect(screen.queryByText(/wager/i)).toBeNull();
+  });
+
+  it('has no Home tile when isWageringEnabled is false', async () => {
+    await renderApp('/', { ...adapters, isWageringEnabled: false });
+    await screen.findByText('Order');
+
+    expect(screen.queryByText('Wager')).toBeNull();
   });
 
   it('requires sign-in before opening the partner', async () => {

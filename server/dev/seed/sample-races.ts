@@ -136,7 +136,8 @@ function createPrepRace(name: string, distance: string, finishOrder: number[]): 
 /** The same horses as today's races of those numbers, in an ordinary race. */
 function createUndercard(raceNumbers: number[]): SampleRace[] {
   return TODAY_RACES.filter((_race, index) => raceNumbers.includes(index + 1)).map(
-    ({ distance, surface, entries }) => {
+    ({ distance, surface, entries: todayEntries }, index) => {
+      const entries = [...todayEntries.slice(index + 2), ...todayEntries.slice(0, index + 2)];
       return { name: 'Allowance', distance, surface, purseDollars: 64_000, entries };
     },
   );

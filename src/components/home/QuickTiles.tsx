@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Illustration } from '@/components/ui/Illustration';
 import type { IllustrationName } from '@/constants/illustrations';
+import { useIsWageringOffered } from '@/hooks/racing/useIsWageringOffered';
 
 const TILES: { label: string; illustration: IllustrationName; href: Href }[] = [
   { label: 'Map', illustration: 'map', href: '/map' },
@@ -14,9 +15,11 @@ const TILES: { label: string; illustration: IllustrationName; href: Href }[] = [
 
 export function QuickTiles(): ReactElement {
   const router = useRouter();
+  const isWageringOffered = useIsWageringOffered();
+  const tiles = TILES.filter(({ href }) => isWageringOffered || href !== '/races/wager');
   return (
     <View className="mt-1.5 flex-row flex-wrap gap-2.5">
-      {TILES.map(({ label, illustration, href }) => (
+      {tiles.map(({ label, illustration, href }) => (
         <Pressable
           key={label}
           role="button"

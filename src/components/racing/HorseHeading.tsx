@@ -8,11 +8,11 @@ import { ReminderButton } from './ReminderButton';
 import { ReminderStatus } from './ReminderStatus';
 
 export function HorseHeading({ horse }: { horse: Horse }): ReactElement {
-  const reminder = useReminder('horseIds', horse.id, `${horse.name} runs`);
+  const reminder = useReminder('horseIds', horse.id, 'each race');
   return (
     <>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-start gap-x-2">
+        <View className="shrink grow basis-1/2">
           <PageHeading title={horse.name} subtitle={formatPedigree(horse.sire, horse.dam)} />
         </View>
         <ReminderButton reminder={reminder} label={reminder.isSet ? 'Following' : 'Follow'} />

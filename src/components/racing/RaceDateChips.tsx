@@ -32,7 +32,7 @@ export function RaceDateChips({
   return (
     <ChipRow ref={scrollViewRef}>
       {calendar.items.map((date) => (
-        <View key={date} onLayout={(event) => scrollToChip(date, event)}>
+        <View key={date} className="pb-1" onLayout={(event) => scrollToChip(date, event)}>
           <Chip
             label={formatCardDate(date, calendar, nowMs)}
             isSelected={date === selectedDate}

@@ -24,8 +24,8 @@ export function RaceHeading({ race }: { race: Race }): ReactElement {
   ];
   return (
     <>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-start gap-x-2">
+        <View className="shrink grow basis-1/2">
           <PageHeading title={getRaceName(race)} subtitle={factLines.filter(Boolean).join('\n')} />
         </View>
         {hasReminderControl && <ReminderButton reminder={reminder} label="Remind me" />}

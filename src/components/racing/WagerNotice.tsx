@@ -43,7 +43,7 @@ export function WagerNotice({ race, settings }: WagerNoticeProps): ReactElement 
         <ListRow
           icon={ShieldCheck}
           title={`You wager with ${wagerPartnerName ?? 'the track’s partner'}`}
-          subtitle="The official betting partner opens on this race. Homestretch never holds your money or your bets."
+          subtitle="They are the track’s official partner. Homestretch never holds your money or bets."
         />
         <ListRow
           icon={BadgeCheck}

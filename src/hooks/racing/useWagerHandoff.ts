@@ -18,22 +18,22 @@ export function useWagerHandoff(wagerUrl: string, opensOnMount: boolean): WagerH
   const isOnline = useIsOnline();
   const { acknowledgedAccountIds, acknowledgeNotice } = useStore(stores.wagerNoticeStore);
   const {
-    mutate: openPartner,
+    mutate: openPage,
     isIdle,
     isError,
-  } = useMutation({
-    mutationFn: async () => {
-      if (accountId) acknowledgeNotice(accountId);
-      await adapters.browser.openPage(wagerUrl);
-    },
-  });
+  } = useMutation({ mutationFn: () => adapters.browser.openPage(wagerUrl) });
+
+  function openPartner(): void {
+    if (accountId) acknowledgeNotice(accountId);
+    openPage();
+  }
 
   const isAcknowledged = accountId !== undefined && acknowledgedAccountIds.includes(accountId);
   const shouldOpenRef = useRef(opensOnMount && isOnline && isAcknowledged);
   useEffect(() => {
-    if (shouldOpenRef.current) openPartner();
+    if (shouldOpenRef.current) openPage();
     shouldOpenRef.current = false;
-  }, [openPartner]);
+  }, [openPage]);
 
   if (isError) return { openPartner, status: 'failed' };
   return { openPartner, status: isIdle ? 'ready' : 'opened' };
