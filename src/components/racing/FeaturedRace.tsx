@@ -67,7 +67,7 @@ export function FeaturedRace({ race }: { race: Race }): ReactElement {
         <AppText variant="label" color="secondary" className="flex-1">
           {joinFacts(
             runnerCount > 0 && formatCount(runnerCount, 'runner'),
-            scratchCount > 0 && `${scratchCount} scratched`,
+            scratchCount > 0 && `${scratchCount}\u00A0scratched`,
           )}
         </AppText>
         <AppText variant="labelStrong" color="brand">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { PageHeading } from '@/components/ui/PageHeading';
+import { AppText } from '@/components/ui/AppText';
 import { formatShortMoney } from '@/domain/money';
 import { formatSurface, getRaceName } from '@/domain/racing/raceText';
 import { canSetReminder } from '@/domain/racing/raceTiming';
@@ -17,18 +17,23 @@ export function RaceHeading({ race }: { race: Race }): ReactElement {
   const reminder = useReminder('raceIds', race.id, 'post time');
   const hasReminderControl = canSetReminder(race, nowMs);
   const day = formatDay(race.postTime, nowMs);
-  const purse = race.purseDollars ? `${formatShortMoney(race.purseDollars * 100)} purse` : null;
+  const purse = race.purseDollars ? formatShortMoney(race.purseDollars * 100) : null;
   const factLines = [
     joinFacts(day !== 'Today' && day, formatTime(race.postTime), race.distance),
     joinFacts(formatSurface(race), purse),
   ];
   return (
     <>
-      <View className="flex-row flex-wrap items-start gap-x-2">
-        <View className="shrink grow basis-1/2">
-          <PageHeading title={getRaceName(race)} subtitle={factLines.filter(Boolean).join('\n')} />
+      <View className="mb-1 gap-0.5">
+        <AppText role="heading" variant="display">
+          {getRaceName(race)}
+        </AppText>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText variant="label" color="secondary" className="shrink grow basis-1/2">
+            {factLines.filter(Boolean).join('\n')}
+          </AppText>
+          {hasReminderControl && <ReminderButton reminder={reminder} label="Remind me" />}
         </View>
-        {hasReminderControl && <ReminderButton reminder={reminder} label="Remind me" />}
       </View>
       {hasReminderControl && <ReminderStatus reminder={reminder} />}
     </>
