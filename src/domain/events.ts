@@ -1,10 +1,16 @@
 import type { EventSummary, TicketType, VenueEvent } from '@/types/events';
-import { formatDay, formatTime } from './venueTime';
+import { formatDay, formatTime, getVenueNow } from './venueTime';
 
 export const MAX_TICKETS_PER_PURCHASE = 8;
 
 export function hasEventEnded(event: EventSummary, nowMs: number): boolean {
   return Date.parse(event.endsAt) <= nowMs;
+}
+
+/** Also true after midnight, while an event that opened the day before is still running. */
+export function isEventToday(event: EventSummary, nowMs: number): boolean {
+  const today = getVenueNow(event.gatesOpenAt, nowMs).format('YYYY-MM-DD');
+  return event.gatesOpenAt.slice(0, 10) <= today && !hasEventEnded(event, nowMs);
 }
 
 /** Today · Gates open 10:30 am */

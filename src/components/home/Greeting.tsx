@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import UserIcon from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { InboxButton } from '@/components/notifications/InboxButton';
 import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/constants/tokens';
 import { useUser } from '@/hooks/account/useSession';
@@ -38,6 +39,7 @@ export function Greeting(): ReactElement {
           {firstName || (venueName ?? 'Homestretch')}
         </AppText>
       </View>
+      <InboxButton />
     </View>
   );
 }

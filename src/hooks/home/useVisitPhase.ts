@@ -1,0 +1,13 @@
+import { MINUTE_MS } from '@/constants/time';
+import { getVisitPhase, type VisitPhase } from '@/domain/visitPhase';
+import { useEventsQuery } from '@/hooks/events/useEventQueries';
+import { useRaceCardQuery } from '@/hooks/racing/useRaceQueries';
+import { useTicketsQuery } from '@/hooks/tickets/useTicketsQuery';
+import { useNow } from '@/hooks/useNow';
+
+export function useVisitPhase(): VisitPhase {
+  const { data: events = [] } = useEventsQuery();
+  const { data: tickets = [] } = useTicketsQuery();
+  const { data: card } = useRaceCardQuery(undefined, MINUTE_MS);
+  return getVisitPhase([...events, ...tickets.map(({ event }) => event)], card, useNow());
+}
