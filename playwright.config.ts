@@ -26,6 +26,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'report', testMatch: '**/*.report.ts' },
     { name: 'phone', testMatch: '**/*.capture.ts', use: { timezoneId: 'America/New_York' } },
     {
       name: 'small-phone',

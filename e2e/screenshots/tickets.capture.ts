@@ -1,6 +1,6 @@
 import { createEmailAddress } from '../support/Backend';
 import { test } from '../support/fixtures';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureQueryStates, captureScreen, SERVER_ERROR } from './capture';
 
 test('sign in', async ({ phone }) => {
   const emailInput = phone.page.getByRole('textbox', { name: 'Email' });
@@ -53,8 +53,6 @@ test('my tickets', async ({ phone }) => {
   await captureScreen(phone, 'tickets-signed-out');
 
   await phone.signIn('dana@example.com');
-  await phone.page.getByRole('tab', { name: 'Tickets' }).waitFor();
-  await captureScreen(phone, 'home');
   await phone.page.getByRole('tab', { name: 'Tickets' }).click();
   await phone.getText('Twilight Stakes').waitFor();
   await captureScreen(phone, 'tickets');
@@ -66,11 +64,92 @@ test('my tickets', async ({ phone }) => {
   await phone.page.getByRole('img', { name: 'Entry code' }).waitFor();
   await captureScreen(phone, 'ticket');
 
-  await phone.getButton('Back').click();
   await phone.goOffline();
+  await phone.open('/tickets');
+  await phone.getText(/You’re offline/).waitFor();
   await captureScreen(phone, 'tickets-offline');
 });
 
 test('events states', async ({ phone }) => {
   await captureQueryStates(phone, { name: 'events', route: '/events', apiPath: '/events' });
+});
+
+test('my tickets states', async ({ phone }) => {
+  await phone.signIn(createEmailAddress());
+  await phone.open('/tickets');
+  await phone.getText('No tickets yet – browse events').waitFor();
+  await captureScreen(phone, 'tickets-empty');
+  await captureQueryStates(phone, { name: 'tickets', route: '/tickets', apiPath: '/tickets' });
+});
+
+test('ticket variants', async ({ phone, backend }) => {
+  const email = createEmailAddress();
+  const [ticket] = await backend.buyTickets(email, 'Twilight Stakes', 1, 'Infield');
+  const name = 'The 153rd Larkspur Breeders’ Invitational Championship Weekend';
+  const past = '2026-05-02T17:00:00-04:00';
+  const variants = {
+    'long-name': { event: { ...ticket.event, name } },
+    admitted: { state: 'used', admittedAt: ticket.event.gatesOpenAt },
+    refunded: { state: 'void' },
+    ended: { event: { ...ticket.event, gatesOpenAt: past, startsAt: past, endsAt: past } },
+  };
+  await phone.signIn(email);
+  await phone.page.addInitScript(() => localStorage.removeItem('queryCache'));
+  for (const [variantName, values] of Object.entries(variants)) {
+    await phone.overrideResponse('/tickets', { items: [{ ...ticket, ...values }] });
+    await phone.open(`/tickets/${ticket.id}`);
+    await phone.getText('Standing').waitFor();
+    await captureScreen(phone, `ticket-${variantName}`);
+  }
+  await phone.open('/tickets');
+  await phone.getText('Past').waitFor();
+  await captureScreen(phone, 'tickets-past');
+});
+
+test('buy variants', async ({ phone, backend }) => {
+  const event = await backend.findEvent('Twilight Stakes');
+  await phone.signIn(createEmailAddress());
+  await phone.open(`/events/${(await backend.findEvent('Season Finale')).id}`);
+  await phone.getText(/not on sale/).waitFor();
+  await captureScreen(phone, 'buy-not-on-sale');
+
+  const [standing, seated] = event.ticketTypes;
+  const ticketTypes = [
+    { ...standing, remaining: 0 },
+    { ...seated, name: 'Millionaires’ Row private dining terrace', priceCents: 1_249_950 },
+  ];
+  await phone.overrideResponse(`/events/${event.id}`, { ...event, ticketTypes });
+  await phone.open(`/events/${event.id}`);
+  await phone.page.getByRole('radio', { name: /Millionaires/ }).click();
+  await captureScreen(phone, 'buy-large-amount');
+
+  const seats = [
+    { row: 'A', seat: '14' },
+    { row: 'C', seat: '2' },
+  ];
+  await phone.overrideResponse('/purchases', { purchase: {}, seats, isSeatedTogether: false });
+  await phone.getButton('Check out').click();
+  await phone.getButton('Release them').waitFor();
+  await captureScreen(phone, 'buy-split-seats');
+
+  await phone.getButton('Release them').click();
+  await phone.goOffline();
+  await captureScreen(phone, 'buy-offline');
+});
+
+test('order confirmation states', async ({ phone }) => {
+  const refundReason = 'Your payment arrived after the hold ended, and the seats had sold out.';
+  const states = [
+    ['pending', { state: 'pending' }, 200, /Confirming/],
+    ['failed', { state: 'failed', failureReason: 'expired' }, 200, /timed out/],
+    ['refunded', { state: 'refunded', totalCents: 14_416, refundReason }, 200, /refunding/],
+    ['unconfirmed', SERVER_ERROR, 500, /couldn’t confirm/],
+  ];
+  await phone.signIn(createEmailAddress());
+  for (const [name, response, status, title] of states) {
+    await phone.overrideResponse('/purchases/sample/confirm', response, status);
+    await phone.open('/purchases/sample');
+    await phone.getText(title).waitFor();
+    await captureScreen(phone, `order-confirmation-${name}`);
+  }
 });
