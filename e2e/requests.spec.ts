@@ -85,6 +85,7 @@ test('shows a back office reply and resolution in the open request', async ({
   await phone.getText('Open').click();
 
   await backOffice.signIn('services@example.com');
+  await backOffice.open('/requests');
   await backOffice.getButton(/The railing by the paddock/).click();
   await expect(backOffice.page.getByAltText('Visitor’s photo')).toBeVisible();
   await backOffice.page.getByLabel('Reply to the visitor').fill('A carpenter is on the way.');

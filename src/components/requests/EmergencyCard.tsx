@@ -14,14 +14,9 @@ export function EmergencyCard(): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
 
   return (
-    <View className="gap-1 rounded-card bg-dangerTint p-4">
+    <View className="gap-2.5 rounded-card bg-dangerTint p-4">
       <AppText role="heading" variant="headline" color="danger">
         {TITLE}
-      </AppText>
-      <AppText>
-        Don’t wait for a reply. Call{' '}
-        {emergencyPhone ? 'the track’s emergency line' : 'emergency services'}, or tell the nearest
-        staff member.
       </AppText>
       {emergencyPhone ? (
         <Button
@@ -29,9 +24,12 @@ export function EmergencyCard(): ReactElement {
           icon={Phone}
           label={`Call ${emergencyPhone}`}
           onPress={() => callPhoneNumber(emergencyPhone)}
-          className="mt-2"
         />
       ) : null}
+      <AppText>
+        Don’t wait for a reply. Call {emergencyPhone ? 'now' : 'emergency services'}, or tell the
+        nearest staff member.
+      </AppText>
     </View>
   );
 }

@@ -42,7 +42,7 @@ export function RequestDetail({ entry }: { entry: RequestEntry }): ReactElement 
 
 function getTimelineSteps(request: ServiceRequest | undefined, nowMs: number): TimelineStep[] {
   const steps = [
-    { label: 'Received by the track', at: request?.createdAt },
+    { label: 'Received', at: request?.createdAt },
     { label: 'Staff are on it', at: request?.startedAt },
     { label: 'Done', at: request?.resolvedAt },
   ];
