@@ -1,8 +1,11 @@
+import { useRouter } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { TextLink } from '@/components/ui/TextLink';
 import { colors } from '@/constants/tokens';
+import { useLocationPermission } from '@/hooks/map/useLocationPermission';
 import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
 
 const ORIGIN_TEXTS = {
@@ -12,13 +15,23 @@ const ORIGIN_TEXTS = {
 };
 
 export function WalkingOriginRow(): ReactElement {
+  const router = useRouter();
   const { origin } = useWalkingOrigin();
+  const { permission, requestPermission } = useLocationPermission();
+  const action =
+    !origin && permission === 'undetermined'
+      ? { label: 'Use my location', onPress: requestPermission }
+      : {
+          label: origin ? 'Change' : 'Pick a start point',
+          onPress: () => router.push('/map/pick'),
+        };
   return (
     <View className="-my-2 min-h-11 flex-row items-center gap-2">
       <Footprints size={16} color={colors.secondary} />
       <AppText variant="label" color="secondary" className="flex-1">
         {origin ? ORIGIN_TEXTS[origin.source] : 'See which stand is nearest'}
       </AppText>
+      {origin?.source !== 'position' && <TextLink {...action} />}
     </View>
   );
 }

@@ -68,7 +68,7 @@ function StandAssignmentInput(): ReactElement | null {
       source="staffStandPoiId"
       label="Stand"
       poiType="concession"
-      emptyText="None"
+      emptyText="Every stand"
       helperText="The kitchen board that they work"
       sx={{ maxWidth: 400 }}
     />
