@@ -12,7 +12,7 @@ test('stands, menu and cart', async ({ backend, phone }) => {
     .waitFor();
   await captureScreen(phone, 'food-stands');
 
-  await phone.getText('Paddock Grill').click();
+  await phone.getText('Paddock Grill').last().click();
   for (const name of ['Chili dog', 'Mint julep', 'Chili dog'])
     await phone.getButton(`Add one ${name}`).click();
   await phone.getText('Wait').scrollIntoViewIfNeeded();
@@ -101,6 +101,22 @@ test('food orders', async ({ backend, phone }) => {
   await phone.goOffline();
   await phone.getText(/You’re offline/).waitFor();
   await captureScreen(phone, 'food-order-offline');
+});
+
+test('food payment refunded', async ({ backend, phone }) => {
+  const kitchenApi = await backend.signIn(KITCHEN_EMAIL);
+  await phone.signIn(createEmailAddress());
+  await phone.open(`/food/stands/${GRILL_ID}`);
+  await phone.getButton('Add one Chili dog').click();
+  await phone.getButton(/^View cart/).click();
+  await phone.getButton(/^Check out/).click();
+  await phone.getButton(/^Pay /).waitFor();
+
+  await kitchenApi.put(`/staff/stands/${GRILL_ID}`, { open: false });
+  await phone.getButton(/^Pay /).click();
+  await phone.getButton('Back to cart').waitFor();
+  await kitchenApi.put(`/staff/stands/${GRILL_ID}`, { open: true });
+  await captureScreen(phone, 'food-payment-refunded');
 });
 
 test('stands without data', async ({ phone }) => {

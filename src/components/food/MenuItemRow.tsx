@@ -13,7 +13,6 @@ import {
 } from '@/domain/food/cart';
 import { formatAllergens } from '@/domain/food/menu';
 import { formatMoney } from '@/domain/money';
-import { joinFacts } from '@/domain/text';
 import { useAdapters } from '@/hooks/useDependencies';
 import type { MenuItem } from '@/types/food';
 import { FoodPicture } from './FoodPicture';
@@ -43,11 +42,13 @@ export function MenuItemRow({
             {item.name}
           </AppText>
           <AppText variant="label" color="secondary" isTabular>
-            {joinFacts(
-              formatMoney(item.priceCents),
-              item.ageRestricted && `${minimumAge}+, ID at pickup`,
-            )}
+            {formatMoney(item.priceCents)}
           </AppText>
+          {item.ageRestricted && (
+            <AppText variant="caption" color="warning">
+              {minimumAge}+, ID at pickup
+            </AppText>
+          )}
           {notes ? (
             <AppText variant="caption" color="tertiary">
               {notes}

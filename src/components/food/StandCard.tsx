@@ -50,7 +50,7 @@ export function StandCard({ stand, walk, estimate }: StandCardProps): ReactEleme
           </AppText>
         </View>
       </View>
-      {estimate && <ReturnEstimateStrip estimate={estimate} />}
+      {estimate && <ReturnEstimateStrip estimate={estimate} isInList />}
     </Card>
   );
 }

@@ -32,7 +32,7 @@ const STATUS_BY_STATE: Record<FoodOrder['state'], OrderStatus> = {
   cancelled: {
     label: 'Cancelled',
     tone: 'danger',
-    headline: 'This order was cancelled',
+    headline: 'Nothing to pick up',
     stepCount: 0,
   },
 };

@@ -79,7 +79,6 @@ export function useCancelOrder(orderId: string): UseMutationResult<FoodOrder, Er
   const showToast = useToast();
   return useMutation({
     mutationFn: () => cancelOrder(api, orderId),
-    onSuccess: () => showToast('Order cancelled'),
     onError: (error) => showToast(getErrorMessage(error), 'danger'),
     onSettled: refreshOrders,
   });
