@@ -40,7 +40,7 @@ test('acceptance 1: buying 2 of 5 tickets issues 2 active tickets and leaves 3',
 }) => {
   const event = await backend.findEvent('Bluegrass Turf Festival');
   await phone.open(`/events/${event.id}`);
-  await phone.page.getByRole('radio', { name: /Only 5 left/ }).click();
+  await phone.page.getByRole('radio', { name: /Only\s5\sleft/ }).click();
   await phone.getButton('Add one ticket').click();
   await phone.getButton('Check out').click();
   await phone.completeSignIn(createEmailAddress());
@@ -51,7 +51,7 @@ test('acceptance 1: buying 2 of 5 tickets issues 2 active tickets and leaves 3',
 
   await expect(phone.getText('Active')).toHaveCount(2);
   await phone.open(`/events/${event.id}`);
-  await expect(phone.page.getByRole('radio', { name: /Turf Club 301.*Only 3 left/ })).toBeVisible();
+  await expect(phone.page.getByRole('radio', { name: /Turf Club 301.*Only\s3\sleft/ })).toBeVisible();
 });
 
 test('acceptance 2: the quantity stepper stops at 8', async ({ phone, backend }) => {

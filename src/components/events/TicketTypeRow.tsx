@@ -27,8 +27,8 @@ export function TicketTypeRow({
   const isBuyable = isOnSale && isAvailable(ticketType);
   const isLowStock = isBuyable && remaining <= LOW_STOCK_COUNT;
   const stockText = isLowStock
-    ? `Only ${remaining} left`
-    : `${remaining.toLocaleString('en-US')} left`;
+    ? `Only\u00a0${remaining}\u00a0left`
+    : `${remaining.toLocaleString('en-US')}\u00a0left`;
 
   return (
     <SelectableRow {...rowProps} isDisabled={!isBuyable}>

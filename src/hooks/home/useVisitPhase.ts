@@ -5,9 +5,12 @@ import { useRaceCardQuery } from '@/hooks/racing/useRaceQueries';
 import { useTicketsQuery } from '@/hooks/tickets/useTicketsQuery';
 import { useNow } from '@/hooks/useNow';
 
-export function useVisitPhase(): VisitPhase {
-  const { data: events = [] } = useEventsQuery();
+/** Undefined until the events are known. */
+export function useVisitPhase(): VisitPhase | undefined {
+  const { data: events } = useEventsQuery();
   const { data: tickets = [] } = useTicketsQuery();
   const { data: card } = useRaceCardQuery(undefined, MINUTE_MS);
-  return getVisitPhase([...events, ...tickets.map(({ event }) => event)], card, useNow());
+  const nowMs = useNow();
+  if (!events) return undefined;
+  return getVisitPhase([...events, ...tickets.map(({ event }) => event)], card, nowMs);
 }
