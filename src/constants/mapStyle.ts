@@ -42,7 +42,7 @@ export const MARKER_STYLES = {
   atm: { icon: 'banknote', color: '#15803D' },
   wager_window: { icon: 'circle-dollar-sign', color: '#7C3AED' },
   concession: { icon: 'utensils', color: '#C2410C' },
-  landmark: { icon: 'landmark', color: '#B45309' },
+  landmark: { icon: 'landmark', color: '#BE185D' },
   seat_section: { icon: 'armchair', color: '#1E3A8A' },
   gate: { icon: 'door-open', color: '#334155' },
   car: { icon: 'car-front', color: '#0F172A' },

@@ -5,6 +5,7 @@ import {
   createCamera,
   fromGoogleZoom,
   getVisibleCenter,
+  type MapCamera,
   MAX_METERS_PER_POINT,
   MIN_METERS_PER_POINT,
   toGoogleZoom,
@@ -31,6 +32,7 @@ export function GoogleMapRenderer({
   onLoad,
 }: MapRendererProps & { onLoad: () => void }): ReactElement {
   const mapRef = useRef<MapView>(null);
+  const gestureCameraRef = useRef<MapCamera>(null);
   const [isReady, setIsReady] = useState(false);
   // Google's camera is centered on the area inside mapPadding.
   const { lat, lng } = getVisibleCenter(camera, insets);
@@ -39,18 +41,23 @@ export function GoogleMapRenderer({
   const venueLat = scene.base.bounds.southWest.lat;
 
   useEffect(() => {
-    if (!isReady) return;
+    // The map is already where a gesture left it, and an animation would interrupt the next one.
+    const isFromGesture = gestureCameraRef.current === camera;
+    gestureCameraRef.current = null;
+    if (!isReady || isFromGesture) return;
     mapRef.current?.animateCamera(createGoogleCamera(lat, lng, zoom), {
       duration: CAMERA_ANIMATION_MS,
     });
-  }, [isReady, lat, lng, zoom]);
+  }, [camera, isReady, lat, lng, zoom]);
 
   async function reportCamera(): Promise<void> {
     // getCamera rejects when the map has unmounted since the gesture.
     const googleCamera = await mapRef.current?.getCamera().catch(() => undefined);
     if (googleCamera?.zoom === undefined) return;
     const center = fromCoordinate(googleCamera.center);
-    onCameraChange(createCamera(center, fromGoogleZoom(googleCamera.zoom, center.lat), insets));
+    const metersPerPoint = fromGoogleZoom(googleCamera.zoom, center.lat);
+    gestureCameraRef.current = createCamera(center, metersPerPoint, insets);
+    onCameraChange(gestureCameraRef.current);
   }
 
   return (

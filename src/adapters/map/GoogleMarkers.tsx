@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
-import { View } from 'react-native';
-import { Circle, type MapMarker, Marker } from 'react-native-maps';
+import { Platform, View } from 'react-native';
+import { Circle, type MapMarker, type MapMarkerProps, Marker } from 'react-native-maps';
 import { MAP_COLORS } from '@/constants/mapStyle';
 import { MARKER_IMAGES } from '@/constants/markerImages.generated';
 import type { LabelAnnotation, MarkerAnnotation } from '@/domain/map/annotations';
@@ -18,6 +18,11 @@ const ACCURACY_Z_INDEX = 99_999;
 // A marker takes a tap away from the map, so each passes it on at its own coordinate.
 type PressProps = Pick<MapRendererProps, 'onPress'>;
 
+/** Android's marker has no `icon`. On iOS `image` makes a view, which would need tracksViewChanges. */
+function getImageProps(image: number): Pick<MapMarkerProps, 'icon' | 'image'> {
+  return Platform.OS === 'ios' ? { icon: image } : { image };
+}
+
 export function GoogleMarker({
   marker,
   onPress,
@@ -25,7 +30,7 @@ export function GoogleMarker({
   return (
     <Marker
       coordinate={toCoordinate(marker)}
-      icon={getMarkerImage(marker)}
+      {...getImageProps(getMarkerImage(marker))}
       anchor={CENTER_ANCHOR}
       zIndex={Z_INDEXES[marker.size]}
       tracksViewChanges={false}
@@ -79,7 +84,7 @@ export function GooglePosition({
       )}
       <Marker
         coordinate={toCoordinate(position)}
-        icon={MARKER_IMAGES.position}
+        {...getImageProps(MARKER_IMAGES.position)}
         anchor={CENTER_ANCHOR}
         zIndex={Z_INDEXES.position}
         tracksViewChanges={false}

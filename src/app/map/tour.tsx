@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { TourStopCard } from '@/components/map/TourStopCard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Screen } from '@/components/ui/Screen';
@@ -51,12 +51,12 @@ export default function TourScreen(): ReactElement {
     <Screen
       title="Tour"
       toolbar={
-        <View className="gap-2 px-5 pb-3">
+        <Card className="mx-5 mb-2 gap-2 px-4 py-3">
           <AppText variant="label" color="secondary" isTabular>
             {visitedCount} of {formatCount(stops.length, 'landmark')} visited
           </AppText>
           <ProgressSegments segmentCount={stops.length} filledCount={visitedCount} />
-        </View>
+        </Card>
       }
       actions={renderAction()}
     >

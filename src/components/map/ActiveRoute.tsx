@@ -49,7 +49,7 @@ export function ActiveRoute({
   // Recenter alternates between following the visitor and showing the whole route.
   const [recenterCount, setRecenterCount] = useState(0);
   const isFollowing = recenterCount % 2 === 1;
-  const laterSteps = route.steps.slice(guidance.stepIndex + 1);
+  const [nextStep, ...laterSteps] = route.steps.slice(guidance.stepIndex + 1);
 
   return (
     <MapLayout
@@ -79,12 +79,14 @@ export function ActiveRoute({
             <>
               <Divider />
               <AccessibleOnlyRow />
+              <Divider />
+              {nextStep && <RouteStepRow step={nextStep} />}
             </>
           )}
         </>
       }
     >
-      {!guidance.hasArrived && (
+      {!guidance.hasArrived && (laterSteps.length > 0 || isPicked) && (
         <>
           <Divider />
           <RuledRows>

@@ -2,14 +2,14 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { describeCarDetails, describeCarLocation } from '@/domain/map/carPin';
 import { joinFacts } from '@/domain/text';
-import { useVenue } from '@/hooks/map/useVenue';
+import { useVenueMap } from '@/hooks/map/useVenue';
 import { useWalkToCar } from '@/hooks/map/useWalkToCar';
 import type { CarPin } from '@/types/map';
 import { MarkerSummary } from './MarkerSummary';
 
 export function CarSummary({ pin, onClose }: { pin: CarPin; onClose: () => void }): ReactElement {
   const router = useRouter();
-  const { venue } = useVenue();
+  const venue = useVenueMap();
   return (
     <MarkerSummary
       title="My car"

@@ -8,7 +8,7 @@ import { colors, shadows } from '@/constants/tokens';
 import { resolveLevel } from '@/domain/map/levels';
 import { isAccuracyPoor } from '@/domain/routing';
 import { usePosition } from '@/hooks/map/usePosition';
-import { useVenue } from '@/hooks/map/useVenue';
+import { useVenueMap } from '@/hooks/map/useVenue';
 import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
 
 /** Shows and edits the level that the visitor is on. A picked start carries its own level. */
@@ -17,7 +17,7 @@ export function CurrentLevelButton({
 }: {
   onChange?: (level: number) => void;
 }): ReactElement | null {
-  const { venue } = useVenue();
+  const venue = useVenueMap();
   const { position, level, confirmLevel } = usePosition();
   const { origin } = useWalkingOrigin();
   const [isOpen, setIsOpen] = useState(false);

@@ -7,7 +7,7 @@ import { Illustration } from '@/components/ui/Illustration';
 import type { IllustrationName } from '@/constants/illustrations';
 import { colors } from '@/constants/tokens';
 import { POI_TYPE_NAMES, type PoiType } from '@/domain/map/pois';
-import { useVenue } from '@/hooks/map/useVenue';
+import { useVenueMap } from '@/hooks/map/useVenue';
 import { PoiIcon } from './PoiIcon';
 
 const NEAREST_OPTIONS: { type: PoiType; label: string }[] = [
@@ -31,7 +31,7 @@ interface ExploreSummaryProps {
 /** The Map tab's sheet while nothing is selected. */
 export function ExploreSummary({ onSearch, onFindNearest }: ExploreSummaryProps): ReactElement {
   const router = useRouter();
-  const { venue } = useVenue();
+  const venue = useVenueMap();
   return (
     <View className="gap-2.5 pb-7">
       <Pressable

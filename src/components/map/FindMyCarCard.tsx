@@ -7,13 +7,13 @@ import { DAY_MS } from '@/constants/time';
 import { describeCarDetails, describeCarLocation } from '@/domain/map/carPin';
 import { joinFacts } from '@/domain/text';
 import { useCarPin } from '@/hooks/map/useCarPin';
-import { useVenue } from '@/hooks/map/useVenue';
+import { useVenueMap } from '@/hooks/map/useVenue';
 import { useNow } from '@/hooks/useNow';
 
 /** For Home. Shows only for a day after pinning, because few visitors clear their pin. */
 export function FindMyCarCard(): ReactElement | null {
   const router = useRouter();
-  const { venue } = useVenue();
+  const venue = useVenueMap();
   const { pin } = useCarPin();
   const nowMs = useNow();
   if (!pin || nowMs - Date.parse(pin.pinnedAt) > DAY_MS) return null;

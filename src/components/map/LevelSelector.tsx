@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { shadows } from '@/constants/tokens';
-import { useVenue } from '@/hooks/map/useVenue';
+import { useVenueMap } from '@/hooks/map/useVenue';
 import { useAdapters } from '@/hooks/useDependencies';
 
 interface LevelSelectorProps {
@@ -13,7 +13,7 @@ interface LevelSelectorProps {
 /** Chooses the level that the map shows. */
 export function LevelSelector({ level, onChange }: LevelSelectorProps): ReactElement | null {
   const { haptics } = useAdapters();
-  const { levels } = useVenue().venue;
+  const { levels } = useVenueMap();
   if (levels.length < 2) return null;
   return (
     <View

@@ -1,11 +1,19 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAP_COLORS } from '@/constants/mapStyle';
 import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
 import { VenueMap, type VenueMapProps } from './VenueMap';
 
 // With very large text the summary scrolls instead of covering the map.
 const MAX_COLLAPSED_SHEET_FRACTION = 0.55;
+// Keeps the status bar legible over labels and markers.
+const STATUS_BAR_SCRIM_COLORS = [
+  MAP_COLORS.background,
+  `${MAP_COLORS.background}D9`,
+  `${MAP_COLORS.background}00`,
+] as const;
 
 interface MapLayoutProps extends Omit<VenueMapProps, 'insets'> {
   /** Floats over the top of the map. */
@@ -45,6 +53,11 @@ export function MapLayout({
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
     >
       <VenueMap {...mapProps} insets={{ top: headerHeight, bottom: collapsedHeight }} />
+      <LinearGradient
+        colors={STATUS_BAR_SCRIM_COLORS}
+        pointerEvents="none"
+        style={{ position: 'absolute', top: 0, left: 0, right: 0, height: safeArea.top * 1.5 }}
+      />
       <View
         pointerEvents="box-none"
         className="absolute left-0 right-0 top-0 gap-1"

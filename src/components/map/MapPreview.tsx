@@ -4,7 +4,7 @@ import type { MapFocus } from '@/domain/map/camera';
 import { getGroundLevel } from '@/domain/map/levels';
 import type { SceneMarker } from '@/domain/map/scene';
 import { useMapScene } from '@/hooks/map/useMapScene';
-import { useVenue } from '@/hooks/map/useVenue';
+import { useVenueMap } from '@/hooks/map/useVenue';
 import { VenueMap } from './VenueMap';
 
 const NO_INSETS = { top: 0, bottom: 0 };
@@ -17,7 +17,7 @@ export function MapPreview({
   markers: SceneMarker[];
   focus: MapFocus;
 }): ReactElement {
-  const { venue } = useVenue();
+  const venue = useVenueMap();
   const scene = useMapScene({ level: getGroundLevel(venue), markers });
   return (
     <View pointerEvents="none" className="h-52">

@@ -10,6 +10,11 @@ import { MANEUVER_ICONS } from './icons';
 // Closer than this, GPS cannot tell a distance from none.
 const MIN_SHOWN_METERS = 5;
 
+/** Stops a line from breaking inside "Level 3". */
+function keepNumbersAttached(text: string): string {
+  return text.replace(/ (?=\d)/g, '\u00a0');
+}
+
 export function TurnBanner({ guidance }: { guidance: Guidance }): ReactElement {
   const { haptics } = useAdapters();
   const formatDistance = useFormatDistance();
@@ -42,7 +47,7 @@ export function TurnBanner({ guidance }: { guidance: Guidance }): ReactElement {
           </AppText>
         )}
         <AppText variant="instruction" color="inverse" maxFontSizeMultiplier={1.5}>
-          {instruction}
+          {keepNumbersAttached(instruction)}
         </AppText>
         {step.detail ? (
           <AppText

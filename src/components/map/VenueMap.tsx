@@ -73,7 +73,7 @@ function MeasuredMap({
     [lat, lng, metersPerPoint],
   );
   const camera = moved?.focusKey === focusKey ? moved.camera : fittedCamera;
-  const annotations = layoutAnnotations(scene.base, scene.markers, camera.metersPerPoint);
+  const annotations = layoutAnnotations(scene, camera.metersPerPoint);
   const moveCamera = (newCamera: MapCamera): void => setMoved({ focusKey, camera: newCamera });
 
   const rendererProps: MapRendererProps = {

@@ -2,7 +2,7 @@ import { MARKER_DIAMETERS } from '@/constants/mapStyle';
 import { getDistanceMeters, toPlanarPoint, type LatLng } from '@/domain/routing';
 import type { VenueLabel } from '@/types/map';
 
-import type { BaseLayer, SceneMarker } from './scene';
+import type { MapScene, SceneMarker } from './scene';
 
 const LABEL_STYLES: Record<VenueLabel['size'], { fontSize: number; maxMetersPerPoint: number }> = {
   large: { fontSize: 13, maxMetersPerPoint: Infinity },
@@ -42,8 +42,7 @@ type Footprint = LatLng & Pick<LabelAnnotation, 'width' | 'height' | 'offsetY'>;
 
 /** Chooses what fits at this zoom without overlap. Earlier `markers` take precedence. */
 export function layoutAnnotations(
-  base: BaseLayer,
-  markers: readonly SceneMarker[],
+  { base, markers, routeLines }: MapScene,
   metersPerPoint: number,
 ): Annotations {
   const footprints: Footprint[] = [];
@@ -69,9 +68,11 @@ export function layoutAnnotations(
     .filter((marker) => !icons.some((icon) => icon.id === marker.id))
     .map((marker) => withSize(marker, 'dot'))
     .filter(reserveMarker);
+  // Names would lie across the route, whose banner names what matters.
+  const hasNames = routeLines.length === 0 && metersPerPoint <= MAX_MARKER_NAME_METERS_PER_POINT;
   const labels = [
     ...getAreaLabels(base.labels, metersPerPoint),
-    ...(metersPerPoint <= MAX_MARKER_NAME_METERS_PER_POINT ? icons.map(getNameLabel) : []),
+    ...(hasNames ? icons.map(getNameLabel) : []),
   ].filter((label) => reserveSpace(label));
 
   return { markers: [...icons, ...dots], labels };

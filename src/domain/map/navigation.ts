@@ -40,9 +40,10 @@ export function advanceNavigation(
   const origin = input.origin ?? current?.origin;
   if (!origin) return null;
   if (!current || input.graph !== current.graph || input.destination !== current.destination) {
-    const isSamePick =
-      current && origin.source !== 'position' && isSamePoint(origin, current.origin);
-    return startNavigation(input, origin, isSamePick ? getReachedPoint(current) : origin);
+    const hasNoNewOrigin =
+      current &&
+      (!input.origin || (origin.source !== 'position' && isSamePoint(origin, current.origin)));
+    return startNavigation(input, origin, hasNoNewOrigin ? getReachedPoint(current) : origin);
   }
   if (origin.source !== 'position') {
     return isSamePoint(origin, current.origin) ? current : startNavigation(input, origin, origin);

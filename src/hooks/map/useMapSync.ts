@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { SECOND_MS } from '@/constants/time';
@@ -9,7 +11,7 @@ import { useDependencies } from '@/hooks/useDependencies';
 import { getProblemCode } from '@/services/apiError';
 import { getCarPin, putCarPin } from '@/services/carPin.service';
 import { listTourVisits, putTourVisit } from '@/services/tour.service';
-import { useVenueStatusQuery } from './useVenue';
+import { useVenueMap, useVenueStatusQuery } from './useVenue';
 
 // Typing a note changes the pin on each key.
 const SYNC_DEBOUNCE_MS = SECOND_MS;
@@ -23,8 +25,20 @@ export function useMapSync(): void {
   const visits = useStore(tourStore, (state) => state.visitsByAccountId[accountId]);
 
   useVenueStatusQuery();
+  useLandmarkImagePrefetch();
   useAccountSync('carPinSync', pin ? [pin] : [], syncCarPin);
   useAccountSync('tourSync', Object.values(visits ?? {}), syncTour);
+}
+
+function useLandmarkImagePrefetch(): void {
+  const { apiUrl } = useDependencies().adapters;
+  const urls = useVenueMap().landmarks.map(({ imageUrl }) => apiUrl + imageUrl);
+  useQuery({
+    queryKey: ['landmarkImages', urls],
+    queryFn: () => Image.prefetch(urls, 'disk'),
+    // prefetch resolves with false on a failure, which is retried on reconnection.
+    staleTime: ({ state }) => (state.data ? Infinity : 0),
+  });
 }
 
 /** Runs `sync` at sign-in, on reconnection, on return to the foreground and after a change. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { MapFocus } from '@/domain/map/camera';
 import { focusOnLevel, focusOnPoints } from '@/domain/map/focus';
 import type { LevelPoint } from '@/domain/routing';
-import { useVenue } from './useVenue';
+import { useVenueMap } from './useVenue';
 
 export interface MapView {
   level: number;
@@ -15,7 +15,7 @@ export interface MapView {
 
 /** The level and the area that a browsable map shows. */
 export function useMapView(initialLevel: number, initialFocus?: MapFocus): MapView {
-  const { venue } = useVenue();
+  const venue = useVenueMap();
   const [view, setView] = useState(() => ({
     level: initialLevel,
     focus: initialFocus ?? focusOnLevel(venue, initialLevel),

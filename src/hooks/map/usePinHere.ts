@@ -6,7 +6,7 @@ import { isFarFromVenue } from '@/domain/routing';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useCarPin } from './useCarPin';
 import { useLocationPermission } from './useLocationPermission';
-import { useVenue } from './useVenue';
+import { useVenueMap } from './useVenue';
 
 type PinMethod = 'position' | 'map';
 
@@ -24,7 +24,7 @@ export interface PinHere {
 /** Saves the position as the car pin, and falls back to picking a point when there is none. */
 export function usePinHere(details: CarDetails): PinHere {
   const router = useRouter();
-  const { venue } = useVenue();
+  const venue = useVenueMap();
   const { pin, savePin } = useCarPin();
   const { permission, requestPermission } = useLocationPermission();
   const { positionStore } = useDependencies().stores;

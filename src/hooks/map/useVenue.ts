@@ -26,15 +26,18 @@ interface VenueData {
   statusQuery: UseQueryResult<VenueStatus>;
 }
 
-/** Always has data: the downloaded map, else the bundled one. Polls statuses while visible. */
+/** The map with its statuses, which are polled while the screen is visible. */
 export function useVenue(): VenueData {
-  const dependencies = useDependencies();
   const statusQuery = useVenueStatusQuery(STATUS_POLL_INTERVAL_MS);
-  const { data: download } = useQuery({ ...createVenueQuery(dependencies), enabled: false });
-  const venue = selectVenue(download);
+  const venue = useVenueMap();
   const status = statusQuery.data;
   const pois = useMemo(() => applyStatus(venue, status), [venue, status]);
   return { venue, pois, closedPathIds: status?.closedPathIds ?? NO_CLOSED_PATH_IDS, statusQuery };
+}
+
+/** Always has data: the downloaded map, else the bundled one. */
+export function useVenueMap(): Venue {
+  return selectVenue(useQuery({ ...createVenueQuery(useDependencies()), enabled: false }).data);
 }
 
 /** Also downloads the map, but only when the status names a version that the phone lacks. */

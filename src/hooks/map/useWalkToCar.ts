@@ -3,11 +3,11 @@ import { toCarDestination } from '@/domain/map/carPin';
 import { planRoute, type Walk } from '@/domain/routing';
 import type { CarPin } from '@/types/map';
 import { useRoutingGraph } from './useRoutingGraph';
-import { useVenue } from './useVenue';
+import { useVenueMap } from './useVenue';
 import { useWalkingOrigin } from './useWalkingOrigin';
 
 export function useWalkToCar(pin: CarPin): Walk | undefined {
-  const { venue } = useVenue();
+  const venue = useVenueMap();
   const graph = useRoutingGraph();
   const { knownOrigin: origin } = useWalkingOrigin();
   return useMemo(() => {

@@ -5,7 +5,7 @@ import type { LevelPoint } from '@/domain/routing';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useMySeat } from './useMySeat';
 import { usePosition } from './usePosition';
-import { useVenue } from './useVenue';
+import { useVenueMap } from './useVenue';
 
 interface WalkingOriginState {
   origin: WalkingOrigin | null;
@@ -19,7 +19,7 @@ interface WalkingOriginState {
 /** Where walks start: the position at the venue, else a picked point, else the seat. */
 export function useWalkingOrigin(): WalkingOriginState {
   const { positionStore } = useDependencies().stores;
-  const { venue } = useVenue();
+  const venue = useVenueMap();
   const { position, confirmLevel } = usePosition();
   const pickedPoint = useStore(positionStore, (state) => state.pickedPoint);
   const seat = useMySeat()?.poi ?? null;

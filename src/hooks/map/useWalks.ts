@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { rankByWalk, type Walk } from '@/domain/routing';
 import { useRoutingGraph } from './useRoutingGraph';
-import { useVenue } from './useVenue';
+import { useVenueMap } from './useVenue';
 import { useWalkingOrigin } from './useWalkingOrigin';
 
 /**
@@ -9,7 +9,7 @@ import { useWalkingOrigin } from './useWalkingOrigin';
  * and without an origin the map is empty.
  */
 export function useWalks(): ReadonlyMap<string, Walk> {
-  const { venue } = useVenue();
+  const venue = useVenueMap();
   const graph = useRoutingGraph();
   const { origin } = useWalkingOrigin();
   return useMemo(() => {

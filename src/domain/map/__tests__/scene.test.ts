@@ -10,6 +10,10 @@ function createBaseLayer(options = {}) {
   return buildBaseLayer(venue, { level: 1, closedPathIds: [], highlightedPoiId: null, ...options });
 }
 
+function createScene(markers) {
+  return { base: createBaseLayer(), markers, routeLines: [], position: null };
+}
+
 function createPoint(metersEast, level = 1) {
   return { ...toLatLng({ lat: 38, lng: -84 }, { x: metersEast, y: 0 }), level };
 }
@@ -19,7 +23,7 @@ function createMarker(id, metersEast, values = {}) {
 }
 
 function getMarkerSizes(markers, metersPerPoint) {
-  const annotations = layoutAnnotations(createBaseLayer(), markers, metersPerPoint);
+  const annotations = layoutAnnotations(createScene(markers), metersPerPoint);
   return markers.map(({ id }) => annotations.markers.find((marker) => marker.id === id)?.size);
 }
 
@@ -59,7 +63,7 @@ describe('annotation layout', () => {
 
   it('shows section numbers only when zoomed in', () => {
     const getTexts = (metersPerPoint) =>
-      layoutAnnotations(createBaseLayer(), [], metersPerPoint).labels.map(({ text }) => text);
+      layoutAnnotations(createScene([]), metersPerPoint).labels.map(({ text }) => text);
 
     expect(getTexts(0.6)).toContain('114');
     expect(getTexts(2)).not.toContain('114');
@@ -67,8 +71,7 @@ describe('annotation layout', () => {
 
   it('resolves a tap to the nearest marker within the touch radius', () => {
     const { markers } = layoutAnnotations(
-      createBaseLayer(),
-      [createMarker('first', 0), createMarker('second', 32)],
+      createScene([createMarker('first', 0), createMarker('second', 32)]),
       1,
     );
 
