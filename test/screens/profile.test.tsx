@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { createAppDependencies } from '@/createAppDependencies';
 import { createUser } from '../factories/account';
@@ -23,6 +23,12 @@ async function saveName(name: string) {
 async function confirmDeletion() {
   await pressButton('Delete my account');
   await pressButton('Delete forever');
+}
+
+async function findPermissionRow(name: string, status: 'On' | 'Off') {
+  const row = await screen.findByRole('button', { name });
+  await within(row).findByText(status);
+  return row;
 }
 
 function storeRefusedRequest() {
@@ -72,9 +78,9 @@ describe('Profile', () => {
   it('requests an undetermined location permission', async () => {
     await renderApp('/profile');
 
-    await pressButton(/Location.*Off/);
+    fireEvent.press(await findPermissionRow('Location', 'Off'));
 
-    expect(await screen.findByRole('button', { name: /Location.*On/ })).toBeOnTheScreen();
+    expect(await findPermissionRow('Location', 'On')).toBeOnTheScreen();
   });
 
   it('opens Settings for a denied location permission', async () => {
@@ -82,7 +88,7 @@ describe('Profile', () => {
     adapters.location.permission = 'denied';
     await renderApp('/profile');
 
-    await pressButton(/Location.*Off/);
+    fireEvent.press(await findPermissionRow('Location', 'Off'));
 
     expect(openSettings).toHaveBeenCalled();
   });
@@ -91,9 +97,9 @@ describe('Profile', () => {
     adapters.notifications.permission = 'undetermined';
     await renderApp('/profile');
 
-    await pressButton(/Notifications.*Off/);
+    fireEvent.press(await findPermissionRow('Notifications', 'Off'));
 
-    expect(await screen.findByRole('button', { name: /Notifications.*On/ })).toBeOnTheScreen();
+    expect(await findPermissionRow('Notifications', 'On')).toBeOnTheScreen();
   });
 });
 
