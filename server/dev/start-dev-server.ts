@@ -42,6 +42,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['Server-Time', 'ETag', 'Retry-After'],
   });
+  // The browser preview signs in through a popup, which this header cuts off from its opener.
+  app
+    .getHttpAdapter()
+    .getInstance()
+    .addHook('onSend', async (request, reply) => {
+      if (request.url.startsWith('/auth/social/'))
+        reply.header('Cross-Origin-Opener-Policy', 'unsafe-none');
+    });
   await app.init();
   await Promise.all([seedDatabase(app, standIns.url), buildBackOfficeIfStale()]);
   await app.listen(port, options.publicHost ? '0.0.0.0' : '127.0.0.1');

@@ -68,7 +68,7 @@ export default function DeleteAccountScreen(): ReactElement {
       <SignInHeading
         illustration="warning"
         title="This can’t be undone"
-        message="It has to wait while you have a ticket for an upcoming event, or a food order or payment in progress."
+        message="You can delete your account once you have no upcoming tickets, and no order or payment in progress."
       />
       <RowGroup>
         <ListRow
@@ -79,7 +79,7 @@ export default function DeleteAccountScreen(): ReactElement {
         <ListRow
           icon={Ticket}
           title="Tickets you gave away still work"
-          subtitle="Any you haven’t accepted go back to the sender"
+          subtitle="Transfers you haven’t accepted go back to their sender"
         />
         <ListRow
           icon={Receipt}
