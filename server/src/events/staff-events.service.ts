@@ -46,7 +46,7 @@ export class StaffEventsService {
     idempotencyKey: string,
     { templateEventId, ...values }: NewEvent,
   ): Promise<StaffEventResponse> {
-    await this.media.assertPublicImage(values.imageId);
+    await this.media.assertMediaKind('imageId', values.imageId, 'image');
     if (templateEventId && !(await this.events.findEvent(this.database, templateEventId))) {
       throw new InvalidRequestProblem(`templateEventId: no event has id ${templateEventId}`);
     }
@@ -59,7 +59,7 @@ export class StaffEventsService {
   }
 
   async updateEvent(eventId: string, changes: EventChanges): Promise<StaffEventResponse> {
-    await this.media.assertPublicImage(changes.imageId);
+    await this.media.assertMediaKind('imageId', changes.imageId, 'image');
     await this.database.transaction(async (transaction) => {
       await this.events.updateEvent(transaction, eventId, changes);
       // A ticket still pending when the gates open would admit neither party.

@@ -68,6 +68,6 @@ export class MenuItemsService {
       throw new InvalidRequestProblem(`standPoiId: no concession POI has the id ${standPoiId}`);
     }
     assertStandAccess(staffMember, standPoiId);
-    await this.media.assertPublicImage(imageId);
+    await this.media.assertMediaKind('imageId', imageId, 'image');
   }
 }

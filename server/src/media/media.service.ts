@@ -38,15 +38,6 @@ export class MediaService {
     return { id, url: getMediaPath(id) };
   }
 
-  /** Refuses an `imageId` field that is neither null nor the id of a staff-uploaded image. */
-  async assertPublicImage(imageId: string | null): Promise<void> {
-    if (imageId === null) return;
-    const metadata = await this.repository.findMetadata(this.database, imageId, null);
-    if (!metadata?.contentType.startsWith('image/')) {
-      throw new InvalidRequestProblem('imageId: must be the id of an uploaded image');
-    }
-  }
-
   async openPublicMedia(mediaId: string, rangeHeader?: string): Promise<PublicMedia> {
     const metadata = await this.getMetadata(mediaId, null);
     const range = rangeHeader ? getFirstRange(metadata.byteLength, rangeHeader) : undefined;

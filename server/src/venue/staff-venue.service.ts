@@ -72,7 +72,7 @@ export class StaffVenueService {
   }
 
   async updateLandmark(poiId: string, update: StaffLandmarkUpdate): Promise<StaffLandmark> {
-    await this.media.assertPublicImage(update.imageId);
+    await this.media.assertMediaKind('imageId', update.imageId, 'image');
     await this.repository.updateLandmark(this.database, poiId, update);
     this.venue.clearCache();
     return this.getLandmark(poiId);
