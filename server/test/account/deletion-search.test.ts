@@ -10,7 +10,7 @@ import { createRequest } from '../factories/requests.js';
 import { createGrantProof, exchangeGrant } from '../factories/social-sign-in.js';
 import { createTicket } from '../factories/tickets.js';
 import { acceptTransfer, sendTickets } from '../factories/transfers.js';
-import { createVisitor } from '../factories/users.js';
+import { createStaffMember, createVisitor } from '../factories/users.js';
 import { guestApi } from '../support/api.js';
 import { runJobs } from '../support/jobs.js';
 import { searchDatabase } from '../support/search-database.js';
@@ -51,7 +51,15 @@ async function storeOrderData(visitor) {
 
 async function storeRequestData(visitor) {
   const fields = { description: 'I lost my monogrammed scarf.', locationText: 'request-location' };
-  await createRequest({ visitor, fields, photo: await createImage().jpeg().toBuffer() });
+  const { id: requestId } = await createRequest({
+    visitor,
+    fields,
+    photo: await createImage().jpeg().toBuffer(),
+  });
+  // A staff action also writes to the audit log.
+  const staffMember = await createStaffMember('guest_services');
+  const reply = { text: 'We found it, Marisol.' };
+  await staffMember.api.post(`/staff/requests/${requestId}/reply`).send(reply).expect(200);
   const photos = await database.select({ id: media.id }).from(media);
   return [...Object.values(fields), ...photos.map(({ id }) => id)];
 }
