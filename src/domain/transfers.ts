@@ -12,7 +12,7 @@ export const MAX_NOTE_LENGTH = 200;
 const MAX_TICKETS_PER_TRANSFER = 40;
 const CUTOFF_BEFORE_GATES_MS = 2 * HOUR_MS;
 
-const DEADLINE_PATTERN = 'ddd, MMM D, h:mm a';
+const TIME_PATTERN = 'ddd, MMM D, h:mm a';
 const TRANSFER_LINK_PATTERN = /^https?:\/\/[^/]+\/accept\/([\da-f-]{36})$/;
 
 const REFUSAL_BY_STATUS: Record<Exclude<TicketStatus, 'active'>, string> = {
@@ -51,12 +51,12 @@ export function getTransferRefusal(ticket: Ticket, nowMs: number): string | unde
 
 /** Fri, Jun 11, 3:00 pm */
 export function formatTransferCutoff(event: EventSummary): string {
-  return getVenueNow(event.gatesOpenAt, getCutoffMs(event)).format(DEADLINE_PATTERN);
+  return getVenueNow(event.gatesOpenAt, getCutoffMs(event)).format(TIME_PATTERN);
 }
 
 /** Fri, Jun 11, 3:00 pm */
-export function formatTransferExpiry(expiresAt: string): string {
-  return formatDate(expiresAt, DEADLINE_PATTERN);
+export function formatTransferTime(timestamp: string): string {
+  return formatDate(timestamp, TIME_PATTERN);
 }
 
 /** 2 tickets from Dana Whitfield */

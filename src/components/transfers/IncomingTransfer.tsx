@@ -4,7 +4,7 @@ import { ArtworkScreen } from '@/components/ui/ArtworkScreen';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { PageHeading } from '@/components/ui/PageHeading';
-import { formatInvitation, formatTransferExpiry } from '@/domain/transfers';
+import { formatInvitation, formatTransferTime } from '@/domain/transfers';
 import { useUser } from '@/hooks/account/useSession';
 import { useAcceptTransferMutation } from '@/hooks/transfers/useTransferMutations';
 import { useIsOnline } from '@/hooks/useAppStatus';
@@ -30,7 +30,7 @@ export function IncomingTransfer({ transfer, banner }: IncomingTransferProps): R
     >
       <PageHeading
         title={formatInvitation(transfer)}
-        subtitle={`Accept by ${formatTransferExpiry(transfer.expiresAt)}`}
+        subtitle={`Accept by ${formatTransferTime(transfer.expiresAt)}`}
       />
       {banner}
       <TransferNote note={transfer.note} />

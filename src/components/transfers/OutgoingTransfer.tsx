@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { formatTransferExpiry } from '@/domain/transfers';
+import { formatTransferTime } from '@/domain/transfers';
 import { useToast } from '@/hooks/useToast';
 import type { Transfer } from '@/types/transfers';
 import { CancelTransferButton } from './CancelTransferButton';
@@ -51,7 +51,7 @@ export function OutgoingTransfer({ transfer, banner }: OutgoingTransferProps): R
             {transfer.toEmail}
           </AppText>
           <AppText variant="label" color="secondary" className="text-center">
-            Their emailed link works until {formatTransferExpiry(transfer.expiresAt)}.
+            Their emailed link works until {formatTransferTime(transfer.expiresAt)}.
           </AppText>
         </View>
         <Divider />

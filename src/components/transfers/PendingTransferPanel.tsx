@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
-import { formatTransferExpiry } from '@/domain/transfers';
+import { formatTransferTime } from '@/domain/transfers';
 import { useTicketTransfer } from '@/hooks/transfers/useTransferQueries';
 import type { Ticket } from '@/types/tickets';
 
@@ -26,7 +26,7 @@ export function PendingTransferPanel({ ticket }: { ticket: Ticket }): ReactEleme
       )}
       {transferExpiresAt ? (
         <AppText color="secondary" className="text-center">
-          They can accept until {formatTransferExpiry(transferExpiresAt)}. If they don’t, your entry
+          They can accept until {formatTransferTime(transferExpiresAt)}. If they don’t, your entry
           code comes back.
         </AppText>
       ) : null}

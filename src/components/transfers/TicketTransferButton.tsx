@@ -12,8 +12,7 @@ export function TicketTransferButton({ ticket }: { ticket: Ticket }): ReactEleme
   const refusal = getTransferRefusal(ticket, useNow());
   const transfer = useTicketTransfer(ticket.id);
 
-  if (refusal)
-    return transfer ? <CancelTransferButton transfer={transfer} className="grow" /> : null;
+  if (refusal) return transfer ? <CancelTransferButton transfer={transfer} /> : null;
   return (
     <Button
       variant="outline"

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { formatCount, joinFacts } from '@/domain/text';
-import { formatTransferExpiry } from '@/domain/transfers';
+import { formatTransferTime } from '@/domain/transfers';
 import { usePendingTransfers, useTransfersQuery } from '@/hooks/transfers/useTransferQueries';
 
 /** The end of My tickets: what the visitor has sent, and the way to receive in person. */
@@ -29,7 +29,7 @@ export function TransferSection(): ReactElement {
               subtitle={joinFacts(
                 event.name,
                 state === 'pending'
-                  ? `Pending until ${formatTransferExpiry(expiresAt)}`
+                  ? `Pending until ${formatTransferTime(expiresAt)}`
                   : 'Transferred',
               )}
               onPress={() => router.push(`/transfers/${id}`)}
