@@ -4,6 +4,7 @@ import { Database } from '../../src/database/database.js';
 import { seedEvents } from './seed-events.js';
 import { seedHorses } from './seed-horses.js';
 import { seedNews } from './seed-news.js';
+import { seedOrders } from './seed-orders.js';
 import { seedRaces } from './seed-races.js';
 import { seedRequests } from './seed-requests.js';
 import { seedMenus } from './seed-menus.js';
@@ -31,6 +32,7 @@ export async function seedDatabase(
   await seedEvents(context);
   await seedTickets(context);
   await seedTransfers(context);
+  await seedOrders(context);
   await seedRequests(context);
   await seedHorses(context);
   await seedNews(context);

@@ -29,7 +29,7 @@ export function WalkingOriginRow(): ReactElement {
     <View className="-my-2 min-h-11 flex-row items-center gap-2">
       <Footprints size={16} color={colors.secondary} />
       <AppText variant="label" color="secondary" className="flex-1">
-        {origin ? ORIGIN_TEXTS[origin.source] : 'See which stand is nearest'}
+        {origin ? ORIGIN_TEXTS[origin.source] : 'Sort by distance'}
       </AppText>
       {origin?.source !== 'position' && <TextLink {...action} />}
     </View>

@@ -44,7 +44,7 @@ export function estimateReturn({
   const minutesToPickup = Math.max(getWalkingMinutes(walkToStand), stand.waitMinutes);
   const minutesToSeat = minutesToPickup + PICKUP_MINUTES + getWalkingMinutes(walkToSeat);
   const spareMinutes = Math.floor(minutesToPost - minutesToSeat);
-  const raceName = `Race ${race.number}`;
+  const raceName = `Race\u00a0${race.number}`;
   if (spareMinutes < 0) return { isInTime: false, message: `You’d miss the start of ${raceName}` };
   if (spareMinutes === 0)
     return { isInTime: false, message: `Back at your seat just as ${raceName} starts` };

@@ -22,7 +22,7 @@ describe('estimateReturn', () => {
   it('overlaps the walk to the stand with a longer wait', () => {
     expect(estimate({})).toEqual({
       isInTime: true,
-      message: 'Back at your seat 4 min before Race 7',
+      message: 'Back at your seat 4 min before Race\u00a07',
     });
   });
 
@@ -31,8 +31,8 @@ describe('estimateReturn', () => {
   });
 
   it.each([
-    ['14:51', 'Back at your seat just as Race 7 starts'],
-    ['14:50', 'You’d miss the start of Race 7'],
+    ['14:51', 'Back at your seat just as Race\u00a07 starts'],
+    ['14:50', 'You’d miss the start of Race\u00a07'],
   ])('warns for a post time of %s', (time, message) => {
     expect(estimate({ race: createRace(time) })).toEqual({ isInTime: false, message });
   });
