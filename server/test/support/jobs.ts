@@ -1,4 +1,5 @@
 import { Logger, runOnce } from 'graphile-worker';
+import { vi } from 'vitest';
 import { ConnectionPool } from '../../src/database/connection-pool.js';
 import { JobRegistry } from '../../src/jobs/job-registry.js';
 import { app } from './test-server.js';
@@ -16,5 +17,10 @@ export async function runJobs(): Promise<void> {
     taskList: app.get(JobRegistry).getTaskList(),
     logger: silentLogger,
     noHandleSignals: true,
+  });
+  // runOnce returns before it has unlocked a failed job, and the next run would skip a locked one.
+  const lockedJobsQuery = 'select id from graphile_worker.jobs where locked_at is not null';
+  await vi.waitUntil(async () => (await pgPool.query(lockedJobsQuery)).rowCount === 0, {
+    timeout: 20_000,
   });
 }
