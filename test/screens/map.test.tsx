@@ -83,7 +83,7 @@ describe('Map', () => {
   it('warns when the accuracy is worse than 50 m', async () => {
     adapters.location.setPosition(getSamplePoi('gate-main'), 50);
     await renderApp('/map');
-    await screen.findByText('You’re on Level 1');
+    await screen.findByLabelText('You’re on Level 1');
     expect(screen.queryByText(/Weak GPS/)).toBeNull();
 
     act(() => adapters.location.setPosition(getSamplePoi('gate-main'), 51));
@@ -94,7 +94,7 @@ describe('Map', () => {
   it('stops watching the position when no screen needs it', async () => {
     adapters.location.setPosition(getSamplePoi('gate-main'));
     await renderApp('/map');
-    await screen.findByText('You’re on Level 1');
+    await screen.findByLabelText('You’re on Level 1');
 
     fireEvent.press(screen.getByRole('tab', { name: 'Tickets' }));
 

@@ -37,7 +37,7 @@ describe('Route', () => {
 
     await press('I’m on Level 3');
 
-    expect(await screen.findByText('You’re on Level 3')).toBeVisible();
+    expect(await screen.findByLabelText('You’re on Level 3')).toBeVisible();
     expect(screen.getByTestId('turn-banner')).toHaveTextContent(/Exit on Level\s3/);
   });
 

@@ -27,6 +27,7 @@ export function CurrentLevelButton({
     <>
       <Pressable
         role="button"
+        aria-label={`You’re on Level ${level}`}
         accessibilityHint="Changes your level"
         onPress={() => setIsOpen(true)}
         className="min-h-11 shrink justify-center active:opacity-70"
@@ -41,7 +42,7 @@ export function CurrentLevelButton({
             maxFontSizeMultiplier={1.4}
             className="shrink"
           >
-            You’re on Level {level}
+            You’re on L{level}
           </AppText>
           <ChevronDown size={16} color={colors.secondary} />
         </View>

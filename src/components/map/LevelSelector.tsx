@@ -20,7 +20,7 @@ export function LevelSelector({ level, onChange }: LevelSelectorProps): ReactEle
       role="radiogroup"
       aria-label="Level shown"
       style={shadows.floating}
-      className="ml-auto shrink flex-row flex-wrap rounded-button bg-card"
+      className="ml-auto max-w-[70%] flex-row flex-wrap rounded-button bg-card"
     >
       {levels.map((option) => (
         <Pressable

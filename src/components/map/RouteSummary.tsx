@@ -68,7 +68,6 @@ export function RouteSummary({
           message={`${poi.name} is ${poi.open ? 'full' : 'closed'} right now.`}
         />
       )}
-      {tourStop && hasArrived && <AppText color="secondary">{tourStop.story}</AppText>}
       {levelToConfirm !== null && (
         <Button label={`I’m on Level ${levelToConfirm}`} icon={Check} onPress={onCompleteStep} />
       )}
@@ -83,6 +82,7 @@ export function RouteSummary({
           onPress={() => setVisited(tourStop.poiId, true)}
         />
       )}
+      {tourStop && hasArrived && <AppText color="secondary">{tourStop.story}</AppText>}
     </View>
   );
 }
