@@ -5,7 +5,6 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
 import { formatMoney } from '@/domain/money';
-import { joinFacts } from '@/domain/text';
 import { formatDate } from '@/domain/venueTime';
 import type { Purchase } from '@/types/api';
 
@@ -18,20 +17,20 @@ export function PurchaseCard({ purchase }: { purchase: Purchase }): ReactElement
           <Illustration name={kind === 'food' ? 'hotDog' : 'ticket'} size={30} />
         </View>
         <View className="flex-1 items-start gap-1">
-          <View className="w-full flex-row gap-3">
-            <AppText variant="bodyStrong" className="flex-1">
-              {description}
+          <View className="w-full flex-row items-center gap-3">
+            <AppText variant="label" color="tertiary" className="flex-1">
+              {formatDate(createdAt, 'MMM D, YYYY')}
             </AppText>
-            <AppText variant="bodyStrong" isTabular>
+            <AppText variant="headline" isTabular>
               {formatMoney(totalCents)}
             </AppText>
           </View>
-          <AppText variant="label" color="tertiary">
-            {joinFacts(
-              formatDate(createdAt, 'MMM D, YYYY'),
-              taxCents > 0 && `Includes ${formatMoney(taxCents)} tax`,
-            )}
-          </AppText>
+          <AppText variant="bodyStrong">{description}</AppText>
+          {taxCents > 0 && (
+            <AppText variant="label" color="tertiary">
+              Includes {formatMoney(taxCents)} tax
+            </AppText>
+          )}
           {state === 'refunded' && <Badge tone="warning" label="Refunded" />}
           {refundReason ? (
             <AppText variant="label" color="secondary">
