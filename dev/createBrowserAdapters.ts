@@ -39,7 +39,11 @@ export function createBrowserAdapters(): Adapters {
     notifications: browserNotifications,
     qrScanner: browserQrScanner,
     photoFiles: browserPhotoFiles,
-    photoPicker: createExpoPhotoPicker(browserTemporaryFiles),
+    photoPicker: {
+      ...createExpoPhotoPicker(browserTemporaryFiles),
+      requestCameraPermission: async () =>
+        (await browserQrScanner.requestPermission()) === 'granted',
+    },
     secureStorage: browserSecureStorage,
     // A desktop browser has no share sheet, so this shows the page that would be shared.
     shareSheet: { shareLink: (_title, url) => expoBrowser.openPage(url) },

@@ -23,6 +23,12 @@ test('report form', async ({ phone }) => {
   await phone.getButton('Submit').click();
   await captureScreen(phone, 'report-invalid');
 
+  await phone.page.evaluate(() => localStorage.setItem('dev.cameraPermission', 'denied'));
+  await phone.getButton('Take photo').click();
+  await phone.getButton('Open Settings').waitFor();
+  await captureScreen(phone, 'report-camera-denied');
+  await phone.getButton('Close').click();
+
   await phone.getButton('Use my location').click();
   await fillReport(phone, { description: 'A jug of lemonade is all over the steps.' });
   await phone.getText('Choose what this is about.').waitFor({ state: 'hidden' });
