@@ -109,19 +109,22 @@ describe('Ticket detail', () => {
   });
 
   it('shows the entry code offline after the pending transfer expires', async () => {
-    api.respond('GET /tickets', { items: [pendingTicket] });
-    await renderApp('/tickets/ticket-1');
-    await waitUntilCached('transfer_pending');
-    setOnline(false);
+    // The clock only moves forward: moving it back would leave the cache's write timer waiting.
     const getRealTime = Date.now;
-    const dateSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 4 * DAY_MS);
-
+    const dateSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() - 4 * DAY_MS);
     try {
-      await restartApp('/tickets/ticket-1');
-
-      expect(await screen.findByLabelText('Entry code')).toBeOnTheScreen();
+      const transferExpiresAt = createTimestamp(3 * DAY_MS);
+      api.respond('GET /tickets', { items: [{ ...pendingTicket, transferExpiresAt }] });
+      await renderApp('/tickets/ticket-1');
+      await screen.findByText('Transfer pending');
+      await waitUntilCached('transfer_pending');
+      setOnline(false);
     } finally {
       dateSpy.mockRestore();
     }
+
+    await restartApp('/tickets/ticket-1');
+
+    expect(await screen.findByLabelText('Entry code')).toBeOnTheScreen();
   });
 });
