@@ -9,7 +9,7 @@ import type { Seat } from './seats.table.js';
 
 export type SeatMove = Pick<Seat, 'id' | 'sortOrder'>;
 
-export interface SeatChanges {
+interface SeatChanges {
   added: SeatPosition[];
   moved: SeatMove[];
   removedIds: string[];
