@@ -13,6 +13,8 @@ import { EventsModule } from './events/events.module.js';
 import { HealthModule } from './health/health.module.js';
 import { LoggingModule } from './http/logging.module.js';
 import { ProblemFilter } from './http/problem.filter.js';
+import { ResponseCacheInterceptor } from './http/response-cache.interceptor.js';
+import { ResponseCache } from './http/response-cache.js';
 import { createValidationPipe } from './http/validation.pipe.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { MediaModule } from './media/media.module.js';
@@ -56,7 +58,10 @@ import { VenueSettingsModule } from './venue-settings/venue-settings.module.js';
     VenueSettingsModule,
   ],
   providers: [
+    ResponseCache,
     { provide: APP_FILTER, useClass: ProblemFilter },
+    // Before the serializer, so that the cache stores its output.
+    { provide: APP_INTERCEPTOR, useClass: ResponseCacheInterceptor },
     { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
     { provide: APP_PIPE, useFactory: createValidationPipe },
   ],

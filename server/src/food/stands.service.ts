@@ -25,7 +25,9 @@ export class StandsService {
   }
 
   async getMenu(standPoiId: string): Promise<MenuResponse> {
-    const { taxRateBasisPoints, alcoholMinimumAge } = await this.venueSettings.getSettings();
+    const { taxRateBasisPoints, alcoholMinimumAge } = await this.venueSettings.readSettings(
+      this.database,
+    );
     const stand = await this.getStand(standPoiId);
     const menuItems = await this.menuItems.findStandItems(this.database, standPoiId);
     const items = menuItems.map((item) => ({ ...item, imageUrl: getMediaPath(item.imageId) }));
@@ -60,7 +62,8 @@ export class StandsService {
     await this.getStaffStand(staffMember, standPoiId);
     await this.database.transaction(async (transaction) => {
       if (open !== undefined) await this.stands.updateOpenState(transaction, standPoiId, open);
-      if (waitMinutes !== undefined) await this.stands.saveWait(transaction, standPoiId, waitMinutes);
+      if (waitMinutes !== undefined)
+        await this.stands.saveWait(transaction, standPoiId, waitMinutes);
     });
     return this.getStand(standPoiId);
   }

@@ -2,6 +2,7 @@ import { Controller, Get, Param, Query } from '@nestjs/common';
 import { Access } from '../auth/access.decorator.js';
 import type { Page } from '../common/cursor.js';
 import { idSchema } from '../common/schemas.js';
+import { CachedResponse } from '../http/cached-response.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import {
   articlePageSchema,
@@ -18,6 +19,7 @@ export class NewsController {
 
   @Get()
   @Access('public')
+  @CachedResponse()
   @RespondsWith(articlePageSchema)
   listArticles(
     @Query({ schema: newsQuerySchema }) query: NewsQuery,
@@ -27,6 +29,7 @@ export class NewsController {
 
   @Get(':id')
   @Access('public')
+  @CachedResponse()
   @RespondsWith(articleSchema)
   getArticle(@Param('id', { schema: idSchema }) articleId: string): Promise<ArticleResponse> {
     return this.news.getArticle(articleId);

@@ -1,6 +1,7 @@
 import { Controller, Get, Param } from '@nestjs/common';
 import { Access } from '../auth/access.decorator.js';
 import { idSchema } from '../common/schemas.js';
+import { CachedResponse } from '../http/cached-response.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import {
   type HorseResponse,
@@ -16,6 +17,7 @@ export class HorsesController {
 
   @Get()
   @Access('public')
+  @CachedResponse()
   @RespondsWith(leaderboardSchema)
   getLeaderboard(): Promise<LeaderboardResponse> {
     return this.horses.getLeaderboard();
@@ -23,6 +25,7 @@ export class HorsesController {
 
   @Get(':id')
   @Access('public')
+  @CachedResponse()
   @RespondsWith(horseSchema)
   getHorse(@Param('id', { schema: idSchema }) horseId: string): Promise<HorseResponse> {
     return this.horses.getHorse(horseId);

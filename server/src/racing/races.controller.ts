@@ -1,6 +1,7 @@
 import { Controller, Get, Param, Query } from '@nestjs/common';
 import { Access } from '../auth/access.decorator.js';
 import { idSchema } from '../common/schemas.js';
+import { CachedResponse } from '../http/cached-response.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import {
   type RaceCalendarResponse,
@@ -20,6 +21,7 @@ export class RacesController {
 
   @Get()
   @Access('public')
+  @CachedResponse()
   @RespondsWith(raceCardSchema)
   getRaceCard(
     @Query({ schema: raceCardQuerySchema }) query: RaceCardQuery,
@@ -29,6 +31,7 @@ export class RacesController {
 
   @Get('calendar')
   @Access('public')
+  @CachedResponse()
   @RespondsWith(raceCalendarSchema)
   getCalendar(): Promise<RaceCalendarResponse> {
     return this.races.getCalendar();
@@ -36,6 +39,7 @@ export class RacesController {
 
   @Get(':id')
   @Access('public')
+  @CachedResponse()
   @RespondsWith(raceSchema)
   getRace(@Param('id', { schema: idSchema }) raceId: string): Promise<RaceResponse> {
     return this.races.getRace(raceId);

@@ -14,9 +14,6 @@ const CARD_IN_PROGRESS_MS = 3 * HOUR_MS;
 
 @Injectable()
 export class RacesService {
-  // A whole crowd polls the same card, so concurrent requests for a date share one read.
-  private readonly pendingCards = new Map<string, Promise<RaceCardResponse>>();
-
   constructor(
     private readonly database: Database,
     private readonly repository: RacesRepository,
@@ -47,11 +44,9 @@ export class RacesService {
 
   async getRaceCard(requestedDate?: string): Promise<RaceCardResponse> {
     const date = requestedDate ?? (await this.getCalendar()).currentDate;
-    const card =
-      this.pendingCards.get(date) ??
-      this.readRaceCard(date).finally(() => this.pendingCards.delete(date));
-    this.pendingCards.set(date, card);
-    return card;
+    const { timeZone } = await this.venueSettings.getSettings();
+    const races = await this.repository.findRaceCard(this.database, date);
+    return { date, items: races.map((race) => toRaceResponse(race, timeZone)) };
   }
 
   async getRace(raceId: string): Promise<RaceResponse> {
@@ -59,11 +54,5 @@ export class RacesService {
     const race = await this.repository.findRace(this.database, raceId);
     if (!race) throw new NotFoundProblem('Race');
     return toRaceResponse(race, timeZone);
-  }
-
-  private async readRaceCard(date: string): Promise<RaceCardResponse> {
-    const { timeZone } = await this.venueSettings.getSettings();
-    const races = await this.repository.findRaceCard(this.database, date);
-    return { date, items: races.map((race) => toRaceResponse(race, timeZone)) };
   }
 }

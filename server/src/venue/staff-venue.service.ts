@@ -13,7 +13,6 @@ import type {
   StaffPoiUpdate,
 } from './staff-venue.dto.js';
 import { StaffVenueRepository } from './staff-venue.repository.js';
-import { VenueService } from './venue.service.js';
 import type { Path } from './venue.table.js';
 
 @Injectable()
@@ -22,7 +21,6 @@ export class StaffVenueService {
     private readonly database: Database,
     private readonly repository: StaffVenueRepository,
     private readonly media: MediaService,
-    private readonly venue: VenueService,
   ) {}
 
   listPois(query: StaffPoiQuery): Promise<StaffList<Poi>> {
@@ -41,7 +39,6 @@ export class StaffVenueService {
       throw new InvalidRequestProblem(`full: applies to type "parking", not "${type}"`);
     }
     await this.repository.updatePoi(this.database, poiId, update);
-    this.venue.clearCache();
     return this.getPoi(poiId);
   }
 
@@ -57,7 +54,6 @@ export class StaffVenueService {
 
   async updatePath(pathId: string, update: StaffPathUpdate): Promise<Path> {
     await this.repository.updatePath(this.database, pathId, update);
-    this.venue.clearCache();
     return this.getPath(pathId);
   }
 
@@ -74,7 +70,6 @@ export class StaffVenueService {
   async updateLandmark(poiId: string, update: StaffLandmarkUpdate): Promise<StaffLandmark> {
     await this.media.assertMediaKind('imageId', update.imageId, 'image');
     await this.repository.updateLandmark(this.database, poiId, update);
-    this.venue.clearCache();
     return this.getLandmark(poiId);
   }
 }

@@ -5,7 +5,7 @@ import { pois } from './pois.table.js';
 import type { VenueStatusResponse } from './venue.dto.js';
 import { type Landmark, landmarks, paths, type VenueGeometry, venueMaps } from './venue.table.js';
 
-export type Closures = Omit<VenueStatusResponse, 'venueVersion'>;
+type Closures = Omit<VenueStatusResponse, 'venueVersion'>;
 
 @Injectable()
 export class VenueRepository {

@@ -2,8 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { ResponseCache } from '../../src/http/response-cache.js';
 import { importVenue } from '../../src/venue/import/import-venue.js';
-import { VenueService } from '../../src/venue/venue.service.js';
 import { app, clock, database } from '../support/test-server.js';
 import { createPoiFeature, createVenueFile } from '../venue/venue-file.factory.js';
 
@@ -23,7 +23,7 @@ export async function importFeatures(...features: object[]): Promise<string[]> {
     );
     return await importVenue(database, filePath, clock.getTime());
   } finally {
-    app.get(VenueService).clearCache();
+    app.get(ResponseCache).clearResponses();
     await rm(directory, { recursive: true });
   }
 }

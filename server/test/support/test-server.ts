@@ -6,6 +6,7 @@ import { startStandIns } from '../../dev/stand-ins/start-stand-ins.js';
 import { type EnvironmentVariables, parseEnvironment } from '../../src/config/environment.js';
 import { createApp } from '../../src/create-app.js';
 import { Database } from '../../src/database/database.js';
+import { ResponseCache } from '../../src/http/response-cache.js';
 import { START_TIME, TestClock } from './test-clock.js';
 
 // Importing this module gives the test file its own database, stand-ins and server.
@@ -41,6 +42,8 @@ export const database = app.get<Database>(Database);
 
 beforeEach(() => {
   clock.setTime(START_TIME);
+  // The clock stands still, so cached responses would outlive the test that caused them.
+  app.get(ResponseCache).clearResponses();
   standIns.paymentGateway.availability = 'available';
 });
 
