@@ -5,6 +5,7 @@ import { Logger } from 'nestjs-pino';
 import { AppModule } from './app.module.js';
 import { Clock } from './config/clock.js';
 import type { Environment } from './config/environment.js';
+import { logRequests } from './http/log-requests.js';
 import { createOpenApiDocument } from './http/openapi.js';
 import { serveBackOffice } from './http/serve-back-office.js';
 
@@ -22,6 +23,7 @@ export async function createApp(
   );
   app.useLogger(app.get(Logger));
   app.flushLogs();
+  logRequests(adapter.getInstance());
   app.useSecurityHeaders();
 
   adapter.getInstance().addHook('onRequest', (_request, reply, done) => {
