@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
+import { bindParameter, prepareStatement } from '../database/prepared-statement.js';
 import { type User, users } from '../users/users.table.js';
 import { type Session, sessions } from './auth.table.js';
 
@@ -8,6 +9,19 @@ export interface UserSession {
   user: User;
   session: Session;
 }
+
+const findUserSession = prepareStatement('find_user_session', (transaction) =>
+  transaction
+    .select({ user: users, session: sessions })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, bindParameter('tokenHash')),
+        gt(sessions.expiresAt, bindParameter('now')),
+      ),
+    ),
+);
 
 @Injectable()
 export class SessionsRepository {
@@ -20,11 +34,7 @@ export class SessionsRepository {
     tokenHash: string,
     now: Date,
   ): Promise<UserSession | undefined> {
-    const [userSession] = await transaction
-      .select({ user: users, session: sessions })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)));
+    const [userSession] = await findUserSession(transaction, { tokenHash, now });
     return userSession;
   }
 

@@ -46,7 +46,7 @@ export class CheckoutService {
     if (purchase.state !== 'pending' || purchase.checkoutUrl) return purchase;
 
     const { id: paymentRef, checkoutUrl } = await this.gateway.createPayment(purchase);
-    return this.purchases.updatePurchase(this.database, purchase.id, { paymentRef, checkoutUrl });
+    return this.purchases.attachPayment(this.database, purchase.id, { paymentRef, checkoutUrl });
   }
 
   /** Releases the goods at once. The payment can still complete, so reconciliation continues. */
@@ -66,14 +66,19 @@ export class CheckoutService {
     transaction: Transaction,
     { userId, idempotencyKey, kind, createQuote, reserveGoods }: CheckoutRequest,
   ): Promise<Purchase> {
-    if (!(await this.users.lockUser(transaction, userId))) throw new UnauthorizedProblem();
-    const existing = await this.purchases.findByIdempotencyKey(transaction, userId, idempotencyKey);
+    const anHourAgo = addMilliseconds(this.clock.getTime(), -HOUR_MS);
+    const [user, existing, failedCount] = await Promise.all([
+      this.users.lockUser(transaction, userId),
+      this.purchases.findByIdempotencyKey(transaction, userId, idempotencyKey),
+      this.purchases.countFailedSince(transaction, userId, anHourAgo),
+    ]);
+    if (!user) throw new UnauthorizedProblem();
     if (existing && existing.kind !== kind) {
       throw new ConflictProblem('idempotency_key_reused', 'Start the checkout again.');
     }
     if (existing) return existing;
 
-    await this.assertWithinRateLimit(transaction, userId);
+    assertWithinRateLimit(failedCount);
     const quote = await createQuote(transaction);
     // An account has one open checkout per kind, so it cannot hold more than one order's goods.
     for (const abandoned of await this.purchases.cancelPendingPurchases(
@@ -97,17 +102,15 @@ export class CheckoutService {
     return purchase;
   }
 
-  /** Each checkout opens a gateway payment, so an unlimited account could test stolen cards. */
-  private async assertWithinRateLimit(transaction: Transaction, userId: string): Promise<void> {
-    const since = addMilliseconds(this.clock.getTime(), -HOUR_MS);
-    const failedCount = await this.purchases.countFailedSince(transaction, userId, since);
-    if (failedCount < MAX_FAILED_CHECKOUTS_PER_HOUR) return;
-    const detail = 'Too many checkouts were left unpaid. Try again in an hour.';
-    throw new ProblemException(429, 'too_many_checkouts', detail);
-  }
-
   private async releasePurchase(transaction: Transaction, purchase: Purchase): Promise<void> {
     await this.fulfilments.getFulfilment(purchase.kind).releaseReservation(transaction, purchase);
     await this.settlement.scheduleReconciliation(transaction, purchase.id, 0);
   }
+}
+
+/** Each checkout opens a gateway payment, so an unlimited account could test stolen cards. */
+function assertWithinRateLimit(failedCount: number): void {
+  if (failedCount < MAX_FAILED_CHECKOUTS_PER_HOUR) return;
+  const detail = 'Too many checkouts were left unpaid. Try again in an hour.';
+  throw new ProblemException(429, 'too_many_checkouts', detail);
 }

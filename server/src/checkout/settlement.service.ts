@@ -81,13 +81,12 @@ export class SettlementService {
     if (!result.isFulfilled) {
       return this.refunds.refundPurchase(transaction, purchase, result.refundReason);
     }
-    await this.receiptMail.enqueueReceipt(transaction, purchase.id);
-    return this.purchases.updatePurchase(transaction, purchase.id, {
-      state: 'paid',
-      failureReason: null,
-      paymentRef: receipt.id,
-      settledAt: this.clock.getTime(),
-    });
+    const settlement = { paymentRef: receipt.id, settledAt: this.clock.getTime() };
+    const [paidPurchase] = await Promise.all([
+      this.purchases.markPaid(transaction, purchase.id, settlement),
+      this.receiptMail.enqueueReceipt(transaction, purchase.id),
+    ]);
+    return paidPurchase;
   }
 
   private async applyFailure(

@@ -11,6 +11,8 @@ export class ConnectionPool extends pg.Pool implements OnApplicationShutdown {
       connectionString: environment.DATABASE_URL,
       max: environment.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      // Sends a statement without waiting for the previous one. See prepareStatement.
+      pipeline: true,
     });
     // Without listeners on the pool and on each client, a dropped connection ends the process.
     const logger = new Logger(ConnectionPool.name);

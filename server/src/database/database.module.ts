@@ -1,17 +1,13 @@
 import { Global, Module } from '@nestjs/common';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { ConnectionPool } from './connection-pool.js';
+import { createDatabase } from './create-database.js';
 import { Database } from './database.js';
 
 @Global()
 @Module({
   providers: [
     ConnectionPool,
-    {
-      provide: Database,
-      inject: [ConnectionPool],
-      useFactory: (pool: ConnectionPool) => drizzle({ client: pool, casing: 'snake_case' }),
-    },
+    { provide: Database, inject: [ConnectionPool], useFactory: createDatabase },
   ],
   exports: [ConnectionPool, Database],
 })

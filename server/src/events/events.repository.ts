@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, asc, eq, getTableColumns, gt, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
+import { bindParameter, prepareStatement } from '../database/prepared-statement.js';
 import { purchases } from '../purchases/purchases.table.js';
 import { type Event, events, type TicketType, ticketTypes } from './events.table.js';
 import { seats } from './seats.table.js';
@@ -14,6 +15,24 @@ export interface Offer {
   event: Event;
   ticketType: TicketType;
 }
+
+const hasTicketTypeId = eq(ticketTypes.id, bindParameter('ticketTypeId'));
+
+const findOffer = prepareStatement('find_offer', (transaction) =>
+  transaction
+    .select({ event: events, ticketType: ticketTypes })
+    .from(ticketTypes)
+    .innerJoin(events, eq(events.id, ticketTypes.eventId))
+    .where(hasTicketTypeId),
+);
+
+const lockTicketType = prepareStatement('lock_ticket_type', (transaction) =>
+  transaction
+    .select({ id: ticketTypes.id })
+    .from(ticketTypes)
+    .where(hasTicketTypeId)
+    .for('no key update'),
+);
 
 @Injectable()
 export class EventsRepository {
@@ -60,20 +79,12 @@ export class EventsRepository {
   }
 
   async findOffer(transaction: Transaction, ticketTypeId: string): Promise<Offer | undefined> {
-    const [offer] = await transaction
-      .select({ event: events, ticketType: ticketTypes })
-      .from(ticketTypes)
-      .innerJoin(events, eq(events.id, ticketTypes.eventId))
-      .where(eq(ticketTypes.id, ticketTypeId));
+    const [offer] = await findOffer(transaction, { ticketTypeId });
     return offer;
   }
 
   /** Serializes seat allocation for one ticket type, so that concurrent parties are not split. */
   async lockTicketType(transaction: Transaction, ticketTypeId: string): Promise<void> {
-    await transaction
-      .select({ id: ticketTypes.id })
-      .from(ticketTypes)
-      .where(eq(ticketTypes.id, ticketTypeId))
-      .for('no key update');
+    await lockTicketType(transaction, { ticketTypeId });
   }
 }

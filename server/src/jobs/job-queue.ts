@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { SECOND_MS } from '../common/time.js';
 import type { Transaction } from '../database/database.js';
+import { bindParameter, prepareStatement } from '../database/prepared-statement.js';
 import type { JobDefinition } from './job-handler.decorator.js';
 
 interface JobOptions {
@@ -9,6 +10,17 @@ interface JobOptions {
   /** A later job with the same key replaces this one while it waits. */
   key?: string;
 }
+
+const addJob = prepareStatement('add_job', (transaction) =>
+  transaction.select({ id: sql`id` }).from(sql`
+    graphile_worker.add_job(
+      ${bindParameter('name')},
+      ${bindParameter('payload')}::json,
+      run_at => now() + make_interval(secs => ${bindParameter('delaySeconds')}),
+      job_key => ${bindParameter('key')}
+    )
+  `),
+);
 
 @Injectable()
 export class JobQueue {
@@ -19,13 +31,11 @@ export class JobQueue {
     payload: Record<string, string | string[]>,
     { delayMs = 0, key }: JobOptions = {},
   ): Promise<void> {
-    await transaction.execute(sql`
-      select graphile_worker.add_job(
-        ${job.name},
-        ${JSON.stringify(payload)}::json,
-        run_at => now() + make_interval(secs => ${delayMs / SECOND_MS}),
-        job_key => ${key ?? null}
-      )
-    `);
+    await addJob(transaction, {
+      name: job.name,
+      payload: JSON.stringify(payload),
+      delaySeconds: delayMs / SECOND_MS,
+      key: key ?? null,
+    });
   }
 }

@@ -1,4 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
+import { request } from 'undici';
 import { z } from 'zod';
 import { redactError } from '../common/redact-error.js';
 import { type Environment, InjectEnvironment } from '../config/environment.js';
@@ -76,7 +77,8 @@ export class PaymentGateway {
     const { PAYMENT_GATEWAY_URL, PAYMENT_GATEWAY_API_KEY, PAYMENT_GATEWAY_TIMEOUT_MS } =
       this.environment;
     try {
-      const response = await fetch(`${PAYMENT_GATEWAY_URL}/payments/${path}`, {
+      // undici's request takes a fraction of the CPU time of fetch.
+      const response = await request(`${PAYMENT_GATEWAY_URL}/payments/${path}`, {
         method,
         headers: {
           Authorization: `Bearer ${PAYMENT_GATEWAY_API_KEY}`,
@@ -85,9 +87,10 @@ export class PaymentGateway {
         body: JSON.stringify(body),
         signal: AbortSignal.timeout(PAYMENT_GATEWAY_TIMEOUT_MS),
       });
-      const responseText = await response.text();
-      if (response.status === 404) return undefined;
-      if (!response.ok) throw new Error(`Gateway answered with status ${response.status}`);
+      const responseText = await response.body.text();
+      const { statusCode } = response;
+      if (statusCode === 404) return undefined;
+      if (statusCode >= 300) throw new Error(`Gateway answered with status ${statusCode}`);
       return receiptSchema.parse(JSON.parse(responseText));
     } catch (error) {
       this.logger.warn(`${method} /payments/${path} failed: ${redactError(error).message}`);

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../database/database.js';
+import * as statements from './purchases.statements.js';
 import {
   type NewPurchase,
   type Purchase,
@@ -8,17 +9,26 @@ import {
   purchases,
 } from './purchases.table.js';
 
+type CheckoutValues = Pick<
+  Purchase,
+  | 'userId'
+  | 'idempotencyKey'
+  | 'kind'
+  | 'description'
+  | 'totalCents'
+  | 'taxCents'
+  | 'createdAt'
+  | 'expiresAt'
+>;
+
 @Injectable()
 export class PurchasesRepository {
-  async insertPurchase(transaction: Transaction, values: NewPurchase): Promise<Purchase> {
-    return getOnlyRow(await transaction.insert(purchases).values(values).returning());
+  async insertPurchase(transaction: Transaction, values: CheckoutValues): Promise<Purchase> {
+    return getOnlyRow(await statements.insertPurchase(transaction, values));
   }
 
   async findPurchase(transaction: Transaction, purchaseId: string): Promise<Purchase | undefined> {
-    const [purchase] = await transaction
-      .select()
-      .from(purchases)
-      .where(eq(purchases.id, purchaseId));
+    const [purchase] = await statements.findPurchase(transaction, { purchaseId });
     return purchase;
   }
 
@@ -27,31 +37,20 @@ export class PurchasesRepository {
     userId: string,
     idempotencyKey: string,
   ): Promise<Purchase | undefined> {
-    const [purchase] = await transaction
-      .select()
-      .from(purchases)
-      .where(and(eq(purchases.userId, userId), eq(purchases.idempotencyKey, idempotencyKey)));
+    const [purchase] = await statements.findByIdempotencyKey(transaction, {
+      userId,
+      idempotencyKey,
+    });
     return purchase;
   }
 
   async countFailedSince(transaction: Transaction, userId: string, since: Date): Promise<number> {
-    return transaction.$count(
-      purchases,
-      and(
-        eq(purchases.userId, userId),
-        eq(purchases.state, 'failed'),
-        gt(purchases.createdAt, since),
-      ),
-    );
+    const rows = await statements.countFailedSince(transaction, { userId, since });
+    return getOnlyRow(rows).failedCount;
   }
 
   async lockPurchase(transaction: Transaction, purchaseId: string): Promise<Purchase> {
-    const rows = await transaction
-      .select()
-      .from(purchases)
-      .where(eq(purchases.id, purchaseId))
-      .for('no key update');
-    return getOnlyRow(rows);
+    return getOnlyRow(await statements.lockPurchase(transaction, { purchaseId }));
   }
 
   /** Marks the user's pending purchases of one kind as cancelled, and returns them. */
@@ -60,13 +59,23 @@ export class PurchasesRepository {
     userId: string,
     kind: PurchaseKind,
   ): Promise<Purchase[]> {
-    return transaction
-      .update(purchases)
-      .set({ state: 'failed', failureReason: 'cancelled' })
-      .where(
-        and(eq(purchases.userId, userId), eq(purchases.kind, kind), eq(purchases.state, 'pending')),
-      )
-      .returning();
+    return statements.cancelPendingPurchases(transaction, { userId, kind });
+  }
+
+  async attachPayment(
+    transaction: Transaction,
+    purchaseId: string,
+    payment: Pick<Purchase, 'paymentRef' | 'checkoutUrl'>,
+  ): Promise<Purchase> {
+    return getOnlyRow(await statements.attachPayment(transaction, { purchaseId, ...payment }));
+  }
+
+  async markPaid(
+    transaction: Transaction,
+    purchaseId: string,
+    settlement: Pick<Purchase, 'paymentRef' | 'settledAt'>,
+  ): Promise<Purchase> {
+    return getOnlyRow(await statements.markPaid(transaction, { purchaseId, ...settlement }));
   }
 
   async updatePurchase(

@@ -1,14 +1,36 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNull } from 'drizzle-orm';
-import { getOnlyRow, type Transaction } from '../database/database.js';
+import type { Transaction } from '../database/database.js';
+import type { Ticket } from '../tickets/tickets.table.js';
 import { type User, users } from '../users/users.table.js';
-import { pois } from '../venue/pois.table.js';
+import * as statements from './scans.statements.js';
 import { type Scan, scans } from './scans.table.js';
+
+export type ScanValues = Pick<Scan, 'idempotencyKey' | 'gatePoiId' | 'scannedAt'> & {
+  staffUserId: string;
+};
 
 @Injectable()
 export class ScansRepository {
   async isGate(transaction: Transaction, poiId: string): Promise<boolean> {
-    return (await transaction.$count(pois, and(eq(pois.id, poiId), eq(pois.type, 'gate')))) > 0;
+    return (await statements.findGate(transaction, { gatePoiId: poiId })).length > 0;
+  }
+
+  /**
+   * Marks the ticket used and records the scan, atomically. Returns the scan's id, or undefined when
+   * the idempotency key is used, the ticket is no longer active, or its secret was replaced.
+   */
+  async admitTicket(
+    transaction: Transaction,
+    { id: ticketId, entrySecret }: Ticket,
+    values: ScanValues,
+  ): Promise<string | undefined> {
+    const [admission] = await statements.admitTicket(transaction, {
+      ...values,
+      ticketId,
+      entrySecret,
+    });
+    return admission?.scanId;
   }
 
   /** Returns undefined when the staff member already used the idempotency key. */
@@ -39,15 +61,14 @@ export class ScansRepository {
     return user;
   }
 
-  async getByIdempotencyKey(
+  async findByIdempotencyKey(
     transaction: Transaction,
-    staffUserId: string,
-    idempotencyKey: string,
-  ): Promise<Scan> {
-    const rows = await transaction
+    { staffUserId, idempotencyKey }: ScanValues,
+  ): Promise<Scan | undefined> {
+    const [scan] = await transaction
       .select()
       .from(scans)
       .where(and(eq(scans.staffUserId, staffUserId), eq(scans.idempotencyKey, idempotencyKey)));
-    return getOnlyRow(rows);
+    return scan;
   }
 }

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { formatVenueTime } from '../common/venue-time.js';
 import { Clock } from '../config/clock.js';
-import { Database, getOnlyRow, type Transaction } from '../database/database.js';
+import { Database, getOnlyRow } from '../database/database.js';
 import { ConflictProblem, NotFoundProblem } from '../http/problem.js';
 import { PurchasesRepository } from '../purchases/purchases.repository.js';
 import { type EntryCode, parseEntryCode } from '../tickets/entry-code.js';
@@ -10,8 +10,8 @@ import { type TicketDetails, TicketsRepository } from '../tickets/tickets.reposi
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
 import { getScanResult } from './scan-result.js';
 import type { GateAssignment, ScanRequest, ScanResponse } from './scans.dto.js';
-import { ScansRepository } from './scans.repository.js';
-import type { Scan } from './scans.table.js';
+import { ScansRepository, type ScanValues } from './scans.repository.js';
+import type { Scan, ScanResult } from './scans.table.js';
 
 interface TicketCheck extends GateAssignment {
   staffUserId: string;
@@ -88,48 +88,60 @@ export class ScansService {
 
   private async checkTicket(check: TicketCheck): Promise<ScanResponse> {
     const { staffUserId, idempotencyKey, eventId, gatePoiId, ticketId, entryCode } = check;
-    if (!(await this.scans.isGate(this.database, gatePoiId))) throw new NotFoundProblem('Gate');
+    const [isGate, details] = await Promise.all([
+      this.scans.isGate(this.database, gatePoiId),
+      this.findTicket(ticketId),
+    ]);
+    if (!isGate) throw new NotFoundProblem('Gate');
+
     const now = this.clock.getTime();
+    const result = details ? getScanResult(entryCode, details, eventId, now) : 'unknown_ticket';
+    const values = { staffUserId, idempotencyKey, gatePoiId, scannedAt: now };
+    const response =
+      details && result === 'admitted'
+        ? await this.recordAdmission(values, details)
+        : await this.recordRefusal(values, result, details);
+    if (response) return response;
 
-    const scan = await this.database.transaction(async (transaction) => {
-      const details = ticketId ? await this.lockTicket(transaction, ticketId) : undefined;
-      const result = details ? getScanResult(entryCode, details, eventId, now) : 'unknown_ticket';
-      const newScan = await this.scans.insertScan(transaction, {
-        staffUserId,
-        idempotencyKey,
-        ticketId: details?.ticket.id ?? null,
-        gatePoiId,
-        result,
-        scannedAt: now,
-      });
-      if (!newScan) return this.scans.getByIdempotencyKey(transaction, staffUserId, idempotencyKey);
-
-      if (details && result === 'admitted') {
-        await this.tickets.updateTickets(transaction, [details.ticket.id], {
-          state: 'used',
-          admittedAt: now,
-          admittedGatePoiId: gatePoiId,
-        });
-      }
-      return newScan;
-    });
-    return this.toScanResponse(scan);
+    const earlierScan = await this.scans.findByIdempotencyKey(this.database, values);
+    // With no earlier scan under this key, the ticket changed after it was read.
+    if (!earlierScan) return this.checkTicket(check);
+    return this.toScanResponse(earlierScan, await this.findTicket(earlierScan.ticketId));
   }
 
-  private async lockTicket(
-    transaction: Transaction,
-    ticketId: string,
-  ): Promise<TicketDetails | undefined> {
-    await this.tickets.lockTickets(transaction, [ticketId]);
-    const [details] = await this.tickets.findTicketsByIds(transaction, [ticketId]);
-    return details;
+  private async recordAdmission(
+    values: ScanValues,
+    details: TicketDetails,
+  ): Promise<ScanResponse | undefined> {
+    const id = await this.scans.admitTicket(this.database, details.ticket, values);
+    if (!id) return undefined;
+    const ticket = {
+      ...details.ticket,
+      admittedAt: values.scannedAt,
+      admittedGatePoiId: values.gatePoiId,
+    };
+    return this.toScanResponse({ id, result: 'admitted' }, { ...details, ticket });
   }
 
-  private async toScanResponse({ id, result, ticketId }: Scan): Promise<ScanResponse> {
+  private async recordRefusal(
+    values: ScanValues,
+    result: ScanResult,
+    details: TicketDetails | undefined,
+  ): Promise<ScanResponse | undefined> {
+    const ticketId = details?.ticket.id;
+    const scan = await this.scans.insertScan(this.database, { ...values, ticketId, result });
+    return scan && this.toScanResponse(scan, details);
+  }
+
+  private async findTicket(ticketId?: string | null): Promise<TicketDetails | undefined> {
+    return ticketId ? this.tickets.findTicket(this.database, ticketId) : undefined;
+  }
+
+  private async toScanResponse(
+    { id, result }: Pick<Scan, 'id' | 'result'>,
+    details: TicketDetails | undefined,
+  ): Promise<ScanResponse> {
     const { timeZone } = await this.venueSettings.getSettings();
-    const [details] = ticketId
-      ? await this.tickets.findTicketsByIds(this.database, [ticketId])
-      : [];
     const admittedAt = details?.ticket.admittedAt;
     return {
       id,

@@ -21,9 +21,13 @@ export class TicketFulfilment implements Fulfilment {
 
   /** Returns the count of seats held. Below `quantity`, the caller rolls the transaction back. */
   async reserveSeats(transaction: Transaction, request: HoldRequest): Promise<number> {
-    await this.tickets.insertReservation(transaction, request);
-    await this.events.lockTicketType(transaction, request.ticketTypeId);
-    return this.holdSeats(transaction, request);
+    // One round trip, so that the lock is not held while each result travels to the server and back.
+    const [, , heldCount] = await Promise.all([
+      this.tickets.insertReservation(transaction, request),
+      this.events.lockTicketType(transaction, request.ticketTypeId),
+      this.holdSeats(transaction, request),
+    ]);
+    return heldCount;
   }
 
   async fulfilPurchase(transaction: Transaction, purchase: Purchase): Promise<FulfilmentResult> {
@@ -71,9 +75,12 @@ export class TicketFulfilment implements Fulfilment {
     reservation: TicketReservation,
   ): Promise<Seat[]> {
     const { ticketTypeId, purchaseId, quantity } = reservation;
-    await this.events.lockTicketType(transaction, ticketTypeId);
+    const [, heldSeats] = await Promise.all([
+      this.events.lockTicketType(transaction, ticketTypeId),
+      this.seats.findPurchaseSeats(transaction, purchaseId),
+    ]);
     // releaseExpiredHolds skips locked seats, so it can leave part of a hold.
-    if ((await this.seats.findPurchaseSeats(transaction, purchaseId)).length < quantity) {
+    if (heldSeats.length < quantity) {
       await this.seats.releaseHold(transaction, purchaseId);
       const request = { ...reservation, heldUntil: this.clock.getTime() };
       if ((await this.holdSeats(transaction, request)) < quantity) {
@@ -85,8 +92,10 @@ export class TicketFulfilment implements Fulfilment {
   }
 
   private async holdSeats(transaction: Transaction, request: HoldRequest): Promise<number> {
-    await this.seats.releaseExpiredHolds(transaction, request.ticketTypeId, this.clock.getTime());
-    const adjacentCount = await this.seats.holdAdjacentSeats(transaction, request);
+    const [, adjacentCount] = await Promise.all([
+      this.seats.releaseExpiredHolds(transaction, request.ticketTypeId, this.clock.getTime()),
+      this.seats.holdAdjacentSeats(transaction, request),
+    ]);
     return adjacentCount > 0 ? adjacentCount : this.seats.holdAnySeats(transaction, request);
   }
 }

@@ -1,55 +1,45 @@
 import { Injectable } from '@nestjs/common';
-import { and, asc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, asc, eq, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../database/database.js';
-import { type Event, events, type TicketType, ticketTypes } from '../events/events.table.js';
-import { type Seat, seats } from '../events/seats.table.js';
-import { pois } from '../venue/pois.table.js';
-import {
-  type Ticket,
-  type TicketReservation,
-  ticketReservations,
-  tickets,
-} from './tickets.table.js';
+import * as statements from './tickets.statements.js';
+import { type Ticket, type TicketReservation, tickets } from './tickets.table.js';
 
-export interface TicketDetails {
-  ticket: Ticket;
-  ticketType: TicketType;
-  event: Event;
-  seat: Pick<Seat, 'row' | 'seat' | 'sortOrder'>;
-  gateName: string;
-}
+export type TicketDetails = statements.TicketDetails;
+
+type NewTicket = Pick<
+  Ticket,
+  'ownerId' | 'purchaseId' | 'ticketTypeId' | 'seatId' | 'entrySecret' | 'purchasedAt'
+>;
 
 @Injectable()
 export class TicketsRepository {
   async insertReservation(transaction: Transaction, values: TicketReservation): Promise<void> {
-    await transaction.insert(ticketReservations).values(values);
+    await statements.insertReservation(transaction, values);
   }
 
   async getReservation(transaction: Transaction, purchaseId: string): Promise<TicketReservation> {
-    const rows = await transaction
-      .select()
-      .from(ticketReservations)
-      .where(eq(ticketReservations.purchaseId, purchaseId));
-    return getOnlyRow(rows);
+    return getOnlyRow(await statements.findReservation(transaction, { purchaseId }));
   }
 
-  async insertTickets(
-    transaction: Transaction,
-    values: (typeof tickets.$inferInsert)[],
-  ): Promise<void> {
-    await transaction.insert(tickets).values(values);
+  async insertTickets(transaction: Transaction, values: NewTicket[]): Promise<void> {
+    await Promise.all(values.map((ticket) => statements.insertTicket(transaction, ticket)));
+  }
+
+  async findTicket(transaction: Transaction, ticketId: string): Promise<TicketDetails | undefined> {
+    const [details] = await statements.findTicket(transaction, { ticketId });
+    return details;
   }
 
   findOwnedTickets(transaction: Transaction, ownerId: string): Promise<TicketDetails[]> {
-    return this.findTicketDetails(transaction, eq(tickets.ownerId, ownerId));
+    return statements.findOwnedTickets(transaction, { ownerId });
   }
 
   findPurchaseTickets(transaction: Transaction, purchaseId: string): Promise<TicketDetails[]> {
-    return this.findTicketDetails(transaction, eq(tickets.purchaseId, purchaseId));
+    return statements.findPurchaseTickets(transaction, { purchaseId });
   }
 
   findTicketsByIds(transaction: Transaction, ticketIds: string[]): Promise<TicketDetails[]> {
-    return this.findTicketDetails(transaction, inArray(tickets.id, ticketIds));
+    return statements.findTicketsByIds(transaction, { ticketIds });
   }
 
   /** Locks in id order, so that two requests for overlapping tickets cannot deadlock. */
@@ -78,23 +68,5 @@ export class TicketsRepository {
       .set({ state: 'void', transferExpiresAt: null })
       .where(and(eq(tickets.purchaseId, purchaseId), isUnused))
       .returning();
-  }
-
-  private findTicketDetails(transaction: Transaction, condition: SQL): Promise<TicketDetails[]> {
-    return transaction
-      .select({
-        ticket: tickets,
-        ticketType: ticketTypes,
-        event: events,
-        seat: { sortOrder: seats.sortOrder, row: seats.row, seat: seats.seat },
-        gateName: pois.name,
-      })
-      .from(tickets)
-      .innerJoin(ticketTypes, eq(ticketTypes.id, tickets.ticketTypeId))
-      .innerJoin(events, eq(events.id, ticketTypes.eventId))
-      .innerJoin(seats, eq(seats.id, tickets.seatId))
-      .innerJoin(pois, eq(pois.id, ticketTypes.gatePoiId))
-      .where(condition)
-      .orderBy(asc(events.startsAt), asc(ticketTypes.name), asc(seats.sortOrder));
   }
 }

@@ -1,7 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../database/database.js';
+import { bindParameter, prepareStatement } from '../database/prepared-statement.js';
 import { type User, users } from './users.table.js';
+
+const lockUser = prepareStatement('lock_user', (transaction) =>
+  transaction
+    .select()
+    .from(users)
+    .where(eq(users.id, bindParameter('userId')))
+    .for('no key update'),
+);
 
 @Injectable()
 export class UsersRepository {
@@ -29,11 +38,7 @@ export class UsersRepository {
 
   /** Serializes one account's checkouts, transfer acceptances and deletion. */
   async lockUser(transaction: Transaction, userId: string): Promise<User | undefined> {
-    const [user] = await transaction
-      .select()
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    const [user] = await lockUser(transaction, { userId });
     return user;
   }
 }
