@@ -11,8 +11,9 @@ import {
 
 const OUTPUT_DIRECTORY = 'assets/markers';
 const MODULE_PATH = 'src/constants/markerImages.generated.ts';
-// Metro gives a 2x screen the 3x file.
-const SCALE_BY_SUFFIX = { '': 1, '@3x': 3 };
+// Google's map takes a marker's size from its file, so Metro picks that one by screen density. A
+// view sets its own size, so it always gets the full resolution.
+const SCALE_BY_SUFFIX = { '': 1, '@3x': 3, '-full': 3 };
 const ICON_FRACTION = 0.54;
 const LUCIDE_ICON_SIZE = 24;
 
@@ -59,7 +60,9 @@ async function writeMarkerImages(): Promise<void> {
       const image = sharp(Buffer.from(svg), { density: 72 * scale });
       await image.png({ palette: true }).toFile(`${OUTPUT_DIRECTORY}/${name}${suffix}.png`);
     }
-    entries.push(`  '${name}': require<number>('../../${OUTPUT_DIRECTORY}/${name}.png'),`);
+    const requireCall = (suffix: string): string =>
+      `require<number>('../../${OUTPUT_DIRECTORY}/${name}${suffix}.png')`;
+    entries.push(`  '${name}': { byDensity: ${requireCall('')}, full: ${requireCall('-full')} },`);
   }
   const header = '// Written by `npm run generate:markers`.';
   writeFileSync(

@@ -8,7 +8,7 @@ import type { ScenePosition } from '@/domain/map/scene';
 import { toCoordinate } from './googleCoordinates';
 import { getLabelBoxWidth, MapLabelText } from './MapLabelText';
 import type { MapRendererProps } from './mapRenderers';
-import { getMarkerImage } from './markerImages';
+import { getMarkerImage, type MarkerImage } from './markerImages';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const Z_INDEXES = { label: 1, dot: 2, regular: 3, large: 4, position: 5 };
@@ -19,8 +19,8 @@ const ACCURACY_Z_INDEX = 99_999;
 type PressProps = Pick<MapRendererProps, 'onPress'>;
 
 /** Android's marker has no `icon`. On iOS `image` makes a view, which would need tracksViewChanges. */
-function getImageProps(image: number): Pick<MapMarkerProps, 'icon' | 'image'> {
-  return Platform.OS === 'ios' ? { icon: image } : { image };
+function getImageProps({ byDensity }: MarkerImage): Pick<MapMarkerProps, 'icon' | 'image'> {
+  return Platform.OS === 'ios' ? { icon: byDensity } : { image: byDensity };
 }
 
 export function GoogleMarker({

@@ -7,7 +7,7 @@ import type { Size } from '@/domain/map/camera';
 import type { LatLng } from '@/domain/routing';
 import { getLabelBoxWidth, MapLabelText } from './MapLabelText';
 import type { MapRendererProps } from './mapRenderers';
-import { getMarkerImage } from './markerImages';
+import { getMarkerImage, type MarkerImage } from './markerImages';
 import { toWorldPoint } from './svgGeometry';
 import type { LiveCamera } from './useSvgCamera';
 
@@ -24,12 +24,17 @@ export function SvgAnnotations({
 }: SvgAnnotationsProps): ReactElement {
   const projection = { origin: scene.base.bounds.southWest, viewport, liveCamera };
 
-  function renderImage(id: string, point: LatLng, image: number, diameter: number): ReactElement {
+  function renderImage(
+    id: string,
+    point: LatLng,
+    image: MarkerImage,
+    diameter: number,
+  ): ReactElement {
     const side = diameter + 2 * MARKER_IMAGE_MARGIN;
     const size = { width: side, height: side };
     return (
       <AnchoredView key={id} testID={`marker-${id}`} point={point} size={size} {...projection}>
-        <Image source={image} accessibilityLabel="" style={size} />
+        <Image source={image.full} accessibilityLabel="" style={size} />
       </AnchoredView>
     );
   }
