@@ -507,6 +507,7 @@ CREATE INDEX "article_horses_horse_id_index" ON "article_horses" USING btree ("h
 CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_number_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_transfer_id_index" ON "notifications" USING btree ("transfer_id");--> statement-breakpoint
+CREATE INDEX "purchases_created_at_id_index" ON "purchases" USING btree ("created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "horses_name_unique" ON "horses" USING btree (lower("name"));--> statement-breakpoint
 CREATE INDEX "horses_points_index" ON "horses" USING btree ("points");--> statement-breakpoint
 CREATE INDEX "races_post_time_index" ON "races" USING btree ("post_time");--> statement-breakpoint
@@ -518,12 +519,14 @@ CREATE INDEX "service_requests_photo_id_index" ON "service_requests" USING btree
 CREATE INDEX "scans_ticket_id_index" ON "scans" USING btree ("ticket_id");--> statement-breakpoint
 CREATE INDEX "social_grants_email_index" ON "social_grants" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "social_identities_user_id_index" ON "social_identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "ticket_reservations_ticket_type_id_index" ON "ticket_reservations" USING btree ("ticket_type_id");--> statement-breakpoint
 CREATE INDEX "tickets_owner_id_index" ON "tickets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_id_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
 CREATE INDEX "tickets_seat_id_index" ON "tickets" USING btree ("seat_id");--> statement-breakpoint
-CREATE INDEX "tickets_admitted_index" ON "tickets" USING btree ("ticket_type_id") WHERE "tickets"."state" = 'used';--> statement-breakpoint
+CREATE INDEX "tickets_ticket_type_id_state_index" ON "tickets" USING btree ("ticket_type_id","state");--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_one_per_seat_index" ON "tickets" USING btree ("seat_id") WHERE "tickets"."state" <> 'void';--> statement-breakpoint
 CREATE INDEX "transfer_tickets_ticket_id_index" ON "transfer_tickets" USING btree ("ticket_id");--> statement-breakpoint
 CREATE INDEX "transfers_from_user_id_created_at_index" ON "transfers" USING btree ("from_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "transfers_to_email_index" ON "transfers" USING btree ("to_email");--> statement-breakpoint
+CREATE INDEX "transfers_event_id_state_index" ON "transfers" USING btree ("event_id","state");--> statement-breakpoint
 CREATE INDEX "users_staff_index" ON "users" USING btree ("display_name") WHERE "users"."staff_roles" <> '{}';

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { and, asc, count, desc, eq, getTableColumns, ilike, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, ilike, or, type SQL, sql } from 'drizzle-orm';
+import { emailSchema } from '../common/schemas.js';
 import { createSearchPattern, getPageOffset, type StaffList } from '../common/staff-list.js';
 import { getOnlyRow, type Transaction } from '../database/database.js';
 import { type Purchase, purchases } from '../purchases/purchases.table.js';
@@ -19,15 +20,8 @@ export class StaffPurchasesRepository {
     transaction: Transaction,
     query: StaffPurchaseQuery,
   ): Promise<StaffList<PurchaseWithBuyer>> {
-    const pattern = query.search && createSearchPattern(query.search);
-    const searchedColumns = [users.email, purchases.description, purchases.paymentRef];
     const filter = and(
-      pattern
-        ? or(
-            sql`${purchases.id}::text ilike ${pattern}`,
-            ...searchedColumns.map((column) => ilike(column, pattern)),
-          )
-        : undefined,
+      query.search ? createSearchFilter(query.search) : undefined,
       query.kind && eq(purchases.kind, query.kind),
       query.state && eq(purchases.state, query.state),
     );
@@ -36,7 +30,7 @@ export class StaffPurchasesRepository {
       .from(purchases)
       .leftJoin(users, isBuyer)
       .where(filter)
-      .orderBy(desc(purchases.createdAt), asc(purchases.id))
+      .orderBy(desc(purchases.createdAt), desc(purchases.id))
       .limit(query.perPage)
       .offset(getPageOffset(query));
     const totals = await transaction
@@ -58,4 +52,16 @@ export class StaffPurchasesRepository {
       .where(eq(purchases.id, purchaseId));
     return purchase;
   }
+}
+
+/** A whole email address uses an index. Any other text reads every purchase. */
+function createSearchFilter(search: string): SQL | undefined {
+  const { data: email } = emailSchema.safeParse(search);
+  if (email) return eq(users.email, email);
+  const pattern = createSearchPattern(search);
+  const searchedColumns = [users.email, purchases.description, purchases.paymentRef];
+  return or(
+    sql`${purchases.id}::text ilike ${pattern}`,
+    ...searchedColumns.map((column) => ilike(column, pattern)),
+  );
 }

@@ -4,7 +4,7 @@ import { createSearchPattern, getPageOffset, type StaffList } from '../common/st
 import type { Transaction } from '../database/database.js';
 import { tickets } from '../tickets/tickets.table.js';
 import { transfers, transferTickets } from '../transfers/transfers.table.js';
-import { type Event, events, ticketTypes } from './events.table.js';
+import { type Event, events } from './events.table.js';
 import type { EventChanges, StaffEventQuery } from './staff-events.dto.js';
 
 export interface CountedEvent extends Event {
@@ -82,29 +82,21 @@ export class StaffEventsRepository {
     eventId: string,
     latestExpiry: Date,
   ): Promise<void> {
-    const eventTicketIds = transaction
-      .select({ id: tickets.id })
-      .from(tickets)
-      .innerJoin(ticketTypes, eq(ticketTypes.id, tickets.ticketTypeId))
-      .where(eq(ticketTypes.eventId, eventId));
-    const transferIds = transaction
-      .select({ id: transferTickets.transferId })
+    const expiresTooLate = and(
+      eq(transfers.eventId, eventId),
+      eq(transfers.state, 'pending'),
+      gt(transfers.expiresAt, latestExpiry),
+    );
+    const ticketIds = transaction
+      .select({ id: transferTickets.ticketId })
       .from(transferTickets)
-      .where(inArray(transferTickets.ticketId, eventTicketIds));
+      .innerJoin(transfers, eq(transfers.id, transferTickets.transferId))
+      .where(expiresTooLate);
     await transaction
       .update(tickets)
       .set({ transferExpiresAt: latestExpiry })
-      .where(and(inArray(tickets.id, eventTicketIds), gt(tickets.transferExpiresAt, latestExpiry)));
-    await transaction
-      .update(transfers)
-      .set({ expiresAt: latestExpiry })
-      .where(
-        and(
-          inArray(transfers.id, transferIds),
-          eq(transfers.state, 'pending'),
-          gt(transfers.expiresAt, latestExpiry),
-        ),
-      );
+      .where(and(inArray(tickets.id, ticketIds), gt(tickets.transferExpiresAt, latestExpiry)));
+    await transaction.update(transfers).set({ expiresAt: latestExpiry }).where(expiresTooLate);
   }
 
   async deleteEvent(transaction: Transaction, eventId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../database/columns.js';
 import { users } from '../users/users.table.js';
 
@@ -38,7 +38,10 @@ export const purchases = pgTable(
     /** Null while money can still move: the payment is open, or its refund is not yet confirmed. */
     settledAt: timestamptz(),
   },
-  (table) => [unique().on(table.userId, table.idempotencyKey)],
+  (table) => [
+    unique().on(table.userId, table.idempotencyKey),
+    index().on(table.createdAt, table.id),
+  ],
 );
 
 export type Purchase = typeof purchases.$inferSelect;

@@ -15,15 +15,19 @@ export const ticketStateEnum = pgEnum('ticket_state', [
 ]);
 
 /** What a ticket purchase asked for. It outlives the hold, so a late payment can be seated. */
-export const ticketReservations = pgTable('ticket_reservations', {
-  purchaseId: uuid()
-    .primaryKey()
-    .references(() => purchases.id),
-  ticketTypeId: uuid()
-    .notNull()
-    .references(() => ticketTypes.id),
-  quantity: integer().notNull(),
-});
+export const ticketReservations = pgTable(
+  'ticket_reservations',
+  {
+    purchaseId: uuid()
+      .primaryKey()
+      .references(() => purchases.id),
+    ticketTypeId: uuid()
+      .notNull()
+      .references(() => ticketTypes.id),
+    quantity: integer().notNull(),
+  },
+  (table) => [index().on(table.ticketTypeId)],
+);
 
 export const tickets = pgTable(
   'tickets',
@@ -53,9 +57,7 @@ export const tickets = pgTable(
     index().on(table.purchaseId),
     // Deleting an unsold section checks this foreign key once per seat.
     index().on(table.seatId),
-    index('tickets_admitted_index')
-      .on(table.ticketTypeId)
-      .where(sql`${table.state} = 'used'`),
+    index().on(table.ticketTypeId, table.state),
     uniqueIndex('tickets_one_per_seat_index')
       .on(table.seatId)
       .where(sql`${table.state} <> 'void'`),

@@ -34,6 +34,7 @@ export const transfers = pgTable(
     unique().on(table.fromUserId, table.idempotencyKey),
     index().on(table.fromUserId, table.createdAt),
     index().on(table.toEmail),
+    index().on(table.eventId, table.state),
   ],
 );
 
