@@ -3,6 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
 import type { Ticket } from '../tickets/tickets.table.js';
 import { type User, users } from '../users/users.table.js';
+import { pois } from '../venue/pois.table.js';
 import * as statements from './scans.statements.js';
 import { type Scan, scans } from './scans.table.js';
 
@@ -13,12 +14,12 @@ export type ScanValues = Pick<Scan, 'idempotencyKey' | 'gatePoiId' | 'scannedAt'
 @Injectable()
 export class ScansRepository {
   async isGate(transaction: Transaction, poiId: string): Promise<boolean> {
-    return (await statements.findGate(transaction, { gatePoiId: poiId })).length > 0;
+    return (await transaction.$count(pois, and(eq(pois.id, poiId), eq(pois.type, 'gate')))) > 0;
   }
 
   /**
    * Marks the ticket used and records the scan, atomically. Returns the scan's id, or undefined when
-   * the idempotency key is used, the ticket is no longer active, or its secret was replaced.
+   * the idempotency key is used, gatePoiId is no gate, or the ticket's state or secret has changed.
    */
   async admitTicket(
     transaction: Transaction,

@@ -11,7 +11,7 @@ import { VenueSettingsService } from '../venue-settings/venue-settings.service.j
 import { getScanResult } from './scan-result.js';
 import type { GateAssignment, ScanRequest, ScanResponse } from './scans.dto.js';
 import { ScansRepository, type ScanValues } from './scans.repository.js';
-import type { Scan, ScanResult } from './scans.table.js';
+import type { Scan } from './scans.table.js';
 
 interface TicketCheck extends GateAssignment {
   staffUserId: string;
@@ -88,20 +88,23 @@ export class ScansService {
 
   private async checkTicket(check: TicketCheck): Promise<ScanResponse> {
     const { staffUserId, idempotencyKey, eventId, gatePoiId, ticketId, entryCode } = check;
-    const [isGate, details] = await Promise.all([
-      this.scans.isGate(this.database, gatePoiId),
-      this.findTicket(ticketId),
-    ]);
-    if (!isGate) throw new NotFoundProblem('Gate');
-
+    const details = await this.findTicket(ticketId);
     const now = this.clock.getTime();
     const result = details ? getScanResult(entryCode, details, eventId, now) : 'unknown_ticket';
     const values = { staffUserId, idempotencyKey, gatePoiId, scannedAt: now };
-    const response =
-      details && result === 'admitted'
-        ? await this.recordAdmission(values, details)
-        : await this.recordRefusal(values, result, details);
-    if (response) return response;
+    const admission =
+      details && result === 'admitted' && (await this.recordAdmission(values, details));
+    if (admission) return admission;
+
+    if (!(await this.scans.isGate(this.database, gatePoiId))) throw new NotFoundProblem('Gate');
+    const refusal =
+      result !== 'admitted' &&
+      (await this.scans.insertScan(this.database, {
+        ...values,
+        ticketId: details?.ticket.id,
+        result,
+      }));
+    if (refusal) return this.toScanResponse(refusal, details);
 
     const earlierScan = await this.scans.findByIdempotencyKey(this.database, values);
     // With no earlier scan under this key, the ticket changed after it was read.
@@ -121,16 +124,6 @@ export class ScansService {
       admittedGatePoiId: values.gatePoiId,
     };
     return this.toScanResponse({ id, result: 'admitted' }, { ...details, ticket });
-  }
-
-  private async recordRefusal(
-    values: ScanValues,
-    result: ScanResult,
-    details: TicketDetails | undefined,
-  ): Promise<ScanResponse | undefined> {
-    const ticketId = details?.ticket.id;
-    const scan = await this.scans.insertScan(this.database, { ...values, ticketId, result });
-    return scan && this.toScanResponse(scan, details);
   }
 
   private async findTicket(ticketId?: string | null): Promise<TicketDetails | undefined> {

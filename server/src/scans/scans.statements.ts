@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { bindParameter, prepareStatement } from '../database/prepared-statement.js';
 import { tickets } from '../tickets/tickets.table.js';
 import { pois } from '../venue/pois.table.js';
@@ -6,13 +6,6 @@ import { scans } from './scans.table.js';
 
 const gatePoiId = bindParameter('gatePoiId');
 const scannedAt = bindParameter('scannedAt');
-
-export const findGate = prepareStatement('find_gate', (transaction) =>
-  transaction
-    .select({ id: pois.id })
-    .from(pois)
-    .where(and(eq(pois.id, gatePoiId), eq(pois.type, 'gate'))),
-);
 
 export const admitTicket = prepareStatement('admit_ticket', (transaction) => {
   // The row lock makes PostgreSQL check the conditions again after a concurrent change.
@@ -23,6 +16,7 @@ export const admitTicket = prepareStatement('admit_ticket', (transaction) => {
     from ${tickets}
     where id = ${bindParameter('ticketId')} and entry_secret = ${bindParameter('entrySecret')}
       and (state = 'active' or (state = 'transfer_pending' and transfer_expires_at <= ${scannedAt}))
+      and exists (select from ${pois} where id = ${gatePoiId} and type = 'gate')
     for no key update
     on conflict do nothing
     returning id, ticket_id

@@ -94,6 +94,30 @@ describe('look-up by email', () => {
     });
   });
 
+  it('returns 404 and admits nobody when gatePoiId is no gate', async () => {
+    const ticket = await createTicket();
+    const body = { eventId: ticket.eventId, gatePoiId: (await createPoi({ type: 'atm' })).id };
+
+    await attendant.api.post(`/staff/tickets/${ticket.id}/admit`).send(body).expect(404);
+
+    expect((await admitTicket(ticket)).result).toBe('admitted');
+  });
+
+  it('does not admit a second ticket under a used idempotency key', async () => {
+    const [firstTicket, secondTicket] = [await createTicket(), await createTicket()];
+    const idempotencyKey = crypto.randomUUID();
+
+    for (const { id, eventId } of [firstTicket, secondTicket]) {
+      await attendant.api
+        .post(`/staff/tickets/${id}/admit`)
+        .set('Idempotency-Key', idempotencyKey)
+        .send({ eventId, gatePoiId: gate.id })
+        .expect(201);
+    }
+
+    expect((await admitTicket(secondTicket)).result).toBe('admitted');
+  });
+
   it('does not admit a ticket for another event', async () => {
     const otherEvent = await createEvent();
 
