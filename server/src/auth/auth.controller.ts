@@ -1,4 +1,5 @@
 import { Body, Controller, Delete, HttpCode, Post } from '@nestjs/common';
+import { IpRateLimit } from '../http/ip-rate-limit.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import { Access } from './access.decorator.js';
 import {
@@ -25,6 +26,7 @@ export class AuthController {
 
   @Post('code')
   @Access('public')
+  @IpRateLimit()
   @RespondsWith(signInChallengeSchema)
   requestCode(
     @Body({ schema: signInCodeRequestSchema }) body: SignInCodeRequest,
@@ -34,6 +36,7 @@ export class AuthController {
 
   @Post('verify')
   @Access('public')
+  @IpRateLimit()
   @RespondsWith(sessionSchema)
   verifyCode(
     @Body({ schema: verifyCodeRequestSchema }) body: VerifyCodeRequest,

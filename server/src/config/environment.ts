@@ -8,12 +8,20 @@ const environmentSchema = z
   .object({
     DATABASE_URL: z.url(),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
+    DATABASE_QUEUE_LIMIT: z.coerce.number().int().min(1).default(1000),
     JOB_CONCURRENCY: z.coerce.number().int().min(0).default(8),
+    JOB_LOCK_TIMEOUT_MS: z.coerce.number().int().min(1000).default(60_000),
 
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     PUBLIC_URL: baseUrlSchema,
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    IP_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
+    TRUSTED_PROXIES: z
+      .string()
+      .transform((addresses) => addresses.split(',').map((address) => address.trim()))
+      .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
+      .optional(),
 
     AUTH_SECRET: z.string().min(32),
     SIGN_IN_RETURN_SCHEMES: z

@@ -7,7 +7,8 @@ import {
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { redactError } from '../common/redact-error.js';
-import { ProblemException } from './problem.js';
+import { isTransientError } from '../database/is-transient-error.js';
+import { ProblemException, ServerBusyProblem } from './problem.js';
 
 @Catch()
 export class ProblemFilter implements ExceptionFilter {
@@ -26,6 +27,10 @@ export class ProblemFilter implements ExceptionFilter {
 
   private toProblemException(error: unknown): ProblemException {
     if (error instanceof ProblemException) return error;
+    if (isTransientError(error)) {
+      this.logger.warn(redactError(error).message);
+      return new ServerBusyProblem();
+    }
     const status = getFrameworkStatus(error);
     if (error instanceof Error && status < 500) {
       const code = status === 404 ? 'not_found' : 'invalid_request';

@@ -45,3 +45,9 @@ export class InvalidRequestProblem extends ProblemException {
     super(400, 'invalid_request', detail);
   }
 }
+
+export class ServerBusyProblem extends ProblemException {
+  constructor() {
+    super(503, 'server_busy', 'Homestretch is very busy. Try again in a moment.', 2);
+  }
+}

@@ -2,6 +2,7 @@ import { Body, Controller, Get, HttpStatus, Param, Post, Query, Redirect } from 
 import { ApiConsumes } from '@nestjs/swagger';
 import { Access } from '../auth/access.decorator.js';
 import { CurrentUser } from '../auth/current-user.decorator.js';
+import { IpRateLimit } from '../http/ip-rate-limit.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import { userSchema } from '../users/users.dto.js';
 import type { User } from '../users/users.table.js';
@@ -40,6 +41,7 @@ export class SocialSignInController {
 
   @Post('authorize')
   @Access('public')
+  @IpRateLimit()
   @RespondsWith(authorizationSchema)
   startAuthorization(
     @Body({ schema: authorizationRequestSchema }) body: AuthorizationRequest,

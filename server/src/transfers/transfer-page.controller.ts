@@ -12,6 +12,7 @@ import { ApiExcludeController } from '@nestjs/swagger';
 import { Access } from '../auth/access.decorator.js';
 import { type VerifyCodeRequest, verifyCodeRequestSchema } from '../auth/auth.dto.js';
 import { idSchema } from '../common/schemas.js';
+import { IpRateLimit } from '../http/ip-rate-limit.js';
 import { TransferPageService } from './transfer-page.service.js';
 
 function RespondsWithPage(): MethodDecorator {
@@ -40,6 +41,7 @@ export class TransferPageController {
 
   @Post(':id/code')
   @Access('public')
+  @IpRateLimit()
   @RespondsWithPage()
   requestCode(@Param('id', { schema: idSchema }) transferId: string): Promise<string> {
     return this.pages.requestCode(transferId);
@@ -47,6 +49,7 @@ export class TransferPageController {
 
   @Post(':id')
   @Access('public')
+  @IpRateLimit()
   @RespondsWithPage()
   submitCode(
     @Param('id', { schema: idSchema }) transferId: string,
