@@ -37,6 +37,8 @@ const LUCIDE_BARREL = {
   allowTypeImports: true,
 };
 
+const ZOD_V4 = { name: 'zod', message: 'Import zod/v3: version 4 adds 0.8 MB of bytecode.' };
+
 function restrictImports(layerName, forbiddenLayers) {
   const patterns = [
     { group: ['**/dev/**', '**/test/**'], message: 'Production code cannot use dev/ or test/.' },
@@ -48,7 +50,7 @@ function restrictImports(layerName, forbiddenLayers) {
   if (layerName !== 'adapters') {
     patterns.push({ group: DEVICE_LIBRARIES, message: 'Only an adapter imports this library.' });
   }
-  return { 'no-restricted-imports': ['error', { paths: [LUCIDE_BARREL], patterns }] };
+  return { 'no-restricted-imports': ['error', { paths: [LUCIDE_BARREL, ZOD_V4], patterns }] };
 }
 
 const layerConfigs = LAYERS.flatMap((names, index) =>

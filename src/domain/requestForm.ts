@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { RequestCategory, ServiceRequestInput } from '@/types/requests';
 import type { Ticket } from '@/types/tickets';
 import { formatSection } from './tickets';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { HOUR_MS } from '@/constants/time';
 import type { EventSummary } from '@/types/events';
 import type { Ticket } from '@/types/tickets';
@@ -28,9 +28,7 @@ export interface TransferFormValues {
   note: string;
 }
 
-export function createTransferFormSchema(
-  senderEmail: string,
-): z.ZodType<TransferFormValues, TransferFormValues> {
+export function createTransferFormSchema(senderEmail: string): z.ZodType<TransferFormValues> {
   return z.object({
     ticketIds: z
       .array(z.string())

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useRefreshAccountQuery } from '@/hooks/account/useAccountQuery';
 import { useAdapters } from '@/hooks/useDependencies';
 import { useMarkRead } from './useInbox';
