@@ -33,6 +33,7 @@ export function createAppDependencies(adapters: Adapters): AppDependencies {
   async function endSession(): Promise<void> {
     stores.sessionStore.setState({ user: null });
     queryClient.removeQueries({ queryKey: [ACCOUNT_QUERY_SCOPE] });
+    queryClient.getMutationCache().clear();
     await vault.eraseCredentials();
   }
 

@@ -32,7 +32,8 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS.short,
         gcTime: Infinity,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A finite gcTime re-arms its timer for as long as an unobserved mutation is pending.
+      mutations: { networkMode: 'always', gcTime: Infinity },
       hydrate: { queries: { gcTime: Infinity } },
     },
   });
