@@ -7,6 +7,12 @@ export const poiIdSchema = z.string().regex(/^[\w-]{1,64}$/);
 
 export const timestampSchema = z.iso.datetime({ offset: true });
 
+/** A time that staff enter. The bound keeps it inside the range that PostgreSQL can parse. */
+export const scheduledTimestampSchema = timestampSchema.refine(
+  (timestamp) => timestamp.startsWith('20'),
+  'must be in the years 2000 to 2099',
+);
+
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 /** Trimmed text whose length is counted in Unicode code points. PostgreSQL cannot store NUL. */

@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../common/schemas.js';
+import { createTextSchema, idSchema, scheduledTimestampSchema } from '../common/schemas.js';
 import { createStaffListSchema, staffListQuerySchema } from '../common/staff-list.js';
 import { eventSummarySchema } from './events.dto.js';
 
-const instantSchema = timestampSchema
-  .refine((timestamp) => timestamp.startsWith('20'), 'must be in the years 2000 to 2099')
-  .transform((timestamp) => new Date(timestamp));
+const instantSchema = scheduledTimestampSchema.transform((timestamp) => new Date(timestamp));
 
 export const staffEventSchema = eventSummarySchema
   .extend({

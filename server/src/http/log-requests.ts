@@ -1,12 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import { PinoLogger } from 'nestjs-pino';
 
-/** Headers and query strings carry tokens and addresses, so only these fields are logged. */
+/** Headers and URLs can carry tokens and addresses, so only these fields are logged. */
 export function logRequests(server: FastifyInstance): void {
-  server.addHook('onResponse', ({ method, url }, { statusCode, elapsedTime }, done) => {
+  server.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
     const fields = {
       method,
-      path: url.split('?')[0],
+      route: routeOptions.url,
       statusCode,
       durationMs: Math.round(elapsedTime),
     };

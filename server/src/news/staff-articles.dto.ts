@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../common/schemas.js';
+import { createTextSchema, idSchema, scheduledTimestampSchema } from '../common/schemas.js';
 import { createStaffListSchema, staffListQuerySchema } from '../common/staff-list.js';
 import { articleTopicEnum } from './news.table.js';
 
@@ -13,7 +13,7 @@ const articleFieldsSchema = z.object({
   imageId: idSchema,
   videoId: idSchema.nullable(),
   horseIds: z.array(idSchema).max(30),
-  publishedAt: timestampSchema.nullable().describe('Null for a draft'),
+  publishedAt: scheduledTimestampSchema.nullable().describe('Null for a draft'),
 });
 
 export const articleChangesSchema = articleFieldsSchema
@@ -24,10 +24,6 @@ export const articleChangesSchema = articleFieldsSchema
   .refine(({ topics, videoId }) => topics.length > 0 || videoId, {
     path: ['topics'],
     error: 'needs at least 1 item unless videoId is set',
-  })
-  .refine(({ publishedAt }) => !publishedAt || Date.parse(publishedAt) > 0, {
-    path: ['publishedAt'],
-    error: 'must be after 1970-01-01',
   })
   .meta({ id: 'StaffArticleChanges' });
 

@@ -12,6 +12,7 @@ export const staffMemberChangesSchema = z
     staffRoles: z
       .array(z.enum(staffRoleEnum.enumValues))
       .min(1)
+      .max(staffRoleEnum.enumValues.length)
       .transform((roles) => staffRoleEnum.enumValues.filter((role) => roles.includes(role))),
     staffStandPoiId: poiIdSchema.nullable().default(null),
   })
