@@ -7,10 +7,11 @@ type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 export type Api = Record<Method, (path: string) => supertest.Test>;
 
-/** An HTTP client. Each request has a new Idempotency-Key unless the test sets one. */
-export function createApi(token?: string, server: INestApplication = app): Api {
+/** An HTTP client of an app or a URL. Each request has a new Idempotency-Key unless the test sets one. */
+export function createApi(token?: string, server: INestApplication | string = app): Api {
+  const target = typeof server === 'string' ? server : server.getHttpServer();
   const createSender = (method: Method) => (path: string) => {
-    const request = supertest(server.getHttpServer())[method](path);
+    const request = supertest(target)[method](path);
     request.set('Idempotency-Key', randomUUID());
     return token ? request.auth(token, { type: 'bearer' }) : request;
   };

@@ -49,6 +49,7 @@ beforeEach(() => {
 
 afterAll(async () => {
   await standIns.stop();
-  await Promise.all(replicas.map((replica) => replica.close()));
+  const openReplicas = replicas.filter((replica) => replica.getHttpServer().listening);
+  await Promise.all(openReplicas.map((replica) => replica.close()));
   await temporaryDatabase.drop();
 });
