@@ -84,6 +84,10 @@ module.exports = defineConfig([
   { files: ['src/**'], ignores: ['**/__tests__/**'], rules: restrictImports('src', []) },
   ...layerConfigs,
   {
+    files: ['src/**', 'dev/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
     files: ['test/**', 'e2e/**', '**/__tests__/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },

@@ -1,9 +1,11 @@
 import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 
+// A server test checks the venue snapshot. The marker images' bytes depend on the platform's libvips.
 const GENERATED_FILES = [
   'server/openapi.json',
   'server/back-office/src/api/api.generated.ts',
+  'src/constants/licenses.generated.json',
   'src/types/api.generated.ts',
 ];
 
@@ -14,6 +16,7 @@ function readGeneratedFiles(): Map<string, string> {
 
 const contentsBefore = readGeneratedFiles();
 execSync('npm run generate:api');
+execSync('npm run generate:licenses');
 execSync('npm run generate:migration --prefix server');
 
 for (const [path, content] of readGeneratedFiles()) {

@@ -6,7 +6,7 @@ const DUPLICATE_DATABASE_SQLSTATE = '42P04';
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://homestretch:homestretch@localhost:5432/homestretch';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop: () => Promise<void>;

@@ -10,7 +10,6 @@ export const ILLUSTRATIONS = {
   compass: require('../../assets/illustrations/compass.webp'),
   droplets: require('../../assets/illustrations/droplets.webp'),
   envelope: require('../../assets/illustrations/envelope.webp'),
-  horseFace: require('../../assets/illustrations/horse-face.webp'),
   horseRacing: require('../../assets/illustrations/horse-racing.webp'),
   hotDog: require('../../assets/illustrations/hot-dog.webp'),
   hourglass: require('../../assets/illustrations/hourglass.webp'),

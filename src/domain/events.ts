@@ -1,7 +1,7 @@
 import type { EventSummary, TicketType, VenueEvent } from '@/types/events';
 import { formatDay, formatTime, getVenueNow } from './venueTime';
 
-export const MAX_TICKETS_PER_PURCHASE = 8;
+const MAX_TICKETS_PER_PURCHASE = 8;
 
 export function hasEventEnded(event: EventSummary, nowMs: number): boolean {
   return Date.parse(event.endsAt) <= nowMs;

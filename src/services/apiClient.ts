@@ -3,7 +3,7 @@ import { ApiError, toApiError } from './apiError';
 
 export type ApiClient = AxiosInstance;
 
-export interface ServerTimeSample {
+interface ServerTimeSample {
   serverTimeMs: number;
   sentAtMs: number;
   receivedAtMs: number;

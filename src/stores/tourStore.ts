@@ -9,7 +9,7 @@ import {
 /** A guest's progress stays on the phone, under this key. */
 export const GUEST_ACCOUNT_ID = 'guest';
 
-export type VisitByPoiId = Record<string, SyncedValue<boolean>>;
+type VisitByPoiId = Record<string, SyncedValue<boolean>>;
 
 interface TourState extends AccountScopedState {
   visitsByAccountId: Partial<Record<string, VisitByPoiId>>;

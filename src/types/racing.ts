@@ -7,7 +7,6 @@ export type RaceEntry = Schemas['RaceEntry'];
 export type RaceRemindersRequest = Schemas['RaceRemindersRequest'];
 export type ExpertPick = Schemas['ExpertPick'];
 export type Horse = Schemas['Horse'];
-export type HorseRace = Schemas['HorseRace'];
 export type HorseSummary = Schemas['HorseSummary'];
 export type Leaderboard = Schemas['Leaderboard'];
 

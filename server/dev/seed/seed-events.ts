@@ -26,7 +26,7 @@ export async function seedEvents(context: SeedContext): Promise<void> {
   }
 }
 
-export function getTodayEventId(now: Date): string {
+function getTodayEventId(now: Date): string {
   return createSeedId(`event:${getVenueDate(now, VENUE_TIME_ZONE)}`);
 }
 

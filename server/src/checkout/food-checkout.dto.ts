@@ -11,7 +11,7 @@ const cartLineSchema = z.object({
   unitPriceCents: z.int().describe('The price that the visitor saw'),
 });
 
-export type CartLine = z.infer<typeof cartLineSchema>;
+type CartLine = z.infer<typeof cartLineSchema>;
 
 export function countUnits(lines: CartLine[], menuItemId?: string): number {
   return lines

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema } from './schemas.js';
 
 /** A row's position in a list that is sorted by time and then id, both descending. */
-export interface Cursor {
+interface Cursor {
   time: Date;
   id: string;
 }

@@ -5,7 +5,7 @@ import { type MailContent, renderMailHtml, renderMailText } from './mail-templat
 
 const SMTP_TIMEOUT_MS = 10_000;
 
-export interface MailMessage extends MailContent {
+interface MailMessage extends MailContent {
   to: string;
   subject: string;
 }

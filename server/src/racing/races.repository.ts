@@ -14,7 +14,7 @@ export interface RaceWithEntries extends Race {
   picks: ExpertPick[];
 }
 
-export interface NearestDates {
+interface NearestDates {
   /** Each list starts with the date nearest to today. */
   pastDates: string[];
   futureDates: string[];

@@ -6,7 +6,7 @@ import { createTicketType } from './events.js';
 import { startCheckout } from './tickets.js';
 import { createVisitor, type TestUser } from './users.js';
 
-export interface TestCheckout {
+interface TestCheckout {
   buyer: TestUser;
   ticketType: TicketType;
   purchaseId: string;

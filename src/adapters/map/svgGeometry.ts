@@ -8,7 +8,7 @@ export interface WorldPoint {
   y: number;
 }
 
-export interface MergedLine {
+interface MergedLine {
   line: SceneLine;
   pathData: string;
 }

@@ -15,7 +15,7 @@ import {
 import type { WalkingOrigin } from './origin';
 
 /** Each value is compared by identity. */
-export interface NavigationInput {
+interface NavigationInput {
   graph: RoutingGraph;
   destination: Destination;
   /** The start or the latest position. Null while neither is known. */

@@ -6,7 +6,7 @@ import {
 import type { Race, RaceEntry } from '@/types/racing';
 import { formatOrdinal } from './raceText';
 
-export type Finisher = RaceEntry & { finishPosition: number };
+type Finisher = RaceEntry & { finishPosition: number };
 
 /** 1A wears the colors of 1. */
 export function getSaddleClothColors(programNumber: string): SaddleClothColors {

@@ -10,7 +10,7 @@ export interface PlanarPoint {
   y: number;
 }
 
-export interface SegmentProjection {
+interface SegmentProjection {
   /** 0 at the start of the segment, 1 at its end. */
   fraction: number;
   distanceMeters: number;

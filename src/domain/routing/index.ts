@@ -1,13 +1,7 @@
-export {
-  getBearingDegrees,
-  getDistanceMeters,
-  interpolatePoint,
-  toLatLng,
-  toPlanarPoint,
-} from './geometry';
+export { getDistanceMeters, interpolatePoint, toLatLng, toPlanarPoint } from './geometry';
 export { buildGraph, type RoutingGraph } from './graph';
 export { getGuidance, getPointAlongRoute, skipStep, type Guidance } from './guidance';
-export { findNearest, rankByWalk, type NearestResult, type RankedPoi } from './nearest';
+export { findNearest, rankByWalk, type NearestResult } from './nearest';
 export { planRoute, type RouteResult } from './planRoute';
 export {
   describePosition,

@@ -2,7 +2,7 @@ import type { Destination, Maneuver, NamedPath, RouteStep } from './types';
 
 export type StepText = Pick<RouteStep, 'maneuver' | 'instruction' | 'detail'>;
 
-export interface Heading {
+interface Heading {
   path: NamedPath | null;
   /** What lies ahead, for a run that is on no named path. */
   towardName: string;

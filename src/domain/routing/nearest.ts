@@ -10,13 +10,13 @@ interface NetworkPoi {
   nodeId: string;
 }
 
-export interface NearestCandidate extends NetworkPoi {
+interface NearestCandidate extends NetworkPoi {
   open: boolean;
   /** Whether the facility itself is accessible, whatever the route to it. */
   accessible: boolean;
 }
 
-export interface RankedPoi<Poi> {
+interface RankedPoi<Poi> {
   poi: Poi;
   /** `null` when there is no route, or the origin is far from the venue. */
   walk: Walk | null;

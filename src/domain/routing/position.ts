@@ -1,7 +1,7 @@
 import { findClosestOnLevel, getDistanceMeters } from './geometry';
 import type { LatLng, LevelPoint, PathNetwork, RoutingPoi } from './types';
 
-export const POOR_ACCURACY_METERS = 50;
+const POOR_ACCURACY_METERS = 50;
 export const FAR_FROM_VENUE_METERS = 800;
 // Reaches the corners of a parking lot from the POI at its center.
 const NEAR_POI_METERS = 120;

@@ -3,10 +3,10 @@ import { getItem } from './getItem';
 import { isAccuracyPoor } from './position';
 import type { LevelPoint, PositionFix, Route, RoutePoint } from './types';
 
-export const STEP_ADVANCE_METERS = 15;
-export const OFF_ROUTE_METERS = 40;
+const STEP_ADVANCE_METERS = 15;
+const OFF_ROUTE_METERS = 40;
 // Reflections off a grandstand produce isolated fixes tens of meters from the true position.
-export const REROUTE_FIX_COUNT = 3;
+const REROUTE_FIX_COUNT = 3;
 
 export interface RouteProgress {
   /** The current step. It never decreases, and is the last step once the visitor has arrived. */
@@ -16,7 +16,7 @@ export interface RouteProgress {
   offRouteFixCount: number;
 }
 
-export interface ProgressUpdate {
+interface ProgressUpdate {
   progress: RouteProgress;
   /** True for one fix of each departure: plan a new route from it and reset the progress. */
   shouldReroute: boolean;

@@ -9,7 +9,7 @@ export interface SearchSource {
   meters: number;
 }
 
-export interface SearchQuery {
+interface SearchQuery {
   sources: readonly SearchSource[];
   targets: readonly GraphNode[];
   /** Stops after this many targets; all of them by default. */

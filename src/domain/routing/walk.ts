@@ -1,6 +1,6 @@
 import type { Walk } from './types';
 
-export const WALKING_METERS_PER_SECOND = 1.3;
+const WALKING_METERS_PER_SECOND = 1.3;
 
 export function createWalk(meters: number): Walk {
   return { meters, seconds: meters / WALKING_METERS_PER_SECOND };

@@ -22,7 +22,7 @@ export type Selection =
   | { kind: 'origin' }
   | { kind: 'no_seat' };
 
-export interface MapSelection {
+interface MapSelection {
   filters: MapFilter[];
   markers: SceneMarker[];
   selection: Selection | null;

@@ -5,7 +5,7 @@ import { useNow } from '@/hooks/useNow';
 import type { Ticket } from '@/types/tickets';
 import { useVenue } from './useVenue';
 
-export interface MySeat {
+interface MySeat {
   ticket: Ticket;
   poi: PoiWithStatus;
 }

@@ -24,7 +24,7 @@ const DEFAULT_METERS_PER_LEVEL: Record<ConnectorType, number> = {
   escalator: 20,
 };
 
-export interface PathNetwork {
+interface PathNetwork {
   nodes: MapNode[];
   edges: MapEdge[];
   poiNodes: { poi: PoiFeature; nodeId: string }[];

@@ -2,7 +2,7 @@ import type { LatLng, VenueMap } from './venue-map.js';
 
 const METERS_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
 
-export interface SegmentProjection {
+interface SegmentProjection {
   point: LatLng;
   /** 0 at the start of the segment, 1 at its end. */
   fraction: number;

@@ -1,6 +1,6 @@
 import type { MapEdge, MapPoi, VenueMap } from './venue-map.js';
 
-export interface ReachabilityReport {
+interface ReachabilityReport {
   /** POIs outside the main network: the connected component that contains the most POIs. */
   unreachablePois: MapPoi[];
   /** Reachable sections that no gate reaches over accessible edges. */

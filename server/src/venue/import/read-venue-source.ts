@@ -9,7 +9,7 @@ import { formatFeatureProblem, VenueFileError } from './venue-file.error.js';
 
 const MAX_IMAGE_WIDTH_PIXELS = 1600;
 
-export interface VenueSource {
+interface VenueSource {
   geometry: VenueGeometry;
   /** In tour order. */
   landmarks: Landmark[];
