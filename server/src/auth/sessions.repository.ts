@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
 import { bindParameter, prepareStatement } from '../database/prepared-statement.js';
 import { type User, users } from '../users/users.table.js';
@@ -10,14 +10,14 @@ export interface UserSession {
   session: Session;
 }
 
-const findUserSession = prepareStatement('find_user_session', (transaction) =>
+const findUserSessions = prepareStatement('find_user_sessions', (transaction) =>
   transaction
     .select({ user: users, session: sessions })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        eq(sessions.tokenHash, bindParameter('tokenHash')),
+        sql`${sessions.tokenHash} = any(${bindParameter('tokenHashes')})`,
         gt(sessions.expiresAt, bindParameter('now')),
       ),
     ),
@@ -29,13 +29,12 @@ export class SessionsRepository {
     await transaction.insert(sessions).values(values);
   }
 
-  async findUserSession(
+  findUserSessions(
     transaction: Transaction,
-    tokenHash: string,
+    tokenHashes: string[],
     now: Date,
-  ): Promise<UserSession | undefined> {
-    const [userSession] = await findUserSession(transaction, { tokenHash, now });
-    return userSession;
+  ): Promise<UserSession[]> {
+    return findUserSessions(transaction, { tokenHashes, now });
   }
 
   async updateExpiry(transaction: Transaction, sessionId: string, expiresAt: Date): Promise<void> {

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { addMilliseconds, DAY_MS } from '../common/time.js';
 import { Clock } from '../config/clock.js';
+import { createBatchLoader } from '../database/batch-loader.js';
 import { Database, type Transaction } from '../database/database.js';
 import { JobHandler } from '../jobs/job-handler.decorator.js';
 import type { User } from '../users/users.table.js';
@@ -14,6 +15,12 @@ const RENEWAL_INTERVAL_MS = DAY_MS;
 
 @Injectable()
 export class SessionsService {
+  private readonly sessionsByTokenHash = createBatchLoader(
+    (tokenHashes) =>
+      this.repository.findUserSessions(this.database, tokenHashes, this.clock.getTime()),
+    ({ session }) => session.tokenHash,
+  );
+
   constructor(
     private readonly database: Database,
     private readonly repository: SessionsRepository,
@@ -35,7 +42,7 @@ export class SessionsService {
   /** Also renews the session, with at most one write per RENEWAL_INTERVAL_MS. */
   async authenticateToken(token: string): Promise<UserSession | undefined> {
     const now = this.clock.getTime();
-    const userSession = await this.repository.findUserSession(this.database, hashToken(token), now);
+    const userSession = await this.sessionsByTokenHash.load(hashToken(token));
     if (!userSession) return undefined;
 
     const renewedExpiry = addMilliseconds(now, SESSION_DURATION_MS);

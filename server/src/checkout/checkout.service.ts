@@ -97,8 +97,10 @@ export class CheckoutService {
       createdAt: now,
       expiresAt: addMilliseconds(now, CHECKOUT_DURATION_MS),
     });
-    await this.settlement.scheduleReconciliation(transaction, purchase.id);
-    await reserveGoods(transaction, purchase);
+    await Promise.all([
+      this.settlement.scheduleReconciliation(transaction, purchase.id),
+      reserveGoods(transaction, purchase),
+    ]);
     return purchase;
   }
 

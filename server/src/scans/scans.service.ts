@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { formatVenueTime } from '../common/venue-time.js';
 import { Clock } from '../config/clock.js';
+import { createBatchLoader } from '../database/batch-loader.js';
 import { Database, getOnlyRow } from '../database/database.js';
 import { ConflictProblem, NotFoundProblem } from '../http/problem.js';
 import { PurchasesRepository } from '../purchases/purchases.repository.js';
@@ -23,6 +24,11 @@ interface TicketCheck extends GateAssignment {
 
 @Injectable()
 export class ScansService {
+  private readonly ticketsById = createBatchLoader(
+    (ticketIds) => this.tickets.findTicketsByIds(this.database, ticketIds),
+    ({ ticket }) => ticket.id,
+  );
+
   constructor(
     private readonly database: Database,
     private readonly scans: ScansRepository,
@@ -127,7 +133,7 @@ export class ScansService {
   }
 
   private async findTicket(ticketId?: string | null): Promise<TicketDetails | undefined> {
-    return ticketId ? this.tickets.findTicket(this.database, ticketId) : undefined;
+    return ticketId ? this.ticketsById.load(ticketId.toLowerCase()) : undefined;
   }
 
   private async toScanResponse(

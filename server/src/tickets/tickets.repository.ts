@@ -25,11 +25,6 @@ export class TicketsRepository {
     await Promise.all(values.map((ticket) => statements.insertTicket(transaction, ticket)));
   }
 
-  async findTicket(transaction: Transaction, ticketId: string): Promise<TicketDetails | undefined> {
-    const [details] = await statements.findTicket(transaction, { ticketId });
-    return details;
-  }
-
   findOwnedTickets(transaction: Transaction, ownerId: string): Promise<TicketDetails[]> {
     return statements.findOwnedTickets(transaction, { ownerId });
   }

@@ -40,11 +40,6 @@ export const insertTicket = prepareStatement('insert_ticket', (transaction) =>
   }),
 );
 
-export const findTicket = prepareDetailsQuery(
-  'find_ticket',
-  eq(tickets.id, bindParameter('ticketId')),
-);
-
 export const findTicketsByIds = prepareDetailsQuery(
   'find_tickets_by_ids',
   sql`${tickets.id} = any(${bindParameter('ticketIds')})`,
