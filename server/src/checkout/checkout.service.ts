@@ -67,26 +67,25 @@ export class CheckoutService {
     { userId, idempotencyKey, kind, createQuote, reserveGoods }: CheckoutRequest,
   ): Promise<Purchase> {
     const anHourAgo = addMilliseconds(this.clock.getTime(), -HOUR_MS);
-    const [user, existing, failedCount] = await Promise.all([
+    const [user, history] = await Promise.all([
       this.users.lockUser(transaction, userId),
-      this.purchases.findByIdempotencyKey(transaction, userId, idempotencyKey),
-      this.purchases.countFailedSince(transaction, userId, anHourAgo),
+      this.purchases.findCheckoutHistory(transaction, userId, idempotencyKey, anHourAgo),
     ]);
     if (!user) throw new UnauthorizedProblem();
+    // PostgreSQL returns a UUID in lower case.
+    const existing = history.find(
+      (purchase) => purchase.idempotencyKey === idempotencyKey.toLowerCase(),
+    );
     if (existing && existing.kind !== kind) {
       throw new ConflictProblem('idempotency_key_reused', 'Start the checkout again.');
     }
     if (existing) return existing;
 
-    assertWithinRateLimit(failedCount);
+    assertWithinRateLimit(history.filter(({ state }) => state === 'failed').length);
     const quote = await createQuote(transaction);
     // An account has one open checkout per kind, so it cannot hold more than one order's goods.
-    for (const abandoned of await this.purchases.cancelPendingPurchases(
-      transaction,
-      userId,
-      kind,
-    )) {
-      await this.releasePurchase(transaction, abandoned);
+    if (history.some(({ state }) => state === 'pending')) {
+      await this.cancelPendingPurchases(transaction, userId, kind);
     }
     const now = this.clock.getTime();
     const purchase = await this.purchases.insertPurchase(transaction, {
@@ -102,6 +101,19 @@ export class CheckoutService {
       reserveGoods(transaction, purchase),
     ]);
     return purchase;
+  }
+
+  private async cancelPendingPurchases(
+    transaction: Transaction,
+    userId: string,
+    kind: PurchaseKind,
+  ): Promise<void> {
+    const cancelledPurchases = await this.purchases.cancelPendingPurchases(
+      transaction,
+      userId,
+      kind,
+    );
+    for (const purchase of cancelledPurchases) await this.releasePurchase(transaction, purchase);
   }
 
   private async releasePurchase(transaction: Transaction, purchase: Purchase): Promise<void> {

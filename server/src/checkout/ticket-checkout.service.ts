@@ -3,7 +3,7 @@ import { Clock } from '../config/clock.js';
 import { Database, type Transaction } from '../database/database.js';
 import { isOnSale } from '../events/events.mapper.js';
 import { EventsRepository, type Offer } from '../events/events.repository.js';
-import { areSeatsAdjacent } from '../events/seat-layout.js';
+import { areSeatsAdjacent, type SeatPosition } from '../events/seat-layout.js';
 import { SeatsRepository } from '../events/seats.repository.js';
 import { ConflictProblem, NotFoundProblem } from '../http/problem.js';
 import { calculatePrice } from '../purchases/pricing.js';
@@ -31,6 +31,7 @@ export class TicketCheckoutService {
     { ticketTypeId, quantity }: TicketCheckoutRequest,
   ): Promise<TicketCheckoutResponse> {
     const { taxRateBasisPoints, timeZone } = await this.venueSettings.getSettings();
+    let heldSeats: SeatPosition[] | undefined;
     const purchase = await this.checkout.startCheckout({
       userId,
       idempotencyKey,
@@ -44,12 +45,13 @@ export class TicketCheckoutService {
       },
       reserveGoods: async (transaction, { id: purchaseId, expiresAt: heldUntil }) => {
         const request = { ticketTypeId, purchaseId, quantity, heldUntil };
-        const heldCount = await this.fulfilment.reserveSeats(transaction, request);
-        if (heldCount < quantity) throw createShortageProblem(heldCount);
+        heldSeats = await this.fulfilment.reserveSeats(transaction, request);
+        if (heldSeats.length < quantity) throw createShortageProblem(heldSeats.length);
       },
     });
 
-    const seats = await this.seats.findPurchaseSeats(this.database, purchase.id);
+    // A repeated request holds nothing new.
+    const seats = heldSeats ?? (await this.seats.findPurchaseSeats(this.database, purchase.id));
     return {
       purchase: toPurchaseResponse(purchase, timeZone),
       seats,

@@ -14,9 +14,17 @@ const offsetFormatters = new LRUCache<string, Intl.DateTimeFormat>({
     new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' }),
 });
 
+// Formatting is slow too, and responses repeat the same few times, such as an event's.
+const offsetsByMinute = new LRUCache<string, string, { time: Date; timeZone: string }>({
+  max: 10_000,
+  memoMethod: (_key, _staleOffset, { context: { time, timeZone } }) =>
+    offsetFormatters.memo(timeZone).format(time).split('GMT')[1] || '+00:00',
+});
+
 /** ISO 8601 with the offset of timeZone at that instant: 2027-05-01T10:30:00-04:00. */
 export function formatVenueTime(time: Date, timeZone: string): string {
-  const offset = offsetFormatters.memo(timeZone).format(time).split('GMT')[1] || '+00:00';
+  const minuteKey = `${timeZone} ${Math.floor(time.getTime() / MINUTE_MS)}`;
+  const offset = offsetsByMinute.memo(minuteKey, { context: { time, timeZone } });
   const sign = offset.startsWith('-') ? -1 : 1;
   const offsetMinutes = sign * (Number(offset.slice(1, 3)) * 60 + Number(offset.slice(4, 6)));
   return (

@@ -37,16 +37,14 @@ export class SeatsRepository {
     return statements.findPurchaseSeats(transaction, { purchaseId });
   }
 
-  /** Holds the best block of adjacent free seats. Returns the count held: quantity or 0. */
-  async holdAdjacentSeats(transaction: Transaction, request: HoldRequest): Promise<number> {
-    const { rowCount } = await statements.holdAdjacentSeats(transaction, { ...request });
-    return rowCount ?? 0;
+  /** Holds the best block of adjacent free seats. Returns `quantity` seats or none. */
+  holdAdjacentSeats(transaction: Transaction, request: HoldRequest): Promise<SeatPosition[]> {
+    return statements.holdAdjacentSeats(transaction, { ...request });
   }
 
-  /** Holds the best free seats, adjacent or not. Returns the count held, at most quantity. */
-  async holdAnySeats(transaction: Transaction, request: HoldRequest): Promise<number> {
-    const { rowCount } = await statements.holdAnySeats(transaction, { ...request });
-    return rowCount ?? 0;
+  /** Holds the best free seats, adjacent or not. Returns at most `quantity` seats. */
+  holdAnySeats(transaction: Transaction, request: HoldRequest): Promise<SeatPosition[]> {
+    return statements.holdAnySeats(transaction, { ...request });
   }
 
   async releaseHold(transaction: Transaction, purchaseId: string): Promise<void> {

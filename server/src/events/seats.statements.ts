@@ -1,7 +1,7 @@
 import { and, asc, eq, lte, type SQL, sql } from 'drizzle-orm';
-import type { QueryResult } from 'pg';
 import { bindParameter, prepareStatement, type Statement } from '../database/prepared-statement.js';
 import { ticketTypes } from './events.table.js';
+import type { SeatPosition } from './seat-layout.js';
 import { seats } from './seats.table.js';
 
 export const FREE_SEAT = { state: 'free', purchaseId: null, heldUntil: null } as const;
@@ -74,7 +74,7 @@ export const addToSoldCount = prepareStatement('add_to_sold_count', (transaction
 );
 
 /** `sortOrders` is a query for the sort_order of each seat to hold. */
-function prepareHold(name: string, sortOrders: SQL): Statement<QueryResult> {
+function prepareHold(name: string, sortOrders: SQL): Statement<SeatPosition[]> {
   return prepareStatement(name, (transaction) =>
     transaction
       .update(seats)
@@ -84,6 +84,7 @@ function prepareHold(name: string, sortOrders: SQL): Statement<QueryResult> {
           eq(seats.ticketTypeId, ticketTypeId),
           sql`${seats.sortOrder} = any(array(${sortOrders}))`,
         ),
-      ),
+      )
+      .returning({ sortOrder: seats.sortOrder, row: seats.row, seat: seats.seat }),
   );
 }

@@ -32,21 +32,14 @@ export class PurchasesRepository {
     return purchase;
   }
 
-  async findByIdempotencyKey(
+  /** The user's purchase with this key, their pending ones, and those failed since `failedSince`. */
+  findCheckoutHistory(
     transaction: Transaction,
     userId: string,
     idempotencyKey: string,
-  ): Promise<Purchase | undefined> {
-    const [purchase] = await statements.findByIdempotencyKey(transaction, {
-      userId,
-      idempotencyKey,
-    });
-    return purchase;
-  }
-
-  async countFailedSince(transaction: Transaction, userId: string, since: Date): Promise<number> {
-    const rows = await statements.countFailedSince(transaction, { userId, since });
-    return getOnlyRow(rows).failedCount;
+    failedSince: Date,
+  ): Promise<Purchase[]> {
+    return statements.findCheckoutHistory(transaction, { userId, idempotencyKey, failedSince });
   }
 
   async lockPurchase(transaction: Transaction, purchaseId: string): Promise<Purchase> {

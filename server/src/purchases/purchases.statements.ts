@@ -1,4 +1,4 @@
-import { and, count, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, or } from 'drizzle-orm';
 import { bindParameter, prepareStatement } from '../database/prepared-statement.js';
 import { purchases } from './purchases.table.js';
 
@@ -29,22 +29,18 @@ export const lockPurchase = prepareStatement('lock_purchase', (transaction) =>
   transaction.select().from(purchases).where(hasPurchaseId).for('no key update'),
 );
 
-export const findByIdempotencyKey = prepareStatement('find_purchase_by_key', (transaction) =>
+export const findCheckoutHistory = prepareStatement('find_checkout_history', (transaction) =>
   transaction
     .select()
-    .from(purchases)
-    .where(and(hasUserId, eq(purchases.idempotencyKey, bindParameter('idempotencyKey')))),
-);
-
-export const countFailedSince = prepareStatement('count_failed_purchases', (transaction) =>
-  transaction
-    .select({ failedCount: count() })
     .from(purchases)
     .where(
       and(
         hasUserId,
-        eq(purchases.state, 'failed'),
-        gt(purchases.createdAt, bindParameter('since')),
+        or(
+          eq(purchases.idempotencyKey, bindParameter('idempotencyKey')),
+          eq(purchases.state, 'pending'),
+          and(eq(purchases.state, 'failed'), gt(purchases.createdAt, bindParameter('failedSince'))),
+        ),
       ),
     ),
 );

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock.js';
 import type { Transaction } from '../database/database.js';
 import { EventsRepository } from '../events/events.repository.js';
+import type { SeatPosition } from '../events/seat-layout.js';
 import { type HoldRequest, SeatsRepository } from '../events/seats.repository.js';
 import type { Seat } from '../events/seats.table.js';
 import type { Fulfilment, FulfilmentResult } from '../purchases/fulfilment.js';
@@ -19,15 +20,15 @@ export class TicketFulfilment implements Fulfilment {
     private readonly clock: Clock,
   ) {}
 
-  /** Returns the count of seats held. Below `quantity`, the caller rolls the transaction back. */
-  async reserveSeats(transaction: Transaction, request: HoldRequest): Promise<number> {
+  /** Returns the seats held, best first. Below `quantity`, the caller rolls the transaction back. */
+  async reserveSeats(transaction: Transaction, request: HoldRequest): Promise<SeatPosition[]> {
     // One round trip, so that the lock is not held while each result travels to the server and back.
-    const [, , heldCount] = await Promise.all([
+    const [, , heldSeats] = await Promise.all([
       this.tickets.insertReservation(transaction, request),
       this.events.lockTicketType(transaction, request.ticketTypeId),
       this.holdSeats(transaction, request),
     ]);
-    return heldCount;
+    return heldSeats.sort((left, right) => left.sortOrder - right.sortOrder);
   }
 
   async fulfilPurchase(transaction: Transaction, purchase: Purchase): Promise<FulfilmentResult> {
@@ -83,7 +84,7 @@ export class TicketFulfilment implements Fulfilment {
     if (heldSeats.length < quantity) {
       await this.seats.releaseHold(transaction, purchaseId);
       const request = { ...reservation, heldUntil: this.clock.getTime() };
-      if ((await this.holdSeats(transaction, request)) < quantity) {
+      if ((await this.holdSeats(transaction, request)).length < quantity) {
         await this.seats.releaseHold(transaction, purchaseId);
         return [];
       }
@@ -91,11 +92,11 @@ export class TicketFulfilment implements Fulfilment {
     return this.seats.sellHeldSeats(transaction, ticketTypeId, purchaseId);
   }
 
-  private async holdSeats(transaction: Transaction, request: HoldRequest): Promise<number> {
-    const [, adjacentCount] = await Promise.all([
+  private async holdSeats(transaction: Transaction, request: HoldRequest): Promise<SeatPosition[]> {
+    const [, adjacentSeats] = await Promise.all([
       this.seats.releaseExpiredHolds(transaction, request.ticketTypeId, this.clock.getTime()),
       this.seats.holdAdjacentSeats(transaction, request),
     ]);
-    return adjacentCount > 0 ? adjacentCount : this.seats.holdAnySeats(transaction, request);
+    return adjacentSeats.length > 0 ? adjacentSeats : this.seats.holdAnySeats(transaction, request);
   }
 }
