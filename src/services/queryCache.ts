@@ -1,7 +1,7 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
+  type Persister,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '@/adapters/storage';
@@ -10,8 +10,10 @@ import { STALE_TIME_MS } from '@/constants/time';
 /** The first element of the key of every query that belongs to an account. */
 export const ACCOUNT_QUERY_SCOPE = 'account';
 
-// A release that changes the shape of a persisted response migrates it in `deserialize`.
+// A release that changes the shape of a persisted response migrates it in restoreClient.
 const CACHE_VERSION = '1';
+const CACHE_KEY = 'queryCache';
+const WRITE_DELAY_MS = 250;
 // Android cannot read an entry above 2 MB, and one character takes up to 3 bytes.
 const MAX_CACHE_CHARACTERS = 650_000;
 
@@ -45,12 +47,7 @@ export function createPersistOptions(
 ): PersistQueryClientOptions {
   return {
     queryClient,
-    persister: createAsyncStoragePersister({
-      storage,
-      key: 'queryCache',
-      throttleTime: 250,
-      serialize: serializeCache,
-    }),
+    persister: createPersister(storage),
     buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
@@ -58,6 +55,31 @@ export function createPersistOptions(
       shouldDehydrateQuery: ({ meta, state }) =>
         meta?.isPersisted === true && state.data !== undefined,
     },
+  };
+}
+
+/**
+ * TanStack's AsyncStorage persister throttles by Date.now, so it stops writing for as long as the
+ * phone's clock was set back. This one batches writes with a timer.
+ */
+function createPersister(storage: KeyValueStorage): Persister {
+  let unwrittenClient: PersistedClient | undefined;
+
+  function writeCache(): void {
+    if (!unwrittenClient) return;
+    // After a failed write, the next change writes the whole cache again.
+    storage.setItem(CACHE_KEY, serializeCache(unwrittenClient)).catch(() => undefined);
+    unwrittenClient = undefined;
+  }
+
+  return {
+    persistClient: (client) => {
+      if (!unwrittenClient) setTimeout(writeCache, WRITE_DELAY_MS);
+      unwrittenClient = client;
+    },
+    restoreClient: async () =>
+      JSON.parse((await storage.getItem(CACHE_KEY)) ?? 'null') ?? undefined,
+    removeClient: () => storage.removeItem(CACHE_KEY),
   };
 }
 

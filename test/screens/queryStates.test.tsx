@@ -1,4 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { HOUR_MS } from '@/constants/time';
+import { advancePhoneClock } from '../appState';
 import { createEvent } from '../factories/events';
 import { adapters, api, renderApp, restartApp, setOnline, waitUntilCached } from '../testPhone';
 
@@ -39,6 +41,19 @@ describe('query states', () => {
 
     expect(await screen.findByText('You’re offline. Updated just now.')).toBeVisible();
     expect(screen.getByText('Twilight Stakes')).toBeVisible();
+  });
+
+  it('keeps writing the cache after the phone clock is set back', async () => {
+    api.fail('GET /events');
+    await renderApp('/events');
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    await waitUntilCached('Larkspur Downs');
+    api.respond('GET /events', { items: [createEvent()] });
+    advancePhoneClock(-HOUR_MS);
+
+    fireEvent.press(retryButton);
+
+    await waitFor(() => expect(adapters.storage.dumpEntries()).toContain('Twilight Stakes'));
   });
 
   it('refetches when the connection returns', async () => {
