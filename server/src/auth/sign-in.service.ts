@@ -5,7 +5,7 @@ import { Clock } from '../config/clock.js';
 import { type Environment, InjectEnvironment } from '../config/environment.js';
 import { Database } from '../database/database.js';
 import { ConflictProblem } from '../http/problem.js';
-import { JobHandler } from '../jobs/job-handler.decorator.js';
+import { type JobDefinition, JobHandler } from '../jobs/job-handler.decorator.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { Mailer } from '../mail/mailer.js';
 import { UsersRepository } from '../users/users.repository.js';
@@ -14,7 +14,12 @@ import type { SignInChallenge } from './auth.table.js';
 import { SessionsService } from './sessions.service.js';
 import { SignInRepository } from './sign-in.repository.js';
 
-const SEND_CODE_JOB = { name: 'send_sign_in_code' };
+// A visitor is waiting for it, so it overtakes a backlog of receipts.
+const SEND_CODE_JOB: JobDefinition = {
+  name: 'send_sign_in_code',
+  workerGroup: 'mail',
+  priority: -1,
+};
 
 const CODE_LIFETIME_MINUTES = 15;
 const SHORT_CODE_LENGTH = 6;

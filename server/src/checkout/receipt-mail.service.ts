@@ -1,14 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { formatReadableTime, formatVenueTime } from '../common/venue-time.js';
 import { Database, type Transaction } from '../database/database.js';
-import { JobHandler } from '../jobs/job-handler.decorator.js';
+import { type JobDefinition, JobHandler } from '../jobs/job-handler.decorator.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { Mailer } from '../mail/mailer.js';
 import { PurchasesRepository } from '../purchases/purchases.repository.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
 
-const SEND_RECEIPT_JOB = { name: 'send_receipt_mail' };
+const SEND_RECEIPT_JOB: JobDefinition = { name: 'send_receipt_mail', workerGroup: 'mail' };
 
 /** Mails the buyer a receipt for a paid purchase of any kind. */
 @Injectable()

@@ -17,6 +17,7 @@ const addJob = prepareStatement('add_job', (transaction) =>
       ${bindParameter('name')},
       ${bindParameter('payload')}::json,
       run_at => now() + make_interval(secs => ${bindParameter('delaySeconds')}),
+      priority => ${bindParameter('priority')},
       job_key => ${bindParameter('key')}
     )
   `),
@@ -35,6 +36,7 @@ export class JobQueue {
       name: job.name,
       payload: JSON.stringify(payload),
       delaySeconds: delayMs / SECOND_MS,
+      priority: job.priority ?? 0,
       key: key ?? null,
     });
   }

@@ -6,11 +6,12 @@ import {
   Logger,
   type OnApplicationBootstrap,
 } from '@nestjs/common';
-import { run, Logger as WorkerLogger } from 'graphile-worker';
+import { parseCrontab, run, Logger as WorkerLogger } from 'graphile-worker';
 import { redactError } from '../common/redact-error.js';
 import { SECOND_MS } from '../common/time.js';
 import { type Environment, InjectEnvironment } from '../config/environment.js';
 import { ConnectionPool } from '../database/connection-pool.js';
+import { WORKER_GROUPS, type WorkerGroup } from './job-handler.decorator.js';
 import { JobRegistry } from './job-registry.js';
 
 const RESTART_DELAY_MS = SECOND_MS;
@@ -21,19 +22,25 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
   private readonly logger = new Logger(JobRunner.name);
   private readonly shutdown = new AbortController();
   private readonly shutdownRequest = once(this.shutdown.signal, 'abort');
+  private readonly pool: ConnectionPool;
   private loops: Promise<void>[] = [];
 
   constructor(
     @InjectEnvironment() private readonly environment: Environment,
     private readonly registry: JobRegistry,
-    private readonly pool: ConnectionPool,
-  ) {}
+  ) {
+    // Each group keeps 1 connection to listen for new jobs. The handlers use the requests' pool.
+    const DATABASE_POOL_SIZE = environment.JOB_CONCURRENCY + WORKER_GROUPS.length;
+    this.pool = new ConnectionPool({ ...environment, DATABASE_POOL_SIZE });
+  }
 
   onApplicationBootstrap(): void {
     if (this.environment.JOB_CONCURRENCY === 0) return;
     const lockCheckIntervalMs = this.environment.JOB_LOCK_TIMEOUT_MS / LOCK_CHECKS_PER_TIMEOUT;
     this.loops = [
-      this.repeatUntilShutdown(() => this.runWorkers(), RESTART_DELAY_MS),
+      ...WORKER_GROUPS.map((group) =>
+        this.repeatUntilShutdown(() => this.runWorkers(group), RESTART_DELAY_MS),
+      ),
       this.repeatUntilShutdown(() => this.unlockAbandonedJobs(), lockCheckIntervalMs),
     ];
   }
@@ -42,15 +49,16 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
   async beforeApplicationShutdown(): Promise<void> {
     this.shutdown.abort();
     await Promise.all(this.loops);
+    await this.pool.end();
   }
 
   /** Returns at shutdown, or when the workers stop because they could not store a job's outcome. */
-  private async runWorkers(): Promise<void> {
+  private async runWorkers(group: WorkerGroup): Promise<void> {
     const runner = await run({
-      connectionString: this.environment.DATABASE_URL,
+      pgPool: this.pool,
       concurrency: this.environment.JOB_CONCURRENCY,
-      taskList: this.registry.getTaskList(),
-      crontab: this.registry.getCrontab(),
+      taskList: this.registry.getTaskList(group),
+      parsedCronItems: parseCrontab(this.registry.getCrontab(group)),
       noHandleSignals: true,
       // Unbatched, a failure to store an outcome is an unhandled rejection, which ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },

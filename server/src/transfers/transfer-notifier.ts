@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Transaction } from '../database/database.js';
-import { JobHandler } from '../jobs/job-handler.decorator.js';
+import { type JobDefinition, JobHandler } from '../jobs/job-handler.decorator.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { Mailer } from '../mail/mailer.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
@@ -10,7 +10,7 @@ import { type TransferContext, toTransferResponse } from './transfers.mapper.js'
 import { type TransferDetails, TransfersRepository } from './transfers.repository.js';
 import type { TransferState } from './transfers.table.js';
 
-const SEND_MAIL_JOB = { name: 'send_transfer_mail' };
+const SEND_MAIL_JOB: JobDefinition = { name: 'send_transfer_mail', workerGroup: 'mail' };
 
 type Party = 'sender' | 'recipient';
 

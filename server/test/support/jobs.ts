@@ -1,6 +1,7 @@
 import { Logger, runOnce } from 'graphile-worker';
 import { vi } from 'vitest';
 import { ConnectionPool } from '../../src/database/connection-pool.js';
+import { WORKER_GROUPS } from '../../src/jobs/job-handler.decorator.js';
 import { JobRegistry } from '../../src/jobs/job-registry.js';
 import { app } from './test-server.js';
 
@@ -12,9 +13,10 @@ export async function runJobs(): Promise<void> {
   await pgPool.query(`
     select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())
   `);
+  const taskLists = WORKER_GROUPS.map((group) => app.get(JobRegistry).getTaskList(group));
   await runOnce({
     pgPool,
-    taskList: app.get(JobRegistry).getTaskList(),
+    taskList: Object.assign({}, ...taskLists),
     logger: silentLogger,
     noHandleSignals: true,
   });
