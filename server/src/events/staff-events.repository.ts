@@ -76,12 +76,12 @@ export class StaffEventsRepository {
     await transaction.update(events).set(changes).where(eq(events.id, eventId));
   }
 
-  /** Moves the expiry of the event's pending transfers forward to `latestExpiry`. */
+  /** Caps expiresAt of the event's pending transfers at `latestExpiry`. True when any changed. */
   async limitTransferExpiry(
     transaction: Transaction,
     eventId: string,
     latestExpiry: Date,
-  ): Promise<void> {
+  ): Promise<boolean> {
     const expiresTooLate = and(
       eq(transfers.eventId, eventId),
       eq(transfers.state, 'pending'),
@@ -92,11 +92,22 @@ export class StaffEventsRepository {
       .from(transferTickets)
       .innerJoin(transfers, eq(transfers.id, transferTickets.transferId))
       .where(expiresTooLate);
+    // In id order, like TicketsRepository.lockTickets, so that an acceptance cannot deadlock with it.
+    await transaction
+      .select({ id: tickets.id })
+      .from(tickets)
+      .where(inArray(tickets.id, ticketIds))
+      .orderBy(asc(tickets.id))
+      .for('no key update');
     await transaction
       .update(tickets)
       .set({ transferExpiresAt: latestExpiry })
       .where(and(inArray(tickets.id, ticketIds), gt(tickets.transferExpiresAt, latestExpiry)));
-    await transaction.update(transfers).set({ expiresAt: latestExpiry }).where(expiresTooLate);
+    const { rowCount } = await transaction
+      .update(transfers)
+      .set({ expiresAt: latestExpiry })
+      .where(expiresTooLate);
+    return Boolean(rowCount);
   }
 
   async deleteEvent(transaction: Transaction, eventId: string): Promise<void> {

@@ -3,8 +3,10 @@ import type { StaffList } from '../common/staff-list.js';
 import { Clock } from '../config/clock.js';
 import { Database } from '../database/database.js';
 import { InvalidRequestProblem, NotFoundProblem } from '../http/problem.js';
+import { JobQueue } from '../jobs/job-queue.js';
 import { MediaService } from '../media/media.service.js';
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
+import { RESCHEDULE_TRANSFERS_JOB } from './events.jobs.js';
 import { toEventSummaryResponse } from './events.mapper.js';
 import type {
   EventChanges,
@@ -23,6 +25,7 @@ export class StaffEventsService {
     private readonly ticketTypes: StaffTicketTypesService,
     private readonly media: MediaService,
     private readonly venueSettings: VenueSettingsService,
+    private readonly jobs: JobQueue,
     private readonly clock: Clock,
   ) {}
 
@@ -63,7 +66,9 @@ export class StaffEventsService {
     await this.database.transaction(async (transaction) => {
       await this.events.updateEvent(transaction, eventId, changes);
       // A ticket still pending when the gates open would admit neither party.
-      await this.events.limitTransferExpiry(transaction, eventId, changes.gatesOpenAt);
+      if (await this.events.limitTransferExpiry(transaction, eventId, changes.gatesOpenAt)) {
+        await this.jobs.enqueueJob(transaction, RESCHEDULE_TRANSFERS_JOB, { eventId });
+      }
     });
     return this.getEvent(eventId);
   }

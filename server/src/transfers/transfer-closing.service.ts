@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { UnauthorizedProblem } from '../auth/unauthorized.problem.js';
 import { Clock } from '../config/clock.js';
 import { Database, type Transaction } from '../database/database.js';
+import { RESCHEDULE_TRANSFERS_JOB } from '../events/events.jobs.js';
 import { ConflictProblem, NotFoundProblem } from '../http/problem.js';
 import { JobHandler } from '../jobs/job-handler.decorator.js';
 import { JobQueue } from '../jobs/job-queue.js';
@@ -82,6 +83,14 @@ export class TransferClosingService {
       id,
       expiresAt.getTime() - this.clock.getTime().getTime(),
     );
+  }
+
+  /** An earlier gatesOpenAt moved expiresAt ahead of the closing jobs that were queued for it. */
+  @JobHandler(RESCHEDULE_TRANSFERS_JOB)
+  async rescheduleEventTransfers({ eventId }: { eventId: string }): Promise<void> {
+    for (const transfer of await this.repository.findPendingByEvent(this.database, eventId)) {
+      await this.scheduleExpiry(this.database, transfer);
+    }
   }
 
   /** A refund can void every ticket of a pending transfer, which then ends ahead of its expiry. */

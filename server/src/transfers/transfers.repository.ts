@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gt, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../database/database.js';
-import { type Event, events } from '../events/events.table.js';
+import { type Event, events, ticketTypes } from '../events/events.table.js';
 import { type TicketDetails, TicketsRepository } from '../tickets/tickets.repository.js';
 import { tickets } from '../tickets/tickets.table.js';
 import { type User, users } from '../users/users.table.js';
@@ -101,6 +101,27 @@ export class TransfersRepository {
       .innerJoin(transfers, eq(transfers.id, transferTickets.transferId))
       .where(and(eq(tickets.purchaseId, purchaseId), eq(transfers.state, 'pending')));
     return rows.map(({ id }) => id);
+  }
+
+  findPendingByEvent(transaction: Transaction, eventId: string): Promise<Transfer[]> {
+    return transaction
+      .select()
+      .from(transfers)
+      .where(and(eq(transfers.eventId, eventId), eq(transfers.state, 'pending')));
+  }
+
+  /** Keeps gatesOpenAt fixed until `transaction` ends. Call before locking the tickets. */
+  async lockTicketEvents(transaction: Transaction, ticketIds: string[]): Promise<void> {
+    const eventIds = transaction
+      .select({ id: ticketTypes.eventId })
+      .from(tickets)
+      .innerJoin(ticketTypes, eq(ticketTypes.id, tickets.ticketTypeId))
+      .where(inArray(tickets.id, ticketIds));
+    await transaction
+      .select({ id: events.id })
+      .from(events)
+      .where(inArray(events.id, eventIds))
+      .for('share');
   }
 
   /** The lock keeps the account from being deleted before `transaction` references it. */

@@ -84,6 +84,7 @@ export class TransfersService {
     const recentAddresses = await this.repository.findAddressesSince(transaction, sender.id, since);
     assertWithinRateLimit(recentAddresses, toEmail);
 
+    await this.repository.lockTicketEvents(transaction, ticketIds);
     const tickets = await this.lockOwnedTickets(transaction, sender, ticketIds);
     const { event } = getOnlyRow(tickets);
     if (tickets.some((details) => details.event.id !== event.id)) {
