@@ -56,7 +56,13 @@ export class TicketsRepository {
   }
 
   /** Returns the tickets voided. A used ticket keeps its state and its seat. */
-  voidUnusedTickets(transaction: Transaction, purchaseId: string): Promise<Ticket[]> {
+  async voidUnusedTickets(transaction: Transaction, purchaseId: string): Promise<Ticket[]> {
+    // An update locks rows in storage order, which can deadlock with lockTickets.
+    const purchaseTickets = await this.findPurchaseTickets(transaction, purchaseId);
+    await this.lockTickets(
+      transaction,
+      purchaseTickets.map(({ ticket }) => ticket.id),
+    );
     const isUnused = inArray(tickets.state, ['active', 'transfer_pending']);
     return transaction
       .update(tickets)
