@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { UnauthorizedProblem } from '../auth/unauthorized.problem.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../common/time.js';
@@ -45,7 +46,12 @@ export class CheckoutService {
     );
     if (purchase.state !== 'pending' || purchase.checkoutUrl) return purchase;
 
-    const { id: paymentRef, checkoutUrl } = await this.gateway.createPayment(purchase);
+    const { id: paymentRef, checkoutUrl } = await this.gateway
+      .createPayment(purchase)
+      .catch(async (error: unknown) => {
+        await this.abandonCheckout(purchase.id);
+        throw error;
+      });
     return this.purchases.attachPayment(this.database, purchase.id, { paymentRef, checkoutUrl });
   }
 
@@ -58,6 +64,21 @@ export class CheckoutService {
       return this.purchases.updatePurchase(transaction, purchaseId, {
         state: 'failed',
         failureReason: 'cancelled',
+      });
+    });
+  }
+
+  /** Releases the goods and the idempotency key, so that a retry starts a new checkout. */
+  private abandonCheckout(purchaseId: string): Promise<void> {
+    return this.database.transaction(async (transaction) => {
+      const purchase = await this.purchases.lockPurchase(transaction, purchaseId);
+      // A concurrent repeat of the request can have created the payment.
+      if (purchase.state !== 'pending' || purchase.checkoutUrl) return;
+      await this.releasePurchase(transaction, purchase);
+      await this.purchases.updatePurchase(transaction, purchaseId, {
+        state: 'failed',
+        failureReason: 'cancelled',
+        idempotencyKey: randomUUID(),
       });
     });
   }

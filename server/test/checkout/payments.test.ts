@@ -63,7 +63,16 @@ describe('checkout', () => {
     expect(standIns.paymentGateway.payments.size).toBe(initialPaymentCount + 1);
   });
 
-  it('resumes a checkout whose payment creation failed', async () => {
+  it('releases the seats at once when payment creation fails', async () => {
+    const ticketType = await createTicketType({ rowSeatCounts: [5] });
+    standIns.paymentGateway.availability = 'failing';
+
+    await startCheckout(await createVisitor(), ticketType, 2).expect(503);
+
+    expect(await getRemainingCount(ticketType)).toBe(5);
+  });
+
+  it('accepts the same idempotency key after payment creation failed', async () => {
     const [buyer, ticketType, key] = [
       await createVisitor(),
       await createTicketType(),
