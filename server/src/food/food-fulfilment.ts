@@ -59,8 +59,10 @@ export class FoodFulfilment implements Fulfilment {
   /** Food holds no stock, and the reservation stays because its payment can still arrive. */
   async releaseReservation(): Promise<void> {}
 
-  revokePurchase(transaction: Transaction, purchase: Purchase): Promise<void> {
-    return this.orders.cancelActiveOrder(transaction, purchase.id, this.clock.getTime());
+  async revokePurchase(transaction: Transaction, purchase: Purchase): Promise<void> {
+    // Also locks a collected order, which the update skips and the kitchen could reopen meanwhile.
+    await this.orders.lockOrder(transaction, purchase.id);
+    await this.orders.cancelActiveOrder(transaction, purchase.id, this.clock.getTime());
   }
 
   private async findSoldOutLine(

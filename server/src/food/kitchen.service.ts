@@ -49,7 +49,7 @@ export class KitchenService {
       if (order.state === move.toState) return;
 
       const now = this.clock.getTime();
-      assertMovable(order, move, now);
+      assertMovable(await this.getDetails(transaction, orderId), move, now);
       await this.orders.updateOrder(transaction, orderId, getMoveChanges(order, move, now));
       if (move.toState === 'ready' && !order.readyAt) await this.notifyReady(transaction, orderId);
     });
@@ -88,9 +88,17 @@ export class KitchenService {
   }
 }
 
-function assertMovable(order: FoodOrder, { fromState }: OrderMove, now: Date): void {
+function assertMovable(
+  { order, purchase }: OrderDetails,
+  { fromState }: OrderMove,
+  now: Date,
+): void {
   if (order.state !== fromState) {
     throw new ConflictProblem('order_changed', `Order ${order.number} is already ${order.state}.`);
+  }
+  // A refund leaves a collected order as it is, so an undo would put unpaid food on the board.
+  if (purchase.state === 'refunded') {
+    throw new ConflictProblem('order_refunded', `Order ${order.number} was refunded.`);
   }
   if (order.closesAt <= now) {
     throw new ConflictProblem('order_closed', `Order ${order.number} is from an earlier day.`);
@@ -98,7 +106,11 @@ function assertMovable(order: FoodOrder, { fromState }: OrderMove, now: Date): v
 }
 
 /** Stamps the new state with `now` unless it has a time, and clears the times of later states. */
-function getMoveChanges(order: FoodOrder, { toState }: OrderMove, now: Date): Partial<NewFoodOrder> {
+function getMoveChanges(
+  order: FoodOrder,
+  { toState }: OrderMove,
+  now: Date,
+): Partial<NewFoodOrder> {
   const { preparingAt, readyAt } = order;
   const timesByState = {
     placed: { preparingAt: null, readyAt: null, collectedAt: null },

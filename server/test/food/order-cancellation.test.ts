@@ -1,7 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { OrderCancellationService } from '../../src/checkout/order-cancellation.service.js';
-import { createFoodOrder, createKitchenStaff, createMenuItem, moveOrder } from '../factories/food.js';
-import { createVisitor } from '../factories/users.js';
+import {
+  createFoodOrder,
+  createKitchenStaff,
+  createMenuItem,
+  moveOrder,
+} from '../factories/food.js';
+import { createStaffMember, createVisitor } from '../factories/users.js';
 import { runJobs } from '../support/jobs.js';
 import { app, clock, standIns } from '../support/test-server.js';
 
@@ -36,7 +41,10 @@ describe('visitor cancellation', () => {
     for (let round = 0; round < 10; round += 1) {
       const { id } = await createFoodOrder({ owner, item });
 
-      const [cancellation, move] = await Promise.all([cancelOrder(id), moveOrder(kitchen, id, 'placed', 'preparing')]);
+      const [cancellation, move] = await Promise.all([
+        cancelOrder(id),
+        moveOrder(kitchen, id, 'placed', 'preparing'),
+      ]);
       await runJobs();
 
       expect([cancellation.status, move.status].sort()).toEqual([200, 409]);
@@ -66,7 +74,8 @@ describe('visitor cancellation', () => {
 });
 
 describe('staff cancellation', () => {
-  const cancelAsStaff = () => kitchen.api.post(`/staff/orders/${order.id}/cancel`).send({ reason: 'id_check_failed' });
+  const cancelAsStaff = () =>
+    kitchen.api.post(`/staff/orders/${order.id}/cancel`).send({ reason: 'id_check_failed' });
 
   it('refunds a ready order after a failed ID check', async () => {
     await moveOrder(kitchen, order.id, 'placed', 'ready');
@@ -119,5 +128,20 @@ describe('end of the business day', () => {
 
     expect((await getOrder()).state).toBe(expectedState);
     expect(getPayment()?.status).toBe(expectedStatus);
+  });
+});
+
+describe('admin refund', () => {
+  it('keeps the kitchen from reopening a collected order', async () => {
+    const admin = await createStaffMember('admin');
+    await moveOrder(kitchen, order.id, 'placed', 'collected').expect(200);
+    await admin.api
+      .post(`/staff/purchases/${order.id}/refund`)
+      .send({ reason: 'Cold' })
+      .expect(200);
+
+    const { body } = await moveOrder(kitchen, order.id, 'collected', 'ready');
+
+    expect(body.code).toBe('order_refunded');
   });
 });
