@@ -57,6 +57,11 @@ export class AccountDeletionRepository {
       .delete(reminderSubscriptions)
       .where(inArray(reminderSubscriptions.pushToken, userPushTokens));
     await transaction.delete(signInChallenges).where(eq(signInChallenges.email, email));
+    // refundReason is free text from staff, and checkoutUrl opens the payer's page at the gateway.
+    await transaction
+      .update(purchases)
+      .set({ refundReason: null, checkoutUrl: null })
+      .where(eq(purchases.userId, id));
     await transaction.delete(users).where(eq(users.id, id));
   }
 }

@@ -3,8 +3,10 @@ import { Clock } from '../config/clock.js';
 import { Database, type Transaction } from '../database/database.js';
 import { ConflictProblem } from '../http/problem.js';
 import { IdentityRemovalService } from '../social-sign-in/identity-removal.service.js';
+import { StaffMembersRepository } from '../staff/staff-members.repository.js';
 import { TransferErasureService } from '../transfers/transfer-erasure.service.js';
 import { UsersRepository } from '../users/users.repository.js';
+import type { User } from '../users/users.table.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 
 @Injectable()
@@ -13,13 +15,16 @@ export class AccountDeletionService {
     private readonly database: Database,
     private readonly repository: AccountDeletionRepository,
     private readonly users: UsersRepository,
+    private readonly staffMembers: StaffMembersRepository,
     private readonly identityRemoval: IdentityRemovalService,
     private readonly transferErasure: TransferErasureService,
     private readonly clock: Clock,
   ) {}
 
-  deleteAccount(userId: string): Promise<void> {
+  deleteAccount({ id: userId, staffRoles }: User): Promise<void> {
     return this.database.transaction(async (transaction) => {
+      // Before lockUser, because role changes lock all admins in id order.
+      if (staffRoles.includes('admin')) await this.assertNotLastAdmin(transaction, userId);
       const user = await this.users.lockUser(transaction, userId);
       if (!user) return;
 
@@ -33,6 +38,15 @@ export class AccountDeletionService {
       await this.transferErasure.deleteIncomingTransfers(transaction, user.email);
       await this.repository.deleteUser(transaction, user);
     });
+  }
+
+  private async assertNotLastAdmin(transaction: Transaction, userId: string): Promise<void> {
+    const adminIds = await this.staffMembers.lockAdminIds(transaction);
+    if (adminIds.some((adminId) => adminId !== userId)) return;
+    throw new ConflictProblem(
+      'last_admin',
+      'You are the only back office admin. Make someone else an admin first.',
+    );
   }
 
   private async assertNoUnsettledPurchase(transaction: Transaction, userId: string): Promise<void> {

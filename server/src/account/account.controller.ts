@@ -38,7 +38,7 @@ export class AccountController {
   @Access('visitor')
   @HttpCode(204)
   deleteAccount(@CurrentUser() user: User): Promise<void> {
-    return this.deletion.deleteAccount(user.id);
+    return this.deletion.deleteAccount(user);
   }
 
   @Get('purchases')

@@ -8,5 +8,6 @@ import { StaffMembersService } from './staff-members.service.js';
   imports: [UsersModule],
   controllers: [StaffMembersController],
   providers: [StaffMembersRepository, StaffMembersService],
+  exports: [StaffMembersRepository],
 })
 export class StaffModule {}

@@ -49,6 +49,15 @@ async function storeOrderData(visitor) {
   return [];
 }
 
+async function storeRefundData(visitor) {
+  const { purchaseId } = await createTicket({ owner: visitor });
+  const admin = await createStaffMember('admin');
+  const reason = 'Called from 502-555-0142 about a hospital stay.';
+  await admin.api.post(`/staff/purchases/${purchaseId}/refund`).send({ reason }).expect(200);
+  await runJobs();
+  return [reason];
+}
+
 async function storeRequestData(visitor) {
   const fields = { description: 'I lost my monogrammed scarf.', locationText: 'request-location' };
   const { id: requestId } = await createRequest({
@@ -85,6 +94,7 @@ describe('account deletion', () => {
       visitor.email,
       'Marisol',
       ...(await storeOrderData(visitor)),
+      ...(await storeRefundData(visitor)),
       ...(await storeSignInData(visitor)),
       ...(await storePushData(visitor)),
       ...(await storeTransferData(visitor)),

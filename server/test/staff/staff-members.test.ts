@@ -66,6 +66,16 @@ it('refuses to demote the last admin', async () => {
   expect(response.body.code).toBe('last_admin');
 });
 
+it('refuses to delete the account of the last admin', async () => {
+  expect((await admin.api.delete('/account')).body.code).toBe('last_admin');
+});
+
+it('deletes the account of an admin who is not the last', async () => {
+  const otherAdmin = await createStaffMember('admin');
+
+  expect((await otherAdmin.api.delete('/account')).status).toBe(204);
+});
+
 it('keeps one admin when two remove each other concurrently', async () => {
   const otherAdmin = await createStaffMember('admin');
 
