@@ -18,6 +18,8 @@ export function formatShortMoney(cents: number): string {
 
 /** A preview of the server's price, which also rounds tax once on the subtotal. */
 export function calculatePrice(subtotalCents: number, taxRateBasisPoints: number): Price {
-  const taxCents = Math.round((subtotalCents * taxRateBasisPoints) / 10_000);
+  // An integer rate keeps the product exact, so half a cent always rounds up.
+  const taxRateMillionths = Math.round(taxRateBasisPoints * 100);
+  const taxCents = Math.round((subtotalCents * taxRateMillionths) / 1_000_000);
   return { subtotalCents, taxCents, totalCents: subtotalCents + taxCents };
 }

@@ -38,7 +38,7 @@ export const menuSchema = z
   .object({
     stand: standSchema,
     items: z.array(menuItemSchema),
-    taxRateBasisPoints: z.int(),
+    taxRateBasisPoints: z.number(),
     alcoholMinimumAge: z.int(),
   })
   .meta({ id: 'Menu' });

@@ -5,7 +5,7 @@ export const venueSettingsSchema = z
   .object({
     name: z.string(),
     timeZone: z.string(),
-    taxRateBasisPoints: z.int(),
+    taxRateBasisPoints: z.number(),
     alcoholMinimumAge: z.int(),
     emergencyPhone: z.string(),
     flagshipRaceName: z.string().nullable(),
@@ -41,7 +41,11 @@ export const venueSettingsChangesSchema = z
   .object({
     name: nameSchema,
     timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone such as America/New_York'),
-    taxRateBasisPoints: z.int().min(0).max(5000),
+    taxRateBasisPoints: z
+      .number()
+      .min(0)
+      .max(5000)
+      .multipleOf(0.01, 'must be a percentage with at most 4 decimals'),
     alcoholMinimumAge: minimumAgeSchema,
     emergencyPhone: phoneSchema,
     flagshipRaceName: nameSchema.nullable(),

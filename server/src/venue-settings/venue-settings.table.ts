@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, check, doublePrecision, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 export const venueSettings = pgTable(
   'venue_settings',
@@ -8,8 +8,8 @@ export const venueSettings = pgTable(
     isSingleton: boolean().primaryKey().default(true),
     name: text().notNull(),
     timeZone: text().notNull(),
-    /** 600 is 6%. */
-    taxRateBasisPoints: integer().notNull(),
+    /** 600 is 6%, and 887.5 is 8.875%. */
+    taxRateBasisPoints: doublePrecision().notNull(),
     alcoholMinimumAge: integer().notNull(),
     emergencyPhone: text().notNull(),
     flagshipRaceName: text(),

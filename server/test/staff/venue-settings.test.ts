@@ -1,3 +1,5 @@
+import { createTicketType } from '../factories/events.js';
+import { startCheckout } from '../factories/tickets.js';
 import { createStaffMember } from '../factories/users.js';
 import { guestApi } from '../support/api.js';
 
@@ -29,4 +31,12 @@ it('publishes changed settings to guests, with URL placeholders intact', async (
   await updateSettings(changes);
 
   expect((await guestApi.get('/venue/settings')).body).toMatchObject(changes);
+});
+
+it('charges a tax rate of 8.875% without rounding the rate', async () => {
+  await updateSettings({ taxRateBasisPoints: 887.5 });
+
+  const { body } = await startCheckout(admin, await createTicketType({ priceCents: 100_000 }));
+
+  expect(body.purchase.taxCents).toBe(8875);
 });

@@ -5,6 +5,10 @@ describe('money', () => {
     expect(calculatePrice(4 * 1559, 900).taxCents).toBe(561);
   });
 
+  it('applies a rate with a fraction of a basis point', () => {
+    expect(calculatePrice(100_000, 887.5).taxCents).toBe(8875);
+  });
+
   it.each([
     [6800, '$68'],
     [6850, '$68.50'],

@@ -42,11 +42,13 @@ export function SettingsScreen(): ReactElement {
           <NumberInput
             source="taxRateBasisPoints"
             label="Sales tax"
-            step={0.01}
+            step={0.001}
             format={(basisPoints?: number | null) =>
-              typeof basisPoints === 'number' ? basisPoints / 100 : ''
+              typeof basisPoints === 'number' ? Math.round(basisPoints * 100) / 10_000 : ''
             }
-            parse={(percent: string) => (percent === '' ? null : Math.round(Number(percent) * 100))}
+            parse={(percent: string) =>
+              percent === '' ? null : Math.round(Number(percent) * 10_000) / 100
+            }
             validate={[required(), minValue(0), maxValue(5000, 'Must be 50% or less')]}
             slotProps={{
               input: { endAdornment: <InputAdornment position="end">%</InputAdornment> },
