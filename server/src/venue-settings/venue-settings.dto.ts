@@ -51,6 +51,10 @@ export const venueSettingsChangesSchema = z
     flagshipRaceName: nameSchema.nullable(),
     wagerPartnerName: nameSchema.nullable(),
     wagerUrlTemplate: createTextSchema(1, 500)
+      .refine(
+        (template) => !/[{}]/.test(template.replace(/\{(date|race)\}/g, '')),
+        'must have no placeholder but {date} and {race}',
+      )
       .pipe(z.url({ protocol: /^https?$/, error: 'must be a web address' }))
       .nullable(),
     wagerMinimumAge: minimumAgeSchema,
@@ -60,6 +64,13 @@ export const venueSettingsChangesSchema = z
     path: ['wagerPartnerName'],
     error: 'required when the partner has an address',
   })
+  .refine(
+    ({ gamblingHelplinePhone, wagerUrlTemplate }) => gamblingHelplinePhone || !wagerUrlTemplate,
+    {
+      path: ['gamblingHelplinePhone'],
+      error: 'required when the partner has an address',
+    },
+  )
   .meta({ id: 'VenueSettingsChanges' });
 
 export type StaffVenueSettings = z.infer<typeof staffVenueSettingsSchema>;

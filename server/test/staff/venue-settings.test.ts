@@ -15,6 +15,11 @@ it.each([
   ['taxRateBasisPoints', { taxRateBasisPoints: -1 }],
   ['emergencyPhone', { emergencyPhone: 'ask a steward' }],
   ['wagerUrlTemplate', { wagerPartnerName: 'Furlong', wagerUrlTemplate: 'javascript:void(0)' }],
+  ['wagerUrlTemplate', { wagerUrlTemplate: 'https://partner.example/{Date}/{number}' }],
+  [
+    'gamblingHelplinePhone',
+    { wagerPartnerName: 'Furlong', wagerUrlTemplate: 'https://partner.example' },
+  ],
   ['wagerPartnerName', { wagerUrlTemplate: 'https://partner.example' }],
 ])('rejects an invalid %s', async (fieldName, changes) => {
   expect((await updateSettings(changes)).body.detail).toMatch(`${fieldName}: `);
@@ -26,6 +31,7 @@ it('publishes changed settings to guests, with URL placeholders intact', async (
     timeZone: 'America/Chicago',
     wagerPartnerName: 'Furlong',
     wagerUrlTemplate: 'https://partner.example/{date}/{race}',
+    gamblingHelplinePhone: '1-800-555-0142',
   };
 
   await updateSettings(changes);
