@@ -12,7 +12,10 @@ export const menuItemInputSchema = z
     description: createTextSchema(0, 200).default(''),
     category: createTextSchema(1, 40),
     imageId: idSchema.nullable().default(null),
-    priceCents: z.int().min(1).max(MAX_PRICE_CENTS),
+    priceCents: z
+      .int()
+      .min(1, 'must be at least $0.01')
+      .max(MAX_PRICE_CENTS, 'must be at most $5,000'),
     available: z.boolean(),
     ageRestricted: z.boolean(),
     allergens: z.array(allergenSchema).max(allergenSchema.options.length),
@@ -28,7 +31,10 @@ export const staffMenuItemSchema = menuItemInputSchema
   .extend({ id: idSchema })
   .meta({ id: 'StaffMenuItem' });
 
-export const staffMenuItemListSchema = createStaffListSchema(staffMenuItemSchema, 'StaffMenuItemList');
+export const staffMenuItemListSchema = createStaffListSchema(
+  staffMenuItemSchema,
+  'StaffMenuItemList',
+);
 
 export const menuItemQuerySchema = staffListQuerySchema.extend({
   standPoiId: poiIdSchema.optional(),

@@ -6,7 +6,10 @@ export function createValidationPipe(): StandardSchemaValidationPipe {
     transform: true,
     exceptionFactory: ([issue]) => {
       const field = issue?.path?.map(String).join('.') || 'request';
-      return new InvalidRequestProblem(`${field}: ${issue?.message}`);
+      // Staff read this beside an input, and zod says "expected int, received number".
+      const isIntegerExpected = issue && 'expected' in issue && issue.expected === 'int';
+      const message = isIntegerExpected ? 'must be a whole number' : issue?.message;
+      return new InvalidRequestProblem(`${field}: ${message}`);
     },
   });
 }

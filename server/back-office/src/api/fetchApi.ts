@@ -31,7 +31,7 @@ export async function fetchApi(
 
 /** Puts a "field: message" validation error beside its input, in react-admin's format. */
 function getFormErrors({ status, detail }: Schemas['Problem']): object | undefined {
-  const [, fieldName, message] = /^(\w+): (.+)$/.exec(detail) ?? [];
+  const [, fieldName, message] = /^([\w.]+): (.+)$/.exec(detail) ?? [];
   if (status !== 400 || !fieldName) return undefined;
   return { [fieldName]: message, root: { serverError: `Not saved: ${message}` } };
 }
