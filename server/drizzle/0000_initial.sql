@@ -394,7 +394,7 @@ CREATE TABLE "venue_settings" (
 	"is_singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"name" text NOT NULL,
 	"time_zone" text NOT NULL,
-	"tax_rate_basis_points" integer NOT NULL,
+	"tax_rate_basis_points" double precision NOT NULL,
 	"alcohol_minimum_age" integer NOT NULL,
 	"emergency_phone" text NOT NULL,
 	"flagship_race_name" text,
