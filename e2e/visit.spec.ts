@@ -40,7 +40,10 @@ test('a whole visit, navigated from Home', async ({ phone, secondPhone, backend,
 
   await test.step('transfer', async () => {
     const recipientEmail = createEmailAddress();
-    await phone.getButton(/Section 114/).last().click();
+    await phone
+      .getButton(/Section 114/)
+      .last()
+      .click();
     await phone.getButton('Transfer').click();
     await phone.page.getByLabel('Recipient’s email').fill(recipientEmail);
     await phone.getButton('Review transfer').click();
@@ -62,8 +65,14 @@ test('a whole visit, navigated from Home', async ({ phone, secondPhone, backend,
 
   await test.step('enter', async () => {
     await event.openGates();
-    await phone.page.reload();
-    await phone.getButton(/My tickets.*1 in Section 114/).click();
+    const ticketsRow = phone.getButton(/My tickets.*1 in Section 114/);
+    // A restart loads the new times only once the cached events and tickets are stale.
+    await expect(async () => {
+      await phone.open('/');
+      await expect(phone.getButton(/Next race/)).toBeVisible({ timeout: 10_000 });
+      await expect(ticketsRow).toBeVisible({ timeout: 10_000 });
+    }).toPass();
+    await ticketsRow.click();
     await passGate(phone, backend, event.id);
     await expect(phone.getText('Admitted')).toBeVisible();
   });
@@ -121,7 +130,10 @@ test('a whole visit with the network cut after the purchase', async ({ phone, ba
 
   await test.step('transfer is refused', async () => {
     await openTab(phone, 'Tickets');
-    await phone.getButton(/Section 114/).last().click();
+    await phone
+      .getButton(/Section 114/)
+      .last()
+      .click();
     await phone.getButton('Transfer').click();
     await expect(phone.getText('Transferring needs a connection')).toBeVisible();
     await returnHome(phone, 2);
@@ -132,7 +144,10 @@ test('a whole visit with the network cut after the purchase', async ({ phone, ba
   await test.step('enter and find the seat', async () => {
     await event.openGates();
     await openTab(phone, 'Tickets');
-    await phone.getButton(/Section 114/).first().click();
+    await phone
+      .getButton(/Section 114/)
+      .first()
+      .click();
     await passGate(phone, backend, event.id);
     await walkToSeat(phone, backend);
     await returnHome(phone, 1);
