@@ -5,7 +5,8 @@ import { createStand } from '../factories/food';
 import { createRace, createRaceCalendar } from '../factories/racing';
 import { createTicket } from '../factories/tickets';
 import { createTimestamp } from '../factories/time';
-import { api, renderApp, storeSession } from '../testPhone';
+import { getSamplePoi } from '../factories/venue';
+import { adapters, api, renderApp, storeSession, waitUntilCached } from '../testPhone';
 
 beforeEach(() => {
   const pizzaStand = createStand({ id: 'stand-homestretch-pizza', name: 'Homestretch Pizza' });
@@ -21,13 +22,14 @@ async function openStandsWithSeat(gatesOffsetMs: number) {
   api.respond('GET /tickets', { items: [createTicket({ event })] });
   await storeSession();
   await renderApp('/food');
-  await screen.findAllByText(/min walk/);
+  await screen.findAllByText(/min wait/);
 }
 
 describe('Stands', () => {
   it('sorts by walking distance from the seat without a position', async () => {
     await openStandsWithSeat(-HOUR_MS);
 
+    await screen.findAllByText(/min walk/);
     const names = screen.getAllByText(/^(Paddock Grill|Homestretch Pizza)$/);
     expect(names.map(({ props }) => props.children)).toEqual([
       'Homestretch Pizza',
@@ -42,9 +44,19 @@ describe('Stands', () => {
     expect(screen.getByText('You’d miss the start of Race 7')).toBeOnTheScreen();
   });
 
-  it('shows no estimate for a seat on a later day', async () => {
+  it('shows no walking time from a seat on a later day', async () => {
     await openStandsWithSeat(3 * DAY_MS);
+    await waitUntilCached('ticket-1');
 
+    expect(screen.queryByText(/min walk/)).toBeNull();
+  });
+
+  it('shows no estimate for a seat on a later day', async () => {
+    adapters.location.setPosition(getSamplePoi('gate-main'));
+    await openStandsWithSeat(3 * DAY_MS);
+    await waitUntilCached('ticket-1');
+
+    await screen.findAllByText(/min walk/);
     expect(screen.queryByText(/Back at your seat|miss the start/)).toBeNull();
   });
 });

@@ -1,8 +1,10 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { isEventToday } from '@/domain/events';
 import { chooseOrigin, getMetersAway, type WalkingOrigin } from '@/domain/map/origin';
 import type { LevelPoint } from '@/domain/routing';
 import { useDependencies } from '@/hooks/useDependencies';
+import { useNow } from '@/hooks/useNow';
 import { useMySeat } from './useMySeat';
 import { usePosition } from './usePosition';
 import { useVenueMap } from './useVenue';
@@ -16,13 +18,15 @@ interface WalkingOriginState {
   pickOrigin: (point: LevelPoint) => void;
 }
 
-/** Where walks start: the position at the venue, else a picked point, else the seat. */
+/** Where walks start: the position at the venue, else a picked point, else today's seat. */
 export function useWalkingOrigin(): WalkingOriginState {
   const { positionStore } = useDependencies().stores;
   const venue = useVenueMap();
   const { position, confirmLevel } = usePosition();
   const pickedPoint = useStore(positionStore, (state) => state.pickedPoint);
-  const seat = useMySeat()?.poi ?? null;
+  const mySeat = useMySeat();
+  const nowMs = useNow();
+  const seat = mySeat && isEventToday(mySeat.ticket.event, nowMs) ? mySeat.poi : null;
   const origin = useMemo(
     () => chooseOrigin(venue, { position, pickedPoint, seat }),
     [pickedPoint, position, seat, venue],
