@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { VENUE_SNAPSHOT } from '@/constants/venueSnapshot';
@@ -70,6 +71,21 @@ describe('Route', () => {
     expect(screen.getByText('You’re 17 km from Larkspur Downs')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Pick a start point' })).toBeVisible();
     expect(openUrl).toHaveBeenCalledWith(expect.stringContaining(`${lot.lat},${lot.lng}`));
+  });
+
+  it('starts the next route where a route without a position ended', async () => {
+    api.respond('GET /tickets', { items: [createTicket()] });
+    adapters.location.permission = 'denied';
+    await storeSession();
+    await renderApp('/map/route?poiId=stand-paddock-grill');
+    await press('Pick a start point');
+    await press('Start from my seat');
+    while (!screen.queryByText('You’ve arrived')) await press('Next step');
+    await press('End');
+
+    act(() => router.push('/map/route?poiId=section-114'));
+
+    expect(await screen.findByText('Near Paddock Grill, Level 1')).toBeOnTheScreen();
   });
 
   it('reports an unknown poiId', async () => {

@@ -84,7 +84,7 @@ function startNavigation(
 }
 
 /** Without a position, the visitor is taken to be at the last step that they moved on to. */
-function getReachedPoint({ result, progress, origin }: Navigation): LevelPoint {
+export function getReachedPoint({ result, progress, origin }: Navigation): LevelPoint {
   return result.status === 'found'
     ? getPointAlongRoute(result.route, progress.metersFromStart)
     : origin;

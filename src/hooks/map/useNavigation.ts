@@ -1,5 +1,10 @@
-import { useEffect, useState } from 'react';
-import { advanceNavigation, completeStep, type Navigation } from '@/domain/map/navigation';
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  advanceNavigation,
+  completeStep,
+  getReachedPoint,
+  type Navigation,
+} from '@/domain/map/navigation';
 import type { Destination } from '@/domain/routing';
 import { useIsScreenVisible } from '@/hooks/useAppStatus';
 import { useAdapters } from '@/hooks/useDependencies';
@@ -19,7 +24,7 @@ export function useNavigation(destination: Destination): NavigationControls {
   const isVisible = useIsScreenVisible();
   const graph = useRoutingGraph();
   const { position, confirmLevel } = usePosition();
-  const { knownOrigin } = useWalkingOrigin();
+  const { knownOrigin, pickOrigin } = useWalkingOrigin();
   const [storedNavigation, setNavigation] = useState<Navigation | null>(null);
 
   const navigation = advanceNavigation(storedNavigation, {
@@ -32,6 +37,14 @@ export function useNavigation(destination: Destination): NavigationControls {
 
   const isGuiding = isVisible && navigation?.result.status === 'found';
   useEffect(() => (isGuiding ? display.keepAwake('route') : undefined), [display, isGuiding]);
+
+  // Without a position, the next walk starts where this one ended.
+  const keepReachedPoint = useEffectEvent(() => {
+    if (navigation?.origin.source === 'picked' && navigation.progress.metersFromStart > 0) {
+      pickOrigin({ ...getReachedPoint(navigation), level: navigation.level });
+    }
+  });
+  useEffect(() => () => keepReachedPoint(), []);
 
   return {
     navigation,
