@@ -1,11 +1,7 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createTicket } from '../factories/tickets';
 import { createTransfer, TRANSFER_ID } from '../factories/transfers';
-import { adapters, api, renderApp, storeSession } from '../testPhone';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { adapters, api, pressButton, renderApp, storeSession } from '../testPhone';
 
 beforeEach(async () => {
   api.respond('GET /transfers/{id}', createTransfer());

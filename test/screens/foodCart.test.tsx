@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { createSession, createUser } from '../factories/account';
 import { createPurchase } from '../factories/events';
 import { createFoodOrder, createMenu, createMenuItem, createStand } from '../factories/food';
@@ -6,6 +6,7 @@ import {
   adapters,
   api,
   paymentSheet,
+  pressButton,
   renderApp,
   restartApp,
   setOnline,
@@ -27,10 +28,6 @@ beforeEach(async () => {
   api.respond('GET /orders/{id}', createFoodOrder());
   await storeSession();
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function addItems(name: string, count = 1) {
   for (let index = 0; index < count; index += 1) await pressButton(`Add one ${name}`);

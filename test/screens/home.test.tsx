@@ -1,10 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { HOUR_MS } from '@/constants/time';
 import { createEvent } from '../factories/events';
 import { createRace } from '../factories/racing';
 import { createTicket } from '../factories/tickets';
 import { createTimestamp } from '../factories/time';
-import { adapters, api, renderApp, storeSession } from '../testPhone';
+import { adapters, api, pressButton, renderApp, storeSession } from '../testPhone';
 
 function createOpenEvent() {
   return createEvent({
@@ -20,7 +20,7 @@ describe('Home', () => {
     await storeSession();
     await renderApp('/');
 
-    fireEvent.press(await screen.findByRole('button', { name: /1 in Section 114/ }));
+    await pressButton(/1 in Section 114/);
 
     expect(await screen.findByLabelText('Entry code')).toBeVisible();
   });

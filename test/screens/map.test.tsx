@@ -1,11 +1,15 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { VENUE_SNAPSHOT } from '@/constants/venueSnapshot';
 import { createVenueStatus, getSamplePoi } from '../factories/venue';
-import { adapters, api, renderApp, restartApp, setOnline, waitUntilCached } from '../testPhone';
-
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import {
+  adapters,
+  api,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+  waitUntilCached,
+} from '../testPhone';
 
 async function layOutMap() {
   const layout = { x: 0, y: 0, width: 390, height: 760 };
@@ -54,7 +58,7 @@ describe('Map', () => {
     await renderApp('/map');
     await waitUntilCached('atm-paddock');
 
-    await press('Nearest ATM');
+    await pressButton('Nearest ATM');
 
     expect(await screen.findByText('Every ATM is closed')).toBeVisible();
   });
@@ -65,7 +69,7 @@ describe('Map', () => {
     fireEvent.press(await screen.findByRole('switch', { name: 'Accessible only' }));
     await restartApp('/map');
 
-    await press('Nearest restroom');
+    await pressButton('Nearest restroom');
 
     expect(await screen.findByText(/^Level 1 · Accessible/)).toBeVisible();
   });
@@ -74,7 +78,7 @@ describe('Map', () => {
     adapters.location.permission = 'denied';
     await renderApp('/map');
 
-    await press('Nearest restroom');
+    await pressButton('Nearest restroom');
 
     expect(await screen.findByText('Location is off')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Pick a start point' })).toBeVisible();

@@ -1,6 +1,14 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { getSamplePoi } from '../factories/venue';
-import { adapters, api, renderApp, restartApp, setOnline, storeSession } from '../testPhone';
+import {
+  adapters,
+  api,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+  storeSession,
+} from '../testPhone';
 
 const OLD_TIME = '2020-01-01T10:00:00.000Z';
 const { lat, lng } = getSamplePoi('lot-c');
@@ -8,10 +16,6 @@ const oldServerState = {
   pin: { lat, lng, note: 'Old note', level: null, pinnedAt: OLD_TIME },
   changedAt: OLD_TIME,
 };
-
-async function press(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Reconnects to a server that answers with its old pin, and returns the change sent to it. */
 async function reconnectToStaleServer() {
@@ -32,7 +36,7 @@ describe('My car', () => {
     setOnline(false);
     await renderApp('/map/car');
     fireEvent.changeText(await screen.findByLabelText('Note'), ' Row 14 ');
-    await press('Pin here');
+    await pressButton('Pin here');
     await screen.findByText('Near Lot A');
 
     await restartApp('/map/car');
@@ -47,8 +51,8 @@ describe('My car', () => {
     await renderApp('/map/car');
     await screen.findByText('Near Lot C');
     setOnline(false);
-    await press('Clear');
-    await press('Clear pin');
+    await pressButton('Clear');
+    await pressButton('Clear pin');
 
     await restartApp('/map/car');
     const change = await reconnectToStaleServer();
@@ -62,7 +66,7 @@ describe('My car', () => {
     api.fail('PUT /car-pin');
     const releaseResponse = api.delay('GET /car-pin');
     await renderApp('/map/car');
-    await press('Pin here');
+    await pressButton('Pin here');
     await screen.findByText('Near Lot A');
 
     releaseResponse();
@@ -76,9 +80,9 @@ describe('My car', () => {
     await renderApp('/map/car');
     await screen.findByText('Near Lot C');
 
-    await press('Pin here');
+    await pressButton('Pin here');
     expect(screen.getByText('Near Lot C')).toBeOnTheScreen();
-    await press('Replace pin');
+    await pressButton('Replace pin');
 
     expect(await screen.findByText('Near Lot A')).toBeVisible();
   });
@@ -88,8 +92,8 @@ describe('My car', () => {
     adapters.location.promptAnswer = 'denied';
     await renderApp('/map/car');
 
-    await press('Pin here');
-    await press('Use my location');
+    await pressButton('Pin here');
+    await pressButton('Use my location');
 
     expect(await screen.findByText('Where did you park?')).toBeVisible();
   });

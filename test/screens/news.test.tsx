@@ -1,14 +1,18 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createArticle, createArticlePage } from '../factories/news';
-import { adapters, api, renderApp, restartApp, setOnline, waitUntilCached } from '../testPhone';
+import {
+  adapters,
+  api,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+  waitUntilCached,
+} from '../testPhone';
 
 const article = createArticle();
 const hatsArticle = createArticle({ id: 'article-2', title: 'Derby hats', tags: ['lifestyle'] });
 const video = createArticle({ type: 'video', tags: ['videos'], videoUrl: '/media/video-1' });
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 async function openArticle(values = article) {
   api.respond('GET /news/{id}', values);
@@ -75,7 +79,7 @@ describe('Article', () => {
   it('shares the title and shareUrl', async () => {
     await openArticle();
 
-    pressButton('Share');
+    await pressButton('Share');
 
     expect(adapters.shareSheet.shareLink).toHaveBeenCalledWith(article.title, article.shareUrl);
   });
@@ -94,18 +98,18 @@ describe('Video', () => {
     await openArticle(video);
     expect(adapters.VideoPlayer).not.toHaveBeenCalled();
 
-    pressButton('Play video');
+    await pressButton('Play video');
 
     expect(getPlayerProps()?.url).toBe(`${adapters.apiUrl}/media/video-1`);
   });
 
   it('loads again on retry after a player error', async () => {
     await openArticle(video);
-    pressButton('Play video');
+    await pressButton('Play video');
     act(() => getPlayerProps()?.onError());
     expect(screen.getByText('This video didn’t play.')).toBeOnTheScreen();
 
-    pressButton('Try again');
+    await pressButton('Try again');
 
     expect(screen.getByLabelText('Loading video')).toBeOnTheScreen();
   });
@@ -113,7 +117,7 @@ describe('Video', () => {
   it('offers a retry when loading exceeds the request timeout', async () => {
     await openArticle(video);
     jest.useFakeTimers();
-    pressButton('Play video');
+    await pressButton('Play video');
 
     act(() => jest.advanceTimersByTime(adapters.requestTimeoutMs));
     jest.useRealTimers();
@@ -124,9 +128,9 @@ describe('Video', () => {
   it('pauses when another screen covers it', async () => {
     api.respond('GET /news', createArticlePage({ ...video, id: 'video-2', title: 'Gate school' }));
     await openArticle(video);
-    pressButton('Play video');
+    await pressButton('Play video');
 
-    fireEvent.press(await screen.findByRole('button', { name: /Gate school/ }));
+    await pressButton(/Gate school/);
 
     await waitFor(() => expect(getPlayerProps()?.isVisible).toBe(false));
   });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createNotification, createTransfer, TRANSFER_ID } from '../factories/transfers';
-import { adapters, api, renderApp, setOnline, storeSession } from '../testPhone';
+import { adapters, api, pressButton, renderApp, setOnline, storeSession } from '../testPhone';
 
 const TOKEN_ROUTE = 'PUT /notifications/push-token';
 
@@ -35,7 +35,7 @@ describe('push', () => {
     adapters.notifications.permission = 'undetermined';
     await renderApp('/inbox');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+    await pressButton('Turn on');
 
     await waitFor(() => expect(api.getRequests(TOKEN_ROUTE)[0]?.bodyText).toContain('device-1'));
   });
@@ -63,7 +63,7 @@ describe('push', () => {
     adapters.notifications.permission = 'denied';
     await renderApp('/inbox');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+    await pressButton('Turn on');
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });

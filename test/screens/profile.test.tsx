@@ -3,11 +3,7 @@ import { Linking } from 'react-native';
 import { createAppDependencies } from '@/createAppDependencies';
 import { createUser } from '../factories/account';
 import { createPurchase } from '../factories/events';
-import { adapters, api, renderApp, setOnline, storeSession } from '../testPhone';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { adapters, api, pressButton, renderApp, setOnline, storeSession } from '../testPhone';
 
 async function openSignedIn(url: string) {
   await storeSession();

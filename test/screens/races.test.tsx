@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { screen, waitFor, within } from 'expo-router/testing-library';
 import { MINUTE_MS } from '@/constants/time';
 import type { Race } from '@/types/racing';
 import { createEntry, createRace, createRaceCalendar } from '../factories/racing';
@@ -6,6 +6,7 @@ import { createTimestamp } from '../factories/time';
 import {
   adapters,
   api,
+  pressButton,
   renderApp,
   restartApp,
   setOnline,
@@ -19,10 +20,6 @@ function serveCard(race: Race = createRace(), ...laterRaces: Race[]) {
   api.respond('GET /races/calendar', createRaceCalendar(race.date));
   api.respond('GET /races', { date: race.date, items: [race, ...laterRaces] });
   api.respond('GET /races/{id}', race);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Race day', () => {

@@ -5,14 +5,10 @@ import { createEventSummary } from '../factories/events';
 import { createTicket } from '../factories/tickets';
 import { createTimestamp } from '../factories/time';
 import { createVenueSettings } from '../factories/venueSettings';
-import { adapters, api, renderApp, storeSession } from '../testPhone';
+import { adapters, api, pressButton, renderApp, storeSession } from '../testPhone';
 
 const PADDOCK_GRILL = { lat: 38.163489, lng: -84.618204 };
 const DESCRIPTION = 'A drink is spilled on the steps.';
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 async function openFilledForm(description = DESCRIPTION) {
   await storeSession();
@@ -22,7 +18,7 @@ async function openFilledForm(description = DESCRIPTION) {
 }
 
 async function submitForm() {
-  pressButton('Submit');
+  await pressButton('Submit');
   await waitFor(() => expect(api.getRequests('POST /requests')).toHaveLength(1));
   return api.getRequests('POST /requests')[0].bodyText;
 }
@@ -63,7 +59,7 @@ describe('Report an issue', () => {
     await renderApp('/requests/new');
 
     fireEvent.press(await screen.findByRole('radio', { name: 'Safety' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Call +1 859 555 0111' }));
+    await pressButton('Call +1 859 555 0111');
 
     expect(openUrl).toHaveBeenCalledWith('tel:+18595550111');
   });
@@ -71,7 +67,7 @@ describe('Report an issue', () => {
   it('queues nothing for a description under 10 characters', async () => {
     await openFilledForm('Wet');
 
-    pressButton('Submit');
+    await pressButton('Submit');
 
     await screen.findAllByText(/at least 10 characters/);
     expect(adapters.storage.dumpEntries()).not.toContain('Wet');
@@ -81,8 +77,9 @@ describe('Report an issue', () => {
     api.delay('POST /requests');
     await openFilledForm();
 
-    pressButton('Submit');
-    pressButton('Submit');
+    const submitButton = screen.getByRole('button', { name: 'Submit' });
+    fireEvent.press(submitButton);
+    fireEvent.press(submitButton);
 
     expect(await screen.findAllByText('Waiting to send')).toHaveLength(1);
   });
@@ -91,7 +88,7 @@ describe('Report an issue', () => {
     adapters.photoPicker.requestCameraPermission.mockResolvedValue(false);
     await openFilledForm();
 
-    pressButton('Take photo');
+    await pressButton('Take photo');
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeVisible();
     expect(adapters.photoPicker.pickPhoto).not.toHaveBeenCalled();
@@ -100,10 +97,10 @@ describe('Report an issue', () => {
   it('keeps the input when the photo cannot be saved', async () => {
     jest.spyOn(adapters.photoFiles, 'savePhoto').mockRejectedValue(new Error('ENOSPC'));
     await openFilledForm();
-    pressButton('Choose photo');
+    await pressButton('Choose photo');
     await screen.findByRole('button', { name: 'Remove photo' });
 
-    pressButton('Submit');
+    await pressButton('Submit');
 
     await screen.findByText(/couldn’t save the photo/);
     expect(screen.getByLabelText('Description')).toHaveDisplayValue(DESCRIPTION);
@@ -112,9 +109,9 @@ describe('Report an issue', () => {
   it('leaves with typed text only after confirmation', async () => {
     await openFilledForm();
 
-    pressButton('Back');
+    await pressButton('Back');
     await screen.findByText('Discard what you wrote?');
-    pressButton('Discard');
+    await pressButton('Discard');
 
     await waitFor(() => expect(screen).toHavePathname('/'));
   });

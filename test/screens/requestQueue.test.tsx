@@ -3,11 +3,15 @@ import { createStores, eraseAccountFromStores, restoreStores } from '@/stores/cr
 import type { QueuedRequest } from '@/types/requests';
 import { createSession, createUser } from '../factories/account';
 import { createQueuedRequest, createServiceRequest } from '../factories/requests';
-import { adapters, api, renderApp, restartApp, setOnline, storeSession } from '../testPhone';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import {
+  adapters,
+  api,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+  storeSession,
+} from '../testPhone';
 
 async function fillForm() {
   fireEvent.press(await screen.findByRole('radio', { name: 'Spill' }));

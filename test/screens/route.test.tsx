@@ -4,15 +4,11 @@ import { Linking } from 'react-native';
 import { VENUE_SNAPSHOT } from '@/constants/venueSnapshot';
 import { createTicket } from '../factories/tickets';
 import { createVenueStatus, getSamplePoi } from '../factories/venue';
-import { adapters, api, renderApp, storeSession } from '../testPhone';
+import { adapters, api, pressButton, renderApp, storeSession } from '../testPhone';
 
 const [westElevator = getSamplePoi('gate-main')] = VENUE_SNAPSHOT.paths
   .filter(({ id }) => id === 'west-elevator')
   .flatMap(({ points }) => points);
-
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openStepFreeRouteToLevel3() {
   adapters.location.setPosition(westElevator);
@@ -36,7 +32,7 @@ describe('Route', () => {
     await openStepFreeRouteToLevel3();
     expect(await screen.findByTestId('turn-banner')).toHaveTextContent(/elevator to Level\s3/);
 
-    await press('I’m on Level 3');
+    await pressButton('I’m on Level 3');
 
     expect(await screen.findByLabelText('You’re on Level 3')).toBeVisible();
     expect(screen.getByTestId('turn-banner')).toHaveTextContent(/Exit on Level\s3/);
@@ -66,7 +62,7 @@ describe('Route', () => {
     adapters.location.setPosition({ lat: 38.04, lng: -84.5 });
     await renderApp('/map/route?poiId=lot-c');
 
-    await press('Driving directions to Lot C');
+    await pressButton('Driving directions to Lot C');
 
     expect(screen.getByText('You’re 17 km from Larkspur Downs')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Pick a start point' })).toBeVisible();
@@ -101,7 +97,7 @@ describe('Tour', () => {
     await renderApp('/map/route?to=tour');
     await screen.findByText(/to Founder’s Statue$/);
 
-    await press('Mark visited');
+    await pressButton('Mark visited');
 
     expect(await screen.findByText(/m to Larkspur Garden$/)).toBeVisible();
   });

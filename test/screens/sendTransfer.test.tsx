@@ -4,13 +4,17 @@ import { createEventSummary } from '../factories/events';
 import { createTicket } from '../factories/tickets';
 import { createTimestamp } from '../factories/time';
 import { createTransfer } from '../factories/transfers';
-import { api, renderApp, restartApp, setOnline, storeSession, waitUntilCached } from '../testPhone';
+import {
+  api,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+  storeSession,
+  waitUntilCached,
+} from '../testPhone';
 
 const sentTransfer = createTransfer({ viewerRole: 'sender' });
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function fillForm(toEmail: string) {
   await renderApp('/tickets/transfer?ticketId=ticket-1');

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createAppDependencies } from '@/createAppDependencies';
 import { createUser } from '../factories/account';
 import { createTicket } from '../factories/tickets';
-import { adapters, api, renderApp, storeSession } from '../testPhone';
+import { adapters, api, pressButton, renderApp, storeSession } from '../testPhone';
 
 async function requestCode(email = 'dana@example.com') {
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
@@ -17,7 +17,7 @@ describe('Sign in', () => {
   it('returns to the screen that asked for it', async () => {
     api.respond('GET /tickets', { items: [createTicket()] });
     await renderApp('/tickets');
-    fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
+    await pressButton('Sign in');
 
     await requestCode();
     await enterCode();

@@ -5,7 +5,7 @@ import { createCodeChallenge } from '@/domain/pkce';
 import { createSession, createUser } from '../factories/account';
 import { digestSha256 } from '../fakeAdapters/createFakeAdapters';
 import type { Route } from '../fakeApi/FakeApi';
-import { adapters, api, renderApp } from '../testPhone';
+import { adapters, api, pressButton, renderApp } from '../testPhone';
 
 function getRequestBodies(route: Route) {
   return api.getRequests(route).map(({ bodyText }) => JSON.parse(bodyText));
@@ -17,8 +17,8 @@ async function continueWithGoogle(returnQuery: string | null) {
     .mocked<Browser['openSession']>(adapters.browser.openSession)
     .mockResolvedValue(returnQuery && `homestretch://sign-in-return?${returnQuery}`);
   await renderApp('/profile');
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+  await pressButton('Sign in');
+  await pressButton('Continue with Google');
   await waitFor(() => expect(adapters.browser.openSession).toHaveBeenCalled());
 }
 

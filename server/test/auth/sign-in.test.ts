@@ -21,7 +21,7 @@ function withWrongCode({ challengeId, code }) {
   return { challengeId, code: code.replace(/\d$/, (digit) => (Number(digit) + 1) % 10) };
 }
 
-async function repeat(count, action) {
+async function repeatAction(count, action) {
   for (let index = 0; index < count; index += 1) await action();
 }
 
@@ -45,7 +45,7 @@ describe('sign-in codes', () => {
     const email = createEmailAddress();
     const codes = new Set();
 
-    await repeat(4, async () => codes.add((await requestCode(email)).code));
+    await repeatAction(4, async () => codes.add((await requestCode(email)).code));
 
     expect(codes.size).toBeGreaterThanOrEqual(3);
   });
@@ -78,7 +78,7 @@ describe('sign-in codes', () => {
   it('rejects the correct code after 5 wrong attempts on another replica', async () => {
     const challenge = await requestCode();
     const replicaApi = createApi(undefined, await startReplica());
-    await repeat(5, () => verifyCode(withWrongCode(challenge), replicaApi));
+    await repeatAction(5, () => verifyCode(withWrongCode(challenge), replicaApi));
 
     const response = await verifyCode(challenge);
 
@@ -88,16 +88,16 @@ describe('sign-in codes', () => {
   it('sends at most 11 mails for any number of requests within one code lifetime', async () => {
     const email = createEmailAddress();
 
-    await repeat(20, () => guestApi.post('/auth/code').send({ email }));
+    await repeatAction(20, () => guestApi.post('/auth/code').send({ email }));
 
     expect(await receiveMail(email, 11)).toHaveLength(11);
   });
 
   it('signs the owner in after a stranger exhausted the requests and attempts', async () => {
     const email = createEmailAddress();
-    await repeat(10, () => requestCode(email));
+    await repeatAction(10, () => requestCode(email));
     const strangerChallenge = await requestCode(email);
-    await repeat(20, () => verifyCode(withWrongCode(strangerChallenge)));
+    await repeatAction(20, () => verifyCode(withWrongCode(strangerChallenge)));
     const { body } = await guestApi.post('/auth/code').send({ email });
 
     const response = await verifyCode({ ...strangerChallenge, challengeId: body.challengeId });

@@ -2,8 +2,10 @@ import { eq } from 'drizzle-orm';
 import type { Response, Test } from 'supertest';
 import { getOnlyRow } from '../../src/database/database.js';
 import type { Event, TicketType } from '../../src/events/events.table.js';
+import type { ScanResponse } from '../../src/scans/scans.dto.js';
+import { createEntryCode } from '../../src/tickets/entry-code.js';
 import { type Ticket, tickets } from '../../src/tickets/tickets.table.js';
-import { database, standIns } from '../support/test-server.js';
+import { clock, database, standIns } from '../support/test-server.js';
 import { createPoi } from './pois.js';
 import { createTicketType } from './events.js';
 import { createStaffMember, createVisitor, type TestUser } from './users.js';
@@ -52,4 +54,9 @@ export async function scanEntryCode(code: string, eventId: string): Promise<Resp
   const staffMember = await createStaffMember('gate');
   const gate = await createPoi({ type: 'gate' });
   return staffMember.api.post('/staff/scans').send({ code, eventId, gatePoiId: gate.id });
+}
+
+/** Scans the ticket's current entry code at a gate of its event, and returns the scan. */
+export async function scanTicket(ticket: TestTicket): Promise<ScanResponse> {
+  return (await scanEntryCode(createEntryCode(ticket, clock.getTime()), ticket.eventId)).body;
 }

@@ -15,7 +15,7 @@ beforeEach(async () => {
   await database.delete(reminderSubscriptions);
 });
 
-async function subscribe(values, pushToken = `ExponentPushToken[${randomUUID()}]`) {
+async function createSubscription(values, pushToken = `ExponentPushToken[${randomUUID()}]`) {
   await guestApi
     .put('/race-reminders')
     .send({ pushToken, raceIds: [], horseIds: [], ...values })
@@ -41,7 +41,7 @@ function setPostTime(race, timeOfDay) {
 describe('race reminders', () => {
   it('sends a guest one push, 10 minutes before the post time', async () => {
     const race = await createRace();
-    const pushToken = await subscribe({ raceIds: [race.id] });
+    const pushToken = await createSubscription({ raceIds: [race.id] });
 
     expect(await receiveMessages(pushToken, '12:49')).toEqual([]);
     await receiveMessages(pushToken, '12:50');
@@ -52,7 +52,7 @@ describe('race reminders', () => {
 
   it('moves with the post time', async () => {
     const race = await createRace();
-    const pushToken = await subscribe({ raceIds: [race.id] });
+    const pushToken = await createSubscription({ raceIds: [race.id] });
 
     await setPostTime(race, '13:15');
 
@@ -62,7 +62,7 @@ describe('race reminders', () => {
 
   it('sends again when an announced race is delayed by an hour', async () => {
     const race = await createRace();
-    const pushToken = await subscribe({ raceIds: [race.id] });
+    const pushToken = await createSubscription({ raceIds: [race.id] });
     await receiveMessages(pushToken, '12:50');
 
     await setPostTime(race, '14:00');
@@ -72,7 +72,7 @@ describe('race reminders', () => {
 
   it('names a followed horse that was entered after the subscription', async () => {
     const { id: horseId } = await createHorse({ name: 'Night Ferry' });
-    const pushToken = await subscribe({ horseIds: [horseId] });
+    const pushToken = await createSubscription({ horseIds: [horseId] });
     await createEntry(await createRace(), '5', { horseId });
 
     expect(await receiveMessages(pushToken, '12:50')).toMatchObject([
@@ -82,7 +82,7 @@ describe('race reminders', () => {
 
   it('is withdrawn when the followed horse is scratched', async () => {
     const entry = await createEntry(await createRace(), '5');
-    const pushToken = await subscribe({ horseIds: [entry.horseId] });
+    const pushToken = await createSubscription({ horseIds: [entry.horseId] });
 
     await editorApi.post(`/staff/entries/${entry.id}/scratch`);
 
@@ -91,7 +91,7 @@ describe('race reminders', () => {
 
   it('is withdrawn when the race is cancelled', async () => {
     const race = await createRace();
-    const pushToken = await subscribe({ raceIds: [race.id] });
+    const pushToken = await createSubscription({ raceIds: [race.id] });
 
     await editorApi.post(`/staff/races/${race.id}/set-status`).send({ status: 'cancelled' });
 
@@ -99,13 +99,13 @@ describe('race reminders', () => {
   });
 
   it('deletes the subscription when both lists are empty', async () => {
-    await subscribe({}, await subscribe({ raceIds: [randomUUID()] }));
+    await createSubscription({}, await createSubscription({ raceIds: [randomUUID()] }));
 
     expect(await database.$count(reminderSubscriptions)).toBe(0);
   });
 
   it('deletes the subscription on a DeviceNotRegistered receipt', async () => {
-    const pushToken = await subscribe({ raceIds: [(await createRace()).id] });
+    const pushToken = await createSubscription({ raceIds: [(await createRace()).id] });
     await receiveMessages(pushToken, '12:50');
     standIns.pushService.unregisteredTokens.add(pushToken);
 
@@ -117,7 +117,7 @@ describe('race reminders', () => {
   it('reaches more devices than one Expo batch holds', async () => {
     const race = await createRace();
     const pushTokens = await Promise.all(
-      Array.from({ length: 101 }, () => subscribe({ raceIds: [race.id] })),
+      Array.from({ length: 101 }, () => createSubscription({ raceIds: [race.id] })),
     );
 
     await receiveMessages(pushTokens[0], '12:50');

@@ -1,8 +1,6 @@
-import { createEntryCode } from '../../src/tickets/entry-code.js';
 import { createPoi } from '../factories/pois.js';
-import { createTicket, scanEntryCode } from '../factories/tickets.js';
+import { createTicket, scanTicket } from '../factories/tickets.js';
 import { createStaffMember } from '../factories/users.js';
-import { clock } from '../support/test-server.js';
 
 const admin = await createStaffMember('admin');
 
@@ -51,7 +49,7 @@ it('records no entry for a read or a refused change', async () => {
 it('records no entry for a scan', async () => {
   const ticket = await createTicket();
 
-  await scanEntryCode(createEntryCode(ticket, clock.getTime()), ticket.eventId);
+  await scanTicket(ticket);
 
   expect(await findEntries('scans')).toEqual([]);
 });

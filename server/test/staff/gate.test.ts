@@ -1,16 +1,10 @@
-import { createEntryCode } from '../../src/tickets/entry-code.js';
 import { createEvent } from '../factories/events.js';
 import { createPoi } from '../factories/pois.js';
-import { createTicket, scanEntryCode, type TestTicket } from '../factories/tickets.js';
+import { createTicket, scanTicket, type TestTicket } from '../factories/tickets.js';
 import { createStaffMember, createVisitor } from '../factories/users.js';
-import { clock } from '../support/test-server.js';
 
 const attendant = await createStaffMember('gate');
 const gate = await createPoi({ type: 'gate' });
-
-async function scanTicket(ticket: TestTicket) {
-  return (await scanEntryCode(createEntryCode(ticket, clock.getTime()), ticket.eventId)).body;
-}
 
 async function admitTicket({ id, eventId }: TestTicket) {
   return (

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createEntryCode } from '../../src/tickets/entry-code.js';
 import { createEvent, createTicketType } from '../factories/events.js';
-import { createTicket, createTickets, scanEntryCode } from '../factories/tickets.js';
+import { createTicket, createTickets, scanTicket } from '../factories/tickets.js';
 import { createEmailAddress, createStaffMember, createVisitor } from '../factories/users.js';
 import { guestApi } from '../support/api.js';
-import { clock } from '../support/test-server.js';
 
 const admin = await createStaffMember('admin');
 
@@ -58,7 +56,7 @@ it('copies the ticket types of templateEventId without their sales', async () =>
 it('reports sold and admitted counts per event and per ticket type', async () => {
   const ticketType = await createTicketType();
   const [ticket] = await createTickets(3, { ticketType });
-  await scanEntryCode(createEntryCode(ticket, clock.getTime()), ticket.eventId);
+  await scanTicket(ticket);
 
   const event = await admin.api.get(`/staff/events/${ticket.eventId}`);
   const ticketTypes = await admin.api.get('/staff/ticket-types').query({ eventId: ticket.eventId });

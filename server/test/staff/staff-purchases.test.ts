@@ -1,10 +1,8 @@
-import { createEntryCode } from '../../src/tickets/entry-code.js';
 import { createTicketType } from '../factories/events.js';
-import { createTicket, createTickets, scanEntryCode, startCheckout } from '../factories/tickets.js';
+import { createTicket, createTickets, scanTicket, startCheckout } from '../factories/tickets.js';
 import { createStaffMember, createVisitor } from '../factories/users.js';
 import { guestApi } from '../support/api.js';
 import { runJobs } from '../support/jobs.js';
-import { clock } from '../support/test-server.js';
 
 const admin = await createStaffMember('admin');
 
@@ -37,8 +35,8 @@ it('voids the tickets of a refunded purchase', async () => {
 
   await refundPurchase(ticket.purchaseId).expect(200);
 
-  const scan = await scanEntryCode(createEntryCode(ticket, clock.getTime()), ticket.eventId);
-  expect(scan.body.result).toBe('void');
+  const scan = await scanTicket(ticket);
+  expect(scan.result).toBe('void');
 });
 
 it('returns the seats to sale once when a refund is repeated', async () => {

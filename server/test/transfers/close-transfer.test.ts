@@ -2,10 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { RefundsService } from '../../src/checkout/refunds.service.js';
 import { addMilliseconds } from '../../src/common/time.js';
 import { PurchasesRepository } from '../../src/purchases/purchases.repository.js';
-import { createEntryCode } from '../../src/tickets/entry-code.js';
 import { TransferClosingService } from '../../src/transfers/transfer-closing.service.js';
 import { createEvent } from '../factories/events.js';
-import { createTicket, scanEntryCode, type TestTicket } from '../factories/tickets.js';
+import { createTicket, scanTicket, type TestTicket } from '../factories/tickets.js';
 import {
   acceptTransfer,
   cancelTransfer,
@@ -18,11 +17,6 @@ import { runJobs } from '../support/jobs.js';
 import { app, clock, database } from '../support/test-server.js';
 
 const RACE_REPEAT_COUNT = 5;
-
-async function scanTicket(ticket: TestTicket): Promise<string> {
-  const response = await scanEntryCode(createEntryCode(ticket, clock.getTime()), ticket.eventId);
-  return response.body.result;
-}
 
 function refundTicket({ purchaseId }: TestTicket) {
   return database.transaction(async (transaction) => {
@@ -39,7 +33,7 @@ describe('POST /transfers/:id/accept', () => {
 
     const [received] = await listTickets(recipient);
     expect(await listTickets(sender)).toEqual([]);
-    expect(await scanTicket({ ...ticket, entrySecret: `${received?.entrySecret}` })).toBe(
+    expect((await scanTicket({ ...ticket, entrySecret: `${received?.entrySecret}` })).result).toBe(
       'admitted',
     );
   });
@@ -49,7 +43,7 @@ describe('POST /transfers/:id/accept', () => {
 
     await acceptTransfer(recipient, transfer).expect(200);
 
-    expect(await scanTicket(ticket)).toBe('invalid_signature');
+    expect((await scanTicket(ticket)).result).toBe('invalid_signature');
   });
 
   it('returns the new secret in no response to the sender', async () => {
@@ -125,7 +119,7 @@ describe('POST /transfers/:id/cancel', () => {
     await cancelTransfer(sender, transfer).expect(200);
 
     expect((await acceptTransfer(recipient, transfer)).body.code).toBe('transfer_unavailable');
-    expect(await scanTicket(ticket)).toBe('admitted');
+    expect((await scanTicket(ticket)).result).toBe('admitted');
   });
 
   it('returns 404 to anyone but the sender', async () => {
@@ -145,11 +139,11 @@ describe('transfer expiry', () => {
 
   it('admits the secret that the sender cached before the job has run', async () => {
     const { ticket, transfer } = await createPendingTransfer();
-    expect(await scanTicket(ticket)).toBe('transfer_pending');
+    expect((await scanTicket(ticket)).result).toBe('transfer_pending');
 
     clock.setTime(transfer.expiresAt);
 
-    expect(await scanTicket(ticket)).toBe('admitted');
+    expect((await scanTicket(ticket)).result).toBe('admitted');
   });
 
   it('keeps a later transfer of the ticket pending when the job is late', async () => {
