@@ -1,16 +1,15 @@
 import * as Location from 'expo-location';
 import type { LatLng } from '@/domain/routing';
+import type { PermissionSource, PermissionStatus } from './permission';
 
 /** `undetermined`: the system prompt can still be shown. `disabled`: off for the whole phone. */
-export type LocationPermission = 'granted' | 'undetermined' | 'denied' | 'disabled';
+export type LocationPermission = PermissionStatus | 'disabled';
 
 export interface LocationFix extends LatLng {
   accuracyMeters: number | null;
 }
 
-export interface LocationProvider {
-  getPermission(): Promise<LocationPermission>;
-  requestPermission(): Promise<LocationPermission>;
+export interface LocationProvider extends PermissionSource<LocationPermission> {
   /** Reports about one fix a second, and none without a signal. Returns the function that stops it. */
   watchPosition(listener: (fix: LocationFix) => void): () => void;
 }

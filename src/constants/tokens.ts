@@ -31,6 +31,9 @@ export const radii = { input: 12, button: 14, card: 16, sheet: 20 } as const;
 
 export const GUTTER = 20;
 
+/** Clears the raised disc of the tab bar. */
+export const SCROLL_BOTTOM_PADDING = 32;
+
 export const shadows = {
   card: { boxShadow: '0 2px 12px rgba(15, 23, 42, 0.04)' },
   raised: { boxShadow: '0 6px 16px rgba(15, 23, 42, 0.06)' },

@@ -21,8 +21,8 @@ type PagedQueryOptions<Item> = Omit<
   'getNextPageParam' | 'initialPageParam' | 'select'
 >;
 
-export function getPagedItems<Item>({ pages }: PagedData<Item>): Item[] {
-  return pages.flatMap(({ items }) => items);
+export function getPagedItems<Item>(data: PagedData<Item> | undefined): Item[] {
+  return data?.pages.flatMap(({ items }) => items) ?? [];
 }
 
 /** For a list route with a cursor. `data` is the items of all loaded pages. */

@@ -45,7 +45,7 @@ export function CartActions({ menu, quote, checkout }: CartActionsProps): ReactE
     checkout.clearError();
   }
 
-  function pay(isAgeConfirmed: boolean): void {
+  function submitOrder(isAgeConfirmed: boolean): void {
     setIsAgeDialogVisible(false);
     checkout.startCheckout(createCheckoutRequest(quote, stand, isAgeConfirmed));
   }
@@ -53,7 +53,7 @@ export function CartActions({ menu, quote, checkout }: CartActionsProps): ReactE
   function checkOut(): void {
     if (!user) router.push('/sign-in');
     else if (quote.requiresId) setIsAgeDialogVisible(true);
-    else pay(false);
+    else submitOrder(false);
   }
 
   if (quote.changes.length > 0 && !checkout.isPending) {
@@ -81,7 +81,7 @@ export function CartActions({ menu, quote, checkout }: CartActionsProps): ReactE
         isVisible={isAgeDialogVisible}
         title={`Are you ${alcoholMinimumAge} or older?`}
         message="This order has an age-restricted item. The stand checks your photo ID at pickup."
-        action={{ label: `I’m ${alcoholMinimumAge} or older`, onPress: () => pay(true) }}
+        action={{ label: `I’m ${alcoholMinimumAge} or older`, onPress: () => submitOrder(true) }}
         cancelLabel="Back to cart"
         onCancel={() => setIsAgeDialogVisible(false)}
       />

@@ -11,7 +11,7 @@ import { MANEUVER_ICONS } from './icons';
 const MIN_SHOWN_METERS = 5;
 
 /** Stops a line from breaking inside "Level 3". */
-function keepNumbersAttached(text: string): string {
+function insertNonBreakingSpaces(text: string): string {
   return text.replace(/ (?=\d)/g, '\u00a0');
 }
 
@@ -47,7 +47,7 @@ export function TurnBanner({ guidance }: { guidance: Guidance }): ReactElement {
           </AppText>
         )}
         <AppText variant="instruction" color="inverse" maxFontSizeMultiplier={1.5}>
-          {keepNumbersAttached(instruction)}
+          {insertNonBreakingSpaces(instruction)}
         </AppText>
         {step.detail ? (
           <AppText

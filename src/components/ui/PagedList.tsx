@@ -2,15 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ActivityIndicator, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, GUTTER } from '@/constants/tokens';
+import { colors, GUTTER, SCROLL_BOTTOM_PADDING } from '@/constants/tokens';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { ErrorState } from './ErrorState';
 import { FadeIn } from './FadeIn';
 import { QueryPlaceholder } from './QueryBoundary';
 import { StaleDataBanner } from './StaleDataBanner';
-
-// Clears the raised disc of the tab bar.
-const BOTTOM_PADDING = 32;
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -57,7 +54,7 @@ export function PagedList<Item extends { id: string }>({
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{
             paddingHorizontal: GUTTER,
-            paddingBottom: BOTTOM_PADDING + bottom,
+            paddingBottom: SCROLL_BOTTOM_PADDING + bottom,
           }}
           refreshControl={
             <RefreshControl

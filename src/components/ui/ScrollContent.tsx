@@ -1,11 +1,8 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '@/constants/tokens';
+import { colors, SCROLL_BOTTOM_PADDING } from '@/constants/tokens';
 import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
-
-// Clears the raised disc of the tab bar.
-const BOTTOM_PADDING = 32;
 
 interface ScrollContentProps extends Pick<ScrollViewProps, 'onScroll'> {
   children: ReactNode;
@@ -42,7 +39,7 @@ export function ScrollContent({
       scrollEventThrottle={32}
       contentContainerStyle={{
         flexGrow: 1,
-        paddingBottom: BOTTOM_PADDING + (hasBottomInset ? bottom : 0),
+        paddingBottom: SCROLL_BOTTOM_PADDING + (hasBottomInset ? bottom : 0),
       }}
       refreshControl={
         onRefresh && (

@@ -47,7 +47,7 @@ export function layoutAnnotations(
 ): Annotations {
   const footprints: Footprint[] = [];
   function reserveSpace(footprint: Footprint, isRequired = false): boolean {
-    const isFree = !footprints.some((other) => doOverlap(footprint, other, metersPerPoint));
+    const isFree = !footprints.some((other) => hasOverlap(footprint, other, metersPerPoint));
     if (isFree || isRequired) footprints.push(footprint);
     return isFree || isRequired;
   }
@@ -115,7 +115,7 @@ function createLabel(
   return { id, lat, lng, text, fontSize, width, height, offsetY: 0 };
 }
 
-function doOverlap(first: Footprint, second: Footprint, metersPerPoint: number): boolean {
+function hasOverlap(first: Footprint, second: Footprint, metersPerPoint: number): boolean {
   const { x, y } = toPlanarPoint(first, second);
   const distanceX = Math.abs(x / metersPerPoint);
   const distanceY = Math.abs(-y / metersPerPoint + second.offsetY - first.offsetY);

@@ -16,8 +16,8 @@ export interface CarDetails {
 
 export function toPinDetails({ note, level }: CarDetails): Pick<CarPin, 'note' | 'level'> {
   return {
-    note: cleanText(note, MAX_CAR_NOTE_LENGTH),
-    level: cleanText(level, MAX_CAR_LEVEL_LENGTH),
+    note: normalizeText(note, MAX_CAR_NOTE_LENGTH),
+    level: normalizeText(level, MAX_CAR_LEVEL_LENGTH),
   };
 }
 
@@ -50,6 +50,6 @@ export function describeCarDetails({ level, note }: CarPin): string {
 }
 
 // The server refuses NUL and overlong text, and a refused pin would never sync.
-function cleanText(text: string, maxLength: number): string | null {
+function normalizeText(text: string, maxLength: number): string | null {
   return text.replaceAll('\0', '').slice(0, maxLength).trim() || null;
 }

@@ -34,13 +34,13 @@ export function useTicketCheckout(): TicketCheckoutFlow {
   });
   const runStep = useSingleFlight(step.mutateAsync);
 
-  async function pay(purchase: Purchase): Promise<void> {
+  async function completePurchase(purchase: Purchase): Promise<void> {
     if ((await payPurchase(purchase)) === 'submitted') router.replace(`/purchases/${purchase.id}`);
   }
 
   async function holdSeats(request: TicketCheckoutRequest): Promise<void> {
     const checkout = await sendWithKey(request, (key) => startTicketCheckout(api, request, key));
-    if (checkout.isSeatedTogether) await pay(checkout.purchase);
+    if (checkout.isSeatedTogether) await completePurchase(checkout.purchase);
     else setSplitCheckout(checkout);
   }
 
@@ -52,7 +52,7 @@ export function useTicketCheckout(): TicketCheckoutFlow {
   return {
     startCheckout: (request) => runStep(() => holdSeats(request)),
     splitSeats: splitCheckout?.seats,
-    acceptSplitSeats: () => resolveSplitSeats(pay),
+    acceptSplitSeats: () => resolveSplitSeats(completePurchase),
     releaseSplitSeats: () => resolveSplitSeats(abandonPurchase),
     isPending: step.isPending,
     errorMessage: step.error ? getErrorMessage(step.error) : undefined,

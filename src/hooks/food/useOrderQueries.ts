@@ -1,11 +1,4 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useMutation,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { SECOND_MS, STALE_TIME_MS } from '@/constants/time';
 import { isOrderActive, isOrderChanging } from '@/domain/food/orders';
 import {
@@ -15,27 +8,27 @@ import {
 } from '@/hooks/account/useAccountQuery';
 import { useUser } from '@/hooks/account/useSession';
 import { useDependencies } from '@/hooks/useDependencies';
+import {
+  getPagedItems,
+  type PagedData,
+  type PagedQuery,
+  usePagedQuery,
+} from '@/hooks/usePagedQuery';
 import { usePolling } from '@/hooks/usePolling';
 import { useToast } from '@/hooks/useToast';
 import { getErrorMessage } from '@/services/apiError';
 import { cancelOrder, getOrder, listOrders } from '@/services/food.service';
-import type { FoodOrder, FoodOrderList } from '@/types/food';
+import type { FoodOrder } from '@/types/food';
 
 const ORDER_POLL_INTERVAL_MS = 3 * SECOND_MS;
 const LIST_POLL_INTERVAL_MS = 4 * SECOND_MS;
 const ORDERS_QUERY_KEY = ['foodOrders'];
 
-type OrderPages = InfiniteData<FoodOrderList>;
-
-function flattenPages(data: OrderPages | undefined): FoodOrder[] {
-  return data?.pages.flatMap(({ items }) => items) ?? [];
-}
-
 /** Newest first. It polls only while an order is active. */
-export function useOrdersQuery(): UseInfiniteQueryResult<FoodOrder[]> {
+export function useOrdersQuery(): PagedQuery<FoodOrder> {
   const { api, stores } = useDependencies();
   const getPollInterval = usePolling(LIST_POLL_INTERVAL_MS);
-  return useInfiniteQuery({
+  return usePagedQuery<FoodOrder>({
     queryKey: useAccountQueryKey(ORDERS_QUERY_KEY),
     enabled: useUser() !== null,
     queryFn: async ({ pageParam }) => {
@@ -44,23 +37,22 @@ export function useOrdersQuery(): UseInfiniteQueryResult<FoodOrder[]> {
       for (const { id } of page.items) stores.cartStore.getState().finishPayment(id, true);
       return page;
     },
-    initialPageParam: null as string | null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: flattenPages,
     refetchInterval: (query) =>
-      flattenPages(query.state.data).some(isOrderActive) && getPollInterval(query),
+      getPagedItems(query.state.data).some(isOrderActive) && getPollInterval(query),
     meta: { isPersisted: true },
   });
 }
 
 export function useOrderQuery(orderId: string): UseQueryResult<FoodOrder> {
   const { api, queryClient } = useDependencies();
-  const listState = queryClient.getQueryState<OrderPages>(useAccountQueryKey(ORDERS_QUERY_KEY));
+  const listState = queryClient.getQueryState<PagedData<FoodOrder>>(
+    useAccountQueryKey(ORDERS_QUERY_KEY),
+  );
   const getPollInterval = usePolling(ORDER_POLL_INTERVAL_MS);
   return useAccountQuery({
     queryKey: [...ORDERS_QUERY_KEY, orderId],
     queryFn: () => getOrder(api, orderId),
-    initialData: flattenPages(listState?.data).find(({ id }) => id === orderId),
+    initialData: getPagedItems(listState?.data).find(({ id }) => id === orderId),
     initialDataUpdatedAt: listState?.dataUpdatedAt,
     staleTime: STALE_TIME_MS.live,
     refetchInterval: (query) =>

@@ -44,8 +44,8 @@ function filterCachedArticles(
   filter: NewsFilter,
 ): PagedData<Article> | undefined {
   const data = queryClient.getQueryData<PagedData<Article>>(UNFILTERED_QUERY_KEY);
-  const items = data && getPagedItems(data).filter((article) => matchesFilter(article, filter));
-  if (!items?.length) return undefined;
+  const items = getPagedItems(data).filter((article) => matchesFilter(article, filter));
+  if (items.length === 0) return undefined;
   const nextCursor = data?.pages.at(-1)?.nextCursor ?? null;
   return { pages: [{ items, nextCursor }], pageParams: [null] };
 }
@@ -56,7 +56,7 @@ function findCachedArticle(
 ): { article: Article; updatedAt?: number } | undefined {
   const lists = queryClient.getQueriesData<PagedData<Article>>({ queryKey: LIST_QUERY_KEY });
   for (const [queryKey, data] of lists) {
-    const article = data && getPagedItems(data).find(({ id }) => id === articleId);
+    const article = getPagedItems(data).find(({ id }) => id === articleId);
     if (article) return { article, updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt };
   }
   return undefined;

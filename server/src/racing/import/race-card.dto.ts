@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema } from '../../common/schemas.js';
-import { raceDateSchema } from '../races.dto.js';
+import { raceDateSchema, raceSummarySchema } from '../races.dto.js';
 
 const MAX_CSV_LENGTH = 200_000;
 
@@ -32,16 +31,9 @@ const previewEntrySchema = z.object({
   action: z.enum(['create', 'update', 'unchanged', 'delete']),
 });
 
-const previewRaceSchema = z
-  .object({
-    date: z.iso.date(),
-    number: z.int(),
-    postTime: timestampSchema,
-    name: z.string(),
-    distance: z.string(),
-    surface: z.string(),
-    trackCondition: z.string(),
-    purseDollars: z.int().nullable(),
+const previewRaceSchema = raceSummarySchema
+  .omit({ id: true, status: true })
+  .extend({
     action: z
       .enum(['create', 'update', 'unchanged', 'skip'])
       .describe('A race that is no longer upcoming is skipped'),

@@ -7,7 +7,7 @@ const STAND = { id: 'grill', name: 'Grill', level: 1, imageUrl: null, open: true
 const createMinutesWalk = (minutes: number) => createWalk(minutes * 60 * 1.3);
 const createRace = (time: string) => ({ number: 7, postTime: `2027-05-01T${time}:00-04:00` });
 
-function estimate(values: Partial<Parameters<typeof estimateReturn>[0]>) {
+function createEstimate(values: Partial<Parameters<typeof estimateReturn>[0]>) {
   return estimateReturn({
     stand: STAND,
     walkToStand: createMinutesWalk(2),
@@ -20,21 +20,23 @@ function estimate(values: Partial<Parameters<typeof estimateReturn>[0]>) {
 
 describe('estimateReturn', () => {
   it('overlaps the walk to the stand with a longer wait', () => {
-    expect(estimate({})).toEqual({
+    expect(createEstimate({})).toEqual({
       isInTime: true,
       message: 'Back at your seat 4 min before Race\u00a07',
     });
   });
 
   it('uses the walk to the stand when it exceeds the wait', () => {
-    expect(estimate({ walkToStand: createMinutesWalk(9) })?.message).toContain('1 min before');
+    expect(createEstimate({ walkToStand: createMinutesWalk(9) })?.message).toContain(
+      '1 min before',
+    );
   });
 
   it.each([
     ['14:51', 'Back at your seat just as Race\u00a07 starts'],
     ['14:50', 'You’d miss the start of Race\u00a07'],
   ])('warns for a post time of %s', (time, message) => {
-    expect(estimate({ race: createRace(time) })).toEqual({ isInTime: false, message });
+    expect(createEstimate({ race: createRace(time) })).toEqual({ isInTime: false, message });
   });
 
   it.each([
@@ -45,7 +47,7 @@ describe('estimateReturn', () => {
     ['a post time hours away', { race: createRace('18:00') }],
     ['a closed stand', { stand: { ...STAND, open: false } }],
   ])('returns null for %s', (_, values) => {
-    expect(estimate(values)).toBeNull();
+    expect(createEstimate(values)).toBeNull();
   });
 });
 
