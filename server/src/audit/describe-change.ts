@@ -5,7 +5,7 @@ const ACTION_BY_METHOD: Record<string, string> = { POST: 'create', DELETE: 'dele
 const MAX_VALUE_COUNT = 20;
 
 // Matches states, roles and timestamps. Free text can name a visitor, so it is never copied.
-const tokenSchema = z.string().regex(/^([a-z_]{1,30}|[\dT:+-]{10,25})$/);
+const tokenSchema = z.string().regex(/^([a-z_]{1,30}|\d{4}-\d\d-\d\d(T[\d:+-]{8,14})?)$/);
 const valueSchema = z.union([
   z.boolean(),
   z.number(),
