@@ -74,10 +74,10 @@ describe('Route', () => {
     adapters.location.permission = 'denied';
     await storeSession();
     await renderApp('/map/route?poiId=stand-paddock-grill');
-    await press('Pick a start point');
-    await press('Start from my seat');
-    while (!screen.queryByText('You’ve arrived')) await press('Next step');
-    await press('End');
+    await pressButton('Pick a start point');
+    await pressButton('Start from my seat');
+    while (!screen.queryByText('You’ve arrived')) await pressButton('Next step');
+    await pressButton('End');
 
     act(() => router.push('/map/route?poiId=section-114'));
 

@@ -33,7 +33,7 @@ export interface Operation {
 /** Parameter values by name, and `body`. */
 type Input = Record<string, unknown>;
 
-export interface RequestVariant {
+interface RequestVariant {
   label: string;
   request: InjectOptions;
   isInvalid: boolean;

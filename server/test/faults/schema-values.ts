@@ -18,14 +18,14 @@ export interface Schema {
 /** Valid values by field name, for the fields whose rules the schema does not state in full. */
 export type Examples = Record<string, unknown>;
 
-export interface Variant {
+interface Variant {
   label: string;
   value: unknown;
   /** False for an extreme value that the schema allows. */
   isInvalid: boolean;
 }
 
-export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 const EXAMPLE_BY_FORMAT: Examples = {
   uuid: UNKNOWN_ID,

@@ -14,7 +14,7 @@ export interface ModelPurchase {
   isPaymentClosed: boolean;
 }
 
-export interface ModelTicket {
+interface ModelTicket {
   id: string;
   purchaseId: string;
   ownerIndex: number;
@@ -22,7 +22,7 @@ export interface ModelTicket {
   transfer?: ModelTransfer;
 }
 
-export interface ModelTransfer {
+interface ModelTransfer {
   id: string;
   senderIndex: number;
   recipientIndex: number;

@@ -56,6 +56,7 @@ export const dataProvider: DataProvider = {
   }),
   delete: async (resource, { id, previousData }) => {
     await fetchApi(new Request(getRecordPath(resource, id), { method: 'DELETE' }));
+    // The caller chooses the record type, which no value here can be checked against.
     return { data: { ...previousData, id } as never };
   },
   updateMany: rejectBulkChange,
