@@ -78,7 +78,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-image-picker',
       {
