@@ -15,6 +15,7 @@ export function PinHereDialog({ pinHere }: { pinHere: PinHere }): ReactElement {
         action={{ label: 'Use my location', onPress: allowLocation }}
         cancelLabel="Pick on the map instead"
         onCancel={pickOnMap}
+        onDismiss={cancel}
       />
     );
   }

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Divider } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenModal } from '@/components/ui/ScreenModal';
 import { TextField } from '@/components/ui/TextField';
 import {
   describePoi,
@@ -54,12 +55,7 @@ export function PoiSearchModal({ onSelect, onClose }: PoiSearchModalProps): Reac
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Places"
-      onRequestClose={onClose}
-    >
+    <ScreenModal label="Places" onDismiss={onClose}>
       <Screen title="Places" isScrollable={false} onBack={onClose}>
         <TextField
           label="Search"
@@ -97,6 +93,6 @@ export function PoiSearchModal({ onSelect, onClose }: PoiSearchModalProps): Reac
           />
         </View>
       </Screen>
-    </Modal>
+    </ScreenModal>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import type { IllustrationName } from '@/constants/illustrations';
 import { shadows } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Illustration } from './Illustration';
+import { ScreenModal } from './ScreenModal';
 
 interface DialogProps {
   isVisible: boolean;
@@ -16,6 +17,8 @@ interface DialogProps {
   /** Null hides the cancel button, for a dialog that only informs. */
   cancelLabel?: string | null;
   onCancel: () => void;
+  /** Android's back button, where cancelling does more than close the dialog. */
+  onDismiss?: () => void;
 }
 
 /** Also serves as the primer before a system permission prompt. */
@@ -28,16 +31,11 @@ export function Dialog({
   action,
   cancelLabel = 'Cancel',
   onCancel,
+  onDismiss = onCancel,
 }: DialogProps): ReactElement | null {
   if (!isVisible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <ScreenModal label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -69,6 +67,6 @@ export function Dialog({
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
+import { ScreenModal } from './ScreenModal';
 
 interface ModalSheetProps {
   isVisible: boolean;
@@ -22,13 +23,7 @@ export function ModalSheet({
   const { top, bottom } = useSafeAreaInsets();
   if (!isVisible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ScreenModal label={title} onDismiss={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 bg-primary/50">
           <Pressable
@@ -57,6 +52,6 @@ export function ModalSheet({
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }
