@@ -17,6 +17,7 @@ import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useMapView } from '@/hooks/map/useMapView';
 import { usePosition } from '@/hooks/map/usePosition';
 import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 export default function MapScreen(): ReactElement {
   const view = useMapView(usePosition().level);
@@ -28,6 +29,7 @@ export default function MapScreen(): ReactElement {
     markers: [...getOriginMarkers(origin), ...markers],
   });
   const [isSearching, setIsSearching] = useState(false);
+  useHardwareBack(selection ? () => select(null) : undefined);
 
   return (
     <>

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -10,7 +11,7 @@ export interface ScreenHeaderProps {
   /** The root of a tab has a large title and no back button. */
   isTab?: boolean;
   headerRight?: ReactNode;
-  /** Replaces going back in history. */
+  /** Replaces going back in history, also for Android's back button. */
   onBack?: () => void;
 }
 
@@ -38,6 +39,7 @@ interface BackButtonProps {
 
 export function BackButton({ onBack, isFloating }: BackButtonProps): ReactElement {
   const goBack = useGoBack();
+  useHardwareBack(onBack);
   return (
     <IconButton
       icon={ChevronLeft}
