@@ -9,12 +9,16 @@ import { SuccessHeading } from '@/components/ui/SuccessHeading';
 import { formatMoney } from '@/domain/money';
 import { usePurchaseConfirmation } from '@/hooks/checkout/usePurchaseConfirmation';
 import { useRefreshTickets } from '@/hooks/tickets/useTicketsQuery';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+const SUCCESS_TITLE = 'You’re going to the races';
 
 export default function OrderConfirmationScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const router = useRouter();
   const purchaseQuery = usePurchaseConfirmation(id, useRefreshTickets());
   const purchase = purchaseQuery.data;
+  useAnnouncement(purchase?.state === 'paid' ? SUCCESS_TITLE : undefined);
 
   if (purchase?.state !== 'paid') {
     return (
@@ -32,7 +36,7 @@ export default function OrderConfirmationScreen(): ReactElement {
       actions={<Button label="View my tickets" onPress={() => router.dismissTo('/tickets')} />}
     >
       <SuccessHeading
-        title="You’re going to the races"
+        title={SUCCESS_TITLE}
         message="Your entry codes work without signal. A receipt is on its way to your inbox."
       />
       <RowGroup>

@@ -11,7 +11,10 @@ import {
 } from '@/domain/food/cart';
 import { formatMoney } from '@/domain/money';
 import { formatCount } from '@/domain/text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Menu } from '@/types/food';
+
+const LIMIT_NOTE = `An order holds up to ${MAX_UNITS_PER_ORDER} items`;
 
 interface ViewCartButtonProps {
   cart: Cart;
@@ -21,6 +24,11 @@ interface ViewCartButtonProps {
 
 export function ViewCartButton({ cart, menu }: ViewCartButtonProps): ReactElement {
   const router = useRouter();
+  const quote = menu?.stand.id === cart.standId ? quoteCart(cart, menu) : undefined;
+  const unitCount = quote?.unitCount ?? countUnits(cart.lines);
+  const isFull = quote !== undefined && unitCount >= MAX_UNITS_PER_ORDER;
+  useAnnouncement(isFull ? LIMIT_NOTE : undefined);
+
   if (cart.purchaseId) {
     return (
       <Button
@@ -29,15 +37,11 @@ export function ViewCartButton({ cart, menu }: ViewCartButtonProps): ReactElemen
       />
     );
   }
-  const quote = menu?.stand.id === cart.standId ? quoteCart(cart, menu) : undefined;
-  const unitCount = quote?.unitCount ?? countUnits(cart.lines);
-  const note = quote
-    ? unitCount >= MAX_UNITS_PER_ORDER && `An order holds up to ${MAX_UNITS_PER_ORDER} items`
-    : `Your cart at ${cart.standName}`;
+  const note = quote ? isFull && LIMIT_NOTE : `Your cart at ${cart.standName}`;
   return (
     <>
       {note && (
-        <AppText variant="label" color="secondary" aria-live="polite" className="text-center">
+        <AppText variant="label" color="secondary" className="text-center">
           {note}
         </AppText>
       )}

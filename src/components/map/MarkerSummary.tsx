@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { Walk } from '@/domain/routing';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { WalkFigures } from './WalkFigures';
 
 interface MarkerSummaryProps {
@@ -23,10 +24,11 @@ export function MarkerSummary({
   onRoute,
   onClose,
 }: MarkerSummaryProps): ReactElement {
+  useAnnouncement(`${title}. ${subtitle}`);
   return (
     <View className="gap-3.5 pb-7">
       <View className="flex-row gap-3">
-        <View aria-live="polite" className="flex-1 items-start gap-0.5">
+        <View className="flex-1 items-start gap-0.5">
           <AppText role="heading" variant="headline">
             {title}
           </AppText>

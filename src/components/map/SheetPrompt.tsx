@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface SheetPromptProps {
   title: string;
@@ -13,10 +14,11 @@ interface SheetPromptProps {
 }
 
 export function SheetPrompt({ title, message, onClose, children }: SheetPromptProps): ReactElement {
+  useAnnouncement(`${title}. ${message}`);
   return (
     <View className="gap-2 pb-7">
       <View className="mb-1 flex-row gap-2">
-        <View aria-live="polite" className="flex-1 gap-1">
+        <View className="flex-1 gap-1">
           <AppText role="heading" variant="title">
             {title}
           </AppText>

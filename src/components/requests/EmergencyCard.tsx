@@ -1,8 +1,9 @@
 import Phone from 'lucide-react-native/icons/phone';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCallPhoneNumber } from '@/hooks/useCallPhoneNumber';
 import { useVenueSettingsQuery } from '@/hooks/useVenueSettingsQuery';
 
@@ -11,7 +12,7 @@ const TITLE = 'Is anyone hurt or in danger?';
 export function EmergencyCard(): ReactElement {
   const emergencyPhone = useVenueSettingsQuery().data?.emergencyPhone;
   const callPhoneNumber = useCallPhoneNumber();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+  useAnnouncement(TITLE);
 
   return (
     <View className="gap-2.5 rounded-card bg-dangerTint p-4">

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorKind, getErrorMessage } from '@/services/apiError';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
@@ -20,6 +21,7 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactElement {
   const message = getErrorMessage(error);
   const action = { label: 'Retry', onPress: onRetry };
+  useAnnouncement(isCompact ? undefined : message);
   if (isCompact) return <Notice tone="warning" message={message} action={action} />;
   return (
     <EmptyState {...APPEARANCE_BY_KIND[getErrorKind(error)]} message={message} action={action} />

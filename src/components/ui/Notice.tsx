@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 import { colors, type Tone, tones } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 interface NoticeProps {
@@ -15,9 +16,7 @@ interface NoticeProps {
 /** An inline message. A screen reader announces one whose tone is danger. */
 export function Notice({ message, tone, icon: Icon = Info, action }: NoticeProps): ReactElement {
   const { text, fill } = tones[tone];
-  useEffect(() => {
-    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
-  }, [message, tone]);
+  useAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <View

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { colors } from '@/constants/tokens';
 import { useAdapters } from '@/hooks/useDependencies';
 import { AppText } from './AppText';
@@ -20,6 +20,7 @@ export function Stepper({ itemName, value, min, max, onChange }: StepperProps): 
   const { haptics } = useAdapters();
   function changeValue(nextValue: number): void {
     haptics.signalSelection();
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
     onChange(nextValue);
   }
 
@@ -31,7 +32,7 @@ export function Stepper({ itemName, value, min, max, onChange }: StepperProps): 
         isDisabled={value <= min}
         onPress={() => changeValue(value - 1)}
       />
-      <AppText variant="bodyStrong" isTabular aria-live="polite" className="min-w-4 text-center">
+      <AppText variant="bodyStrong" isTabular className="min-w-4 text-center">
         {value}
       </AppText>
       <StepButton
