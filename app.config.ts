@@ -7,7 +7,8 @@ const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.homestretch.visitor';
 // Transfer links are served by the API, under /accept/.
 const API_URL = process.env.EXPO_PUBLIC_API_URL;
 const LINK_HOSTS = API_URL ? [new URL(API_URL).hostname] : [];
-const { GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_MAPS_IOS_API_KEY } = process.env;
+const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const GOOGLE_MAPS_IOS_API_KEY = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Homestretch',
