@@ -37,7 +37,7 @@ export default function OrderConfirmationScreen(): ReactElement {
     >
       <SuccessHeading
         title={SUCCESS_TITLE}
-        message="Your entry codes work without signal. A receipt is on its way to your inbox."
+        message="Your entry codes work without signal. We’re emailing you a receipt."
       />
       <RowGroup>
         <FactRow label="Order" value={purchase.description} />
