@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import type { RequestCategory, ServiceRequestInput } from '@/types/requests';
 import type { Ticket } from '@/types/tickets';
+import { countCharacters } from './text';
 import { formatSection } from './tickets';
 
 const MIN_DESCRIPTION_LENGTH = 10;
@@ -8,11 +9,6 @@ export const MAX_DESCRIPTION_LENGTH = 500;
 const MAX_LOCATION_LENGTH = 120;
 
 export type RequestLocation = Pick<ServiceRequestInput, 'locationText' | 'lat' | 'lng'>;
-
-/** Counts as the server does: code points after trimming, with CRLF as one. */
-export function countCharacters(text: string): number {
-  return Array.from(text.replaceAll('\r\n', '\n').trim()).length;
-}
 
 export const requestFormSchema = z.object({
   category: z.custom<RequestCategory>(Boolean, 'Choose what this is about.'),

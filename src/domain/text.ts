@@ -7,3 +7,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function joinFacts(...facts: (string | null | undefined | false)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
+
+/** Counts as the server does: code points after trimming, with CRLF as one. */
+export function countCharacters(text: string): number {
+  return Array.from(text.replaceAll('\r\n', '\n').trim()).length;
+}

@@ -4,7 +4,7 @@ import type { EventSummary } from '@/types/events';
 import type { Ticket } from '@/types/tickets';
 import type { Transfer } from '@/types/transfers';
 import { emailSchema } from './email';
-import { formatCount } from './text';
+import { countCharacters, formatCount } from './text';
 import { getTicketStatus, type TicketStatus } from './tickets';
 import { formatDate, getVenueNow } from './venueTime';
 
@@ -35,7 +35,13 @@ export function createTransferFormSchema(senderEmail: string): z.ZodType<Transfe
       .min(1, 'Choose at least one ticket.')
       .max(MAX_TICKETS_PER_TRANSFER, `Send up to ${MAX_TICKETS_PER_TRANSFER} tickets at a time.`),
     toEmail: emailSchema.refine((email) => email !== senderEmail, 'That’s your own email address.'),
-    note: z.string().trim().max(MAX_NOTE_LENGTH, `Keep the note to ${MAX_NOTE_LENGTH} characters.`),
+    note: z
+      .string()
+      .trim()
+      .refine(
+        (note) => countCharacters(note) <= MAX_NOTE_LENGTH,
+        `Keep the note to ${MAX_NOTE_LENGTH} characters.`,
+      ),
   });
 }
 

@@ -12,11 +12,11 @@ import { Screen } from '@/components/ui/Screen';
 import { TextLink } from '@/components/ui/TextLink';
 import { REQUEST_CATEGORIES } from '@/constants/requests';
 import {
-  countCharacters,
   MAX_DESCRIPTION_LENGTH,
   requestFormSchema,
   type RequestFormValues,
 } from '@/domain/requestForm';
+import { countCharacters } from '@/domain/text';
 import { useUser } from '@/hooks/account/useSession';
 import { usePickPhotoMutation } from '@/hooks/requests/usePickPhotoMutation';
 import { useQueueRequestMutation } from '@/hooks/requests/useQueueRequestMutation';

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { Screen } from '@/components/ui/Screen';
 import { formatEventSchedule } from '@/domain/events';
+import { countCharacters } from '@/domain/text';
 import {
   createTransferFormSchema,
   MAX_NOTE_LENGTH,
@@ -85,7 +86,7 @@ export function TransferForm({ ticket, choices, senderEmail }: TransferFormProps
           control={control}
           name="note"
           label="Note"
-          hint={note ? `${note.length} / ${MAX_NOTE_LENGTH}` : 'Optional'}
+          hint={note ? `${countCharacters(note)} / ${MAX_NOTE_LENGTH}` : 'Optional'}
           placeholder="See you at the paddock!"
           multiline
         />

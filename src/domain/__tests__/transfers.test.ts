@@ -1,7 +1,12 @@
 import { createEventSummary } from '../../../test/factories/events';
 import { createTicket } from '../../../test/factories/tickets';
 import { TRANSFER_ID } from '../../../test/factories/transfers';
-import { formatTransferCutoff, getTransferRefusal, parseTransferLink } from '../transfers';
+import {
+  createTransferFormSchema,
+  formatTransferCutoff,
+  getTransferRefusal,
+  parseTransferLink,
+} from '../transfers';
 
 const event = createEventSummary({
   gatesOpenAt: '2027-06-12T17:00:00-04:00',
@@ -39,4 +44,19 @@ describe('parseTransferLink', () => {
       expect(parseTransferLink(text)).toBeUndefined();
     },
   );
+});
+
+describe('createTransferFormSchema', () => {
+  it.each([
+    [200, true],
+    [201, false],
+  ])('validates a note of %i emoji as %s', (emojiCount, isValid) => {
+    const values = {
+      ticketIds: ['ticket-1'],
+      toEmail: 'jo@example.com',
+      note: '🐎'.repeat(emojiCount),
+    };
+
+    expect(createTransferFormSchema('dana@example.com').safeParse(values).success).toBe(isValid);
+  });
 });
