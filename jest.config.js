@@ -26,6 +26,8 @@ process.env.TZ = 'Asia/Tokyo';
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // Each test file loads the whole app, so a worker is restarted once it has grown this large.
+  workerIdleMemoryLimit: '2GB',
   // The first render of a test file transforms every route.
   testTimeout: 180_000,
 };
