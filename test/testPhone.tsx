@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import type { Adapters } from '@/adapters/adapters';
 import type { PaymentSheet } from '@/adapters/paymentSheet';
@@ -9,6 +9,8 @@ import { createSession } from './factories/account';
 import { createFakeAdapters } from './fakeAdapters/createFakeAdapters';
 import { createDefaultResponses } from './fakeApi/defaultResponses';
 import { FakeApi } from './fakeApi/FakeApi';
+
+export { pressButton } from './pressButton';
 
 // Importing this module gives each test a new fake API and a phone with empty storage.
 
@@ -47,10 +49,6 @@ export async function renderApp(url: string, appAdapters: Adapters = adapters): 
 export async function restartApp(url: string): Promise<void> {
   screen.unmount();
   await renderApp(url);
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** The query cache is written shortly after it changes. */

@@ -12,12 +12,9 @@ import { createFoodOrder } from '../factories/food';
 import { createArticle } from '../factories/news';
 import { createTicket } from '../factories/tickets';
 import { createTransfer } from '../factories/transfers';
+import { pressButton } from '../pressButton';
 
 const TRANSFER_LINK = createTransfer().url;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Opens a browser session. The returned function ends it as Android does: by a link to the app. */
 async function openBrowserSession(buttonName: string) {
