@@ -51,7 +51,9 @@ test('acceptance 1: buying 2 of 5 tickets issues 2 active tickets and leaves 3',
 
   await expect(phone.getText('Active')).toHaveCount(2);
   await phone.open(`/events/${event.id}`);
-  await expect(phone.page.getByRole('radio', { name: /Turf Club 301.*Only\s3\sleft/ })).toBeVisible();
+  await expect(
+    phone.page.getByRole('radio', { name: /Turf Club 301.*Only\s3\sleft/ }),
+  ).toBeVisible();
 });
 
 test('acceptance 2: the quantity stepper stops at 8', async ({ phone, backend }) => {

@@ -1,6 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { menuItems, standWaits } from '../../src/food/stands.table.js';
-import { AGE_RESTRICTED_IMAGES, ITEM_DESCRIPTIONS, SAMPLE_STANDS, SOLD_OUT_ITEM_NAMES } from './sample-menus.js';
+import {
+  AGE_RESTRICTED_IMAGES,
+  ITEM_DESCRIPTIONS,
+  SAMPLE_STANDS,
+  SOLD_OUT_ITEM_NAMES,
+} from './sample-menus.js';
 import { createSeedId, type SeedContext, seedMedia } from './seed-context.js';
 
 const SORT_ORDER_STEP = 10;

@@ -6,7 +6,12 @@ import { type OrderResponse, orderSchema } from '../food/orders.dto.js';
 import { IdempotencyKey } from '../http/idempotency-key.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import type { User } from '../users/users.table.js';
-import { type FoodCheckoutRequest, foodCheckoutRequestSchema, type FoodCheckoutResponse, foodCheckoutSchema } from './food-checkout.dto.js';
+import {
+  type FoodCheckoutRequest,
+  foodCheckoutRequestSchema,
+  type FoodCheckoutResponse,
+  foodCheckoutSchema,
+} from './food-checkout.dto.js';
 import { FoodCheckoutService } from './food-checkout.service.js';
 import { OrderCancellationService } from './order-cancellation.service.js';
 
@@ -31,7 +36,10 @@ export class FoodCheckoutController {
   @Post(':id/cancel')
   @Access('visitor')
   @RespondsWith(orderSchema)
-  cancelOrder(@CurrentUser() user: User, @Param('id', { schema: idSchema }) orderId: string): Promise<OrderResponse> {
+  cancelOrder(
+    @CurrentUser() user: User,
+    @Param('id', { schema: idSchema }) orderId: string,
+  ): Promise<OrderResponse> {
     return this.cancellation.cancelAsVisitor(user.id, orderId);
   }
 }

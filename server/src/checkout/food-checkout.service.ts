@@ -9,7 +9,11 @@ import { calculatePrice } from '../purchases/pricing.js';
 import { toPurchaseResponse } from '../purchases/purchases.mapper.js';
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
 import { CheckoutService } from './checkout.service.js';
-import { countUnits, type FoodCheckoutRequest, type FoodCheckoutResponse } from './food-checkout.dto.js';
+import {
+  countUnits,
+  type FoodCheckoutRequest,
+  type FoodCheckoutResponse,
+} from './food-checkout.dto.js';
 
 class MenuChangedProblem extends ConflictProblem {
   constructor() {
@@ -32,7 +36,8 @@ export class FoodCheckoutService {
     idempotencyKey: string,
     request: FoodCheckoutRequest,
   ): Promise<FoodCheckoutResponse> {
-    const { taxRateBasisPoints, timeZone, alcoholMinimumAge } = await this.venueSettings.getSettings();
+    const { taxRateBasisPoints, timeZone, alcoholMinimumAge } =
+      await this.venueSettings.getSettings();
     const { standPoiId, expectedTotalCents, isAgeConfirmed } = request;
     let lines: OrderLine[] = [];
     const purchase = await this.checkout.startCheckout({

@@ -15,11 +15,24 @@ import { StandsController } from './stands.controller.js';
 import { StandsRepository } from './stands.repository.js';
 import { StandsService } from './stands.service.js';
 
-const CHECKOUT_PROVIDERS = [FoodFulfilment, KitchenService, MenuItemsRepository, OrdersRepository, OrdersService, StandsRepository];
+const CHECKOUT_PROVIDERS = [
+  FoodFulfilment,
+  KitchenService,
+  MenuItemsRepository,
+  OrdersRepository,
+  OrdersService,
+  StandsRepository,
+];
 
 @Module({
   imports: [MediaModule, NotificationsModule],
-  controllers: [OrdersController, StaffMenuItemsController, StaffOrdersController, StaffStandsController, StandsController],
+  controllers: [
+    OrdersController,
+    StaffMenuItemsController,
+    StaffOrdersController,
+    StaffStandsController,
+    StandsController,
+  ],
   providers: [...CHECKOUT_PROVIDERS, MenuItemsService, StandsService],
   exports: CHECKOUT_PROVIDERS,
 })

@@ -4,7 +4,14 @@ import { CurrentUser } from '../auth/current-user.decorator.js';
 import { idSchema } from '../common/schemas.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import type { User } from '../users/users.table.js';
-import { type OrderListQuery, orderListQuerySchema, type OrderListResponse, orderListSchema, type OrderResponse, orderSchema } from './orders.dto.js';
+import {
+  type OrderListQuery,
+  orderListQuerySchema,
+  type OrderListResponse,
+  orderListSchema,
+  type OrderResponse,
+  orderSchema,
+} from './orders.dto.js';
 import { OrdersService } from './orders.service.js';
 
 @Controller('orders')
@@ -24,7 +31,10 @@ export class OrdersController {
   @Get(':id')
   @Access('visitor')
   @RespondsWith(orderSchema)
-  getOrder(@CurrentUser() user: User, @Param('id', { schema: idSchema }) orderId: string): Promise<OrderResponse> {
+  getOrder(
+    @CurrentUser() user: User,
+    @Param('id', { schema: idSchema }) orderId: string,
+  ): Promise<OrderResponse> {
     return this.orders.getOrder(user.id, orderId);
   }
 }

@@ -1,11 +1,32 @@
 import { Injectable } from '@nestjs/common';
-import { and, asc, desc, eq, gt, ilike, inArray, lt, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gt,
+  ilike,
+  inArray,
+  lt,
+  lte,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { createSearchPattern, getPageOffset, type StaffList } from '../common/staff-list.js';
 import { getOnlyRow, type Transaction } from '../database/database.js';
 import { type Purchase, purchases } from '../purchases/purchases.table.js';
 import { type Poi, pois } from '../venue/pois.table.js';
 import type { StaffOrderQuery } from './orders.dto.js';
-import { ACTIVE_ORDER_STATES, type FoodOrder, foodOrders, type FoodReservation, foodReservations, type NewFoodOrder } from './orders.table.js';
+import {
+  ACTIVE_ORDER_STATES,
+  type FoodOrder,
+  foodOrders,
+  type FoodReservation,
+  foodReservations,
+  type NewFoodOrder,
+} from './orders.table.js';
 
 export interface OrderDetails {
   order: FoodOrder;
@@ -47,7 +68,10 @@ export class OrdersRepository {
   }
 
   /** Undefined when the stand has already used the pickupCode on this business day. */
-  async insertOrder(transaction: Transaction, values: NewFoodOrder): Promise<FoodOrder | undefined> {
+  async insertOrder(
+    transaction: Transaction,
+    values: NewFoodOrder,
+  ): Promise<FoodOrder | undefined> {
     const [order] = await transaction
       .insert(foodOrders)
       .values(values)

@@ -6,7 +6,16 @@ import type { StaffList } from '../common/staff-list.js';
 import { IdempotencyKey } from '../http/idempotency-key.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import type { User } from '../users/users.table.js';
-import { type AvailabilityInput, availabilityInputSchema, type MenuItemInput, menuItemInputSchema, type MenuItemQuery, menuItemQuerySchema, staffMenuItemListSchema, staffMenuItemSchema } from './menu-items.dto.js';
+import {
+  type AvailabilityInput,
+  availabilityInputSchema,
+  type MenuItemInput,
+  menuItemInputSchema,
+  type MenuItemQuery,
+  menuItemQuerySchema,
+  staffMenuItemListSchema,
+  staffMenuItemSchema,
+} from './menu-items.dto.js';
 import { MenuItemsService } from './menu-items.service.js';
 import type { MenuItem } from './stands.table.js';
 
@@ -27,7 +36,10 @@ export class StaffMenuItemsController {
   @Get(':id')
   @Access('concessions')
   @RespondsWith(staffMenuItemSchema)
-  getItem(@CurrentUser() user: User, @Param('id', { schema: idSchema }) itemId: string): Promise<MenuItem> {
+  getItem(
+    @CurrentUser() user: User,
+    @Param('id', { schema: idSchema }) itemId: string,
+  ): Promise<MenuItem> {
     return this.menuItems.getItem(user, itemId);
   }
 
@@ -67,7 +79,10 @@ export class StaffMenuItemsController {
   @Delete(':id')
   @Access('concessions')
   @HttpCode(204)
-  deleteItem(@CurrentUser() user: User, @Param('id', { schema: idSchema }) itemId: string): Promise<void> {
+  deleteItem(
+    @CurrentUser() user: User,
+    @Param('id', { schema: idSchema }) itemId: string,
+  ): Promise<void> {
     return this.menuItems.deleteItem(user, itemId);
   }
 }

@@ -6,7 +6,15 @@ import type { StaffList } from '../common/staff-list.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import type { User } from '../users/users.table.js';
 import { KitchenService } from './kitchen.service.js';
-import { type OrderMove, orderMoveSchema, type OrderResponse, orderSchema, staffOrderListSchema, type StaffOrderQuery, staffOrderQuerySchema } from './orders.dto.js';
+import {
+  type OrderMove,
+  orderMoveSchema,
+  type OrderResponse,
+  orderSchema,
+  staffOrderListSchema,
+  type StaffOrderQuery,
+  staffOrderQuerySchema,
+} from './orders.dto.js';
 
 @Controller('staff/orders')
 export class StaffOrdersController {

@@ -5,7 +5,13 @@ import { poiIdSchema } from '../common/schemas.js';
 import { type StaffList, type StaffListQuery, staffListQuerySchema } from '../common/staff-list.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import type { User } from '../users/users.table.js';
-import { staffStandListSchema, type StandInput, standInputSchema, type StandResponse, standSchema } from './stands.dto.js';
+import {
+  staffStandListSchema,
+  type StandInput,
+  standInputSchema,
+  type StandResponse,
+  standSchema,
+} from './stands.dto.js';
 import { StandsService } from './stands.service.js';
 
 @Controller('staff/stands')

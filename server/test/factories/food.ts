@@ -31,7 +31,11 @@ export async function createCheckoutBody(cart: Cart) {
   const subtotalCents = cart.reduce((sum, [item, quantity]) => sum + item.priceCents * quantity, 0);
   return {
     standPoiId: cart[0]?.[0].standPoiId,
-    lines: cart.map(([{ id, priceCents }, quantity]) => ({ menuItemId: id, quantity, unitPriceCents: priceCents })),
+    lines: cart.map(([{ id, priceCents }, quantity]) => ({
+      menuItemId: id,
+      quantity,
+      unitPriceCents: priceCents,
+    })),
     expectedTotalCents: calculatePrice(subtotalCents, taxRateBasisPoints).totalCents,
   };
 }
@@ -50,6 +54,11 @@ export async function createFoodOrder(
   return (await owner.api.get(`/orders/${body.purchase.id}`).expect(200)).body;
 }
 
-export function moveOrder(staffMember: TestUser, orderId: string, fromState: string, toState: string): Test {
+export function moveOrder(
+  staffMember: TestUser,
+  orderId: string,
+  fromState: string,
+  toState: string,
+): Test {
   return staffMember.api.post(`/staff/orders/${orderId}/move`).send({ fromState, toState });
 }

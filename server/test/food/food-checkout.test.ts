@@ -3,7 +3,12 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { users } from '../../src/users/users.table.js';
 import { VenueSettingsService } from '../../src/venue-settings/venue-settings.service.js';
-import { createCheckoutBody, createKitchenStaff, createMenuItem, startFoodCheckout } from '../factories/food.js';
+import {
+  createCheckoutBody,
+  createKitchenStaff,
+  createMenuItem,
+  startFoodCheckout,
+} from '../factories/food.js';
 import { payPurchase } from '../factories/tickets.js';
 import { createVisitor } from '../factories/users.js';
 import { runJobs } from '../support/jobs.js';
@@ -20,8 +25,13 @@ beforeEach(async () => {
 
 const getPayment = (purchaseId) => standIns.paymentGateway.findPayment(purchaseId);
 const listKitchenOrders = async () => (await kitchen.api.get('/staff/orders')).body.items;
-const closeStand = () => kitchen.api.put(`/staff/stands/${item.standPoiId}`).send({ open: false }).expect(200);
-const markSoldOut = () => kitchen.api.post(`/staff/menu-items/${item.id}/set-availability`).send({ available: false }).expect(200);
+const closeStand = () =>
+  kitchen.api.put(`/staff/stands/${item.standPoiId}`).send({ open: false }).expect(200);
+const markSoldOut = () =>
+  kitchen.api
+    .post(`/staff/menu-items/${item.id}/set-availability`)
+    .send({ available: false })
+    .expect(200);
 
 describe('food checkout', () => {
   it('creates a placed order with a pickup code once the payment is verified', async () => {
@@ -101,7 +111,10 @@ describe('changes before payment', () => {
   });
 
   it('rejects an item of another stand', async () => {
-    const response = await startFoodCheckout(buyer, [[item, 1], [await createMenuItem(), 1]]);
+    const response = await startFoodCheckout(buyer, [
+      [item, 1],
+      [await createMenuItem(), 1],
+    ]);
 
     expect(response.body.code).toBe('menu_changed');
   });
@@ -150,14 +163,17 @@ describe('order limits', () => {
     { quantities: [7], otherQuantity: 1, status: 400 },
     { quantities: [4, 3], otherQuantity: 1, status: 400 },
     { quantities: [0], otherQuantity: 1, status: 400 },
-  ])('returns $status for lines $quantities of one item and $otherQuantity of another', async ({ quantities, otherQuantity, status }) => {
-    const otherItem = await createMenuItem({ standPoiId: item.standPoiId });
-    const cart = quantities.map((quantity): [typeof item, number] => [item, quantity]);
+  ])(
+    'returns $status for lines $quantities of one item and $otherQuantity of another',
+    async ({ quantities, otherQuantity, status }) => {
+      const otherItem = await createMenuItem({ standPoiId: item.standPoiId });
+      const cart = quantities.map((quantity): [typeof item, number] => [item, quantity]);
 
-    const response = await startFoodCheckout(buyer, [...cart, [otherItem, otherQuantity]]);
+      const response = await startFoodCheckout(buyer, [...cart, [otherItem, otherQuantity]]);
 
-    expect(response.status).toBe(status);
-  });
+      expect(response.status).toBe(status);
+    },
+  );
 
   it('rejects an empty cart', async () => {
     const response = await startFoodCheckout(buyer, [], { standPoiId: item.standPoiId });

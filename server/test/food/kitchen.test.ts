@@ -1,6 +1,11 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createPickupCode } from '../../src/food/pickup-code.js';
-import { createFoodOrder, createKitchenStaff, createMenuItem, moveOrder } from '../factories/food.js';
+import {
+  createFoodOrder,
+  createKitchenStaff,
+  createMenuItem,
+  moveOrder,
+} from '../factories/food.js';
 import { createVisitor } from '../factories/users.js';
 import { clock } from '../support/test-server.js';
 
@@ -110,7 +115,9 @@ describe('order history', () => {
     for (let index = 0; index < 20; index += 1) await createFoodOrder({ owner, item });
 
     const { body: firstPage } = await owner.api.get('/orders');
-    const { body: lastPage } = await owner.api.get('/orders').query({ cursor: firstPage.nextCursor });
+    const { body: lastPage } = await owner.api
+      .get('/orders')
+      .query({ cursor: firstPage.nextCursor });
 
     expect(firstPage.items).toHaveLength(20);
     expect(lastPage).toMatchObject({ items: [{ id: order.id }], nextCursor: null });

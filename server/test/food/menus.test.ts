@@ -14,10 +14,19 @@ let stand, kitchen, input;
 beforeEach(async () => {
   stand = await createPoi({ type: 'concession' });
   kitchen = await createKitchenStaff(stand.id);
-  input = { standPoiId: stand.id, name: 'Pretzel', category: 'Food', priceCents: 700, available: true, ageRestricted: false, allergens: ['wheat'] };
+  input = {
+    standPoiId: stand.id,
+    name: 'Pretzel',
+    category: 'Food',
+    priceCents: 700,
+    available: true,
+    ageRestricted: false,
+    allergens: ['wheat'],
+  };
 });
 
-const findListedStand = async () => (await guestApi.get('/stands')).body.items.find(({ id }) => id === stand.id);
+const findListedStand = async () =>
+  (await guestApi.get('/stands')).body.items.find(({ id }) => id === stand.id);
 const getMenuItems = async () => (await guestApi.get(`/stands/${stand.id}/menu`)).body.items;
 
 describe('stands', () => {
@@ -56,14 +65,20 @@ describe('stands', () => {
 describe('menu items', () => {
   it('publishes one item for a repeated Idempotency-Key', async () => {
     const key = randomUUID();
-    const createItem = () => kitchen.api.post('/staff/menu-items').set('Idempotency-Key', key).send(input).expect(201);
+    const createItem = () =>
+      kitchen.api.post('/staff/menu-items').set('Idempotency-Key', key).send(input).expect(201);
 
     await Promise.all([createItem(), createItem()]);
 
     expect(await getMenuItems()).toMatchObject([{ name: 'Pretzel', allergens: ['wheat'] }]);
   });
 
-  it.each([{ standPoiId: 'unknown' }, { imageId: randomUUID() }, { name: 'a\0b' }, { priceCents: 0 }])('returns 400 for %j', async (changes) => {
+  it.each([
+    { standPoiId: 'unknown' },
+    { imageId: randomUUID() },
+    { name: 'a\0b' },
+    { priceCents: 0 },
+  ])('returns 400 for %j', async (changes) => {
     const response = await kitchen.api.post('/staff/menu-items').send({ ...input, ...changes });
 
     expect(response.status).toBe(400);

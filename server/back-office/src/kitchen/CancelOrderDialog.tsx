@@ -1,4 +1,14 @@
-import { Button, Dialog, DialogActions, DialogContent, DialogContentText, DialogTitle, FormControlLabel, Radio, RadioGroup } from '@mui/material';
+import {
+  Button,
+  Dialog,
+  DialogActions,
+  DialogContent,
+  DialogContentText,
+  DialogTitle,
+  FormControlLabel,
+  Radio,
+  RadioGroup,
+} from '@mui/material';
 import { type ReactElement, useState } from 'react';
 import { api, getData } from '../api/api';
 import type { Schemas } from '../api/types';
@@ -38,7 +48,13 @@ export function CancelOrderDialog({ order, onClose }: CancelOrderDialogProps): R
         </DialogContentText>
         <RadioGroup aria-label="Reason" value={reason} sx={{ mt: 1.5 }}>
           {reasons.map(({ value, label }) => (
-            <FormControlLabel key={value} value={value} label={label} control={<Radio onChange={() => setReason(value)} />} sx={{ minHeight: 44 }} />
+            <FormControlLabel
+              key={value}
+              value={value}
+              label={label}
+              control={<Radio onChange={() => setReason(value)} />}
+              sx={{ minHeight: 44 }}
+            />
           ))}
         </RadioGroup>
       </DialogContent>

@@ -31,7 +31,12 @@ export function KitchenBoard({ stand }: { stand: Schemas['Stand'] }): ReactEleme
   );
   return (
     <>
-      <Stack direction="row" useFlexGap spacing={1.5} sx={{ flexWrap: 'wrap', alignItems: 'center' }}>
+      <Stack
+        direction="row"
+        useFlexGap
+        spacing={1.5}
+        sx={{ flexWrap: 'wrap', alignItems: 'center' }}
+      >
         <TextField
           type="search"
           margin="none"
@@ -49,18 +54,33 @@ export function KitchenBoard({ stand }: { stand: Schemas['Stand'] }): ReactEleme
       {error && <Alert severity="warning">Orders are not updating. {error.message}</Alert>}
       {activeOrders && activeOrders.total > activeOrders.items.length && (
         <Alert severity="warning">
-          Showing the oldest {activeOrders.items.length} of {activeOrders.total} open orders. Search finds the rest.
+          Showing the oldest {activeOrders.items.length} of {activeOrders.total} open orders. Search
+          finds the rest.
         </Alert>
       )}
       {!activeOrders && !error && <Loading />}
       {search && (
-        <OrderGrid title="Matching orders" emptyText="No order today matches" filter={{ standPoiId, search }} />
+        <OrderGrid
+          title="Matching orders"
+          emptyText="No order today matches"
+          filter={{ standPoiId, search }}
+        />
       )}
       {!search && activeOrders && (
         <>
-          <Box sx={{ display: 'grid', gap: 1.5, gridTemplateColumns: { sm: 'repeat(3, minmax(0, 1fr))' } }}>
+          <Box
+            sx={{
+              display: 'grid',
+              gap: 1.5,
+              gridTemplateColumns: { sm: 'repeat(3, minmax(0, 1fr))' },
+            }}
+          >
             {COLUMNS.map(({ state, ...texts }) => (
-              <OrderColumn key={state} orders={activeOrders.items.filter((order) => order.state === state)} {...texts} />
+              <OrderColumn
+                key={state}
+                orders={activeOrders.items.filter((order) => order.state === state)}
+                {...texts}
+              />
             ))}
           </Box>
           <OrderGrid

@@ -19,7 +19,11 @@ export function KitchenScreen(): ReactElement {
       return <EmptyState icon={Store} title="No stand to show" message={message} />;
     }
     return (
-      <EmptyState icon={CloudOff} title="The kitchen did not load" message={standsQuery.error.message}>
+      <EmptyState
+        icon={CloudOff}
+        title="The kitchen did not load"
+        message={standsQuery.error.message}
+      >
         <Button variant="contained" onClick={() => standsQuery.refetch()}>
           Try again
         </Button>

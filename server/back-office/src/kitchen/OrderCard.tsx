@@ -29,7 +29,16 @@ export function OrderCard({ order, showsState }: OrderCardProps): ReactElement {
   return (
     <Card component="article" aria-label={`Order ${order.number}`} sx={{ p: 2 }}>
       <Stack spacing={1.25}>
-        <Stack direction="row" useFlexGap sx={{ justifyContent: 'space-between', alignItems: 'baseline', flexWrap: 'wrap', columnGap: 1 }}>
+        <Stack
+          direction="row"
+          useFlexGap
+          sx={{
+            justifyContent: 'space-between',
+            alignItems: 'baseline',
+            flexWrap: 'wrap',
+            columnGap: 1,
+          }}
+        >
           <Typography variant="h1" component="h3" sx={{ letterSpacing: 2 }}>
             {order.pickupCode}
           </Typography>
@@ -40,7 +49,9 @@ export function OrderCard({ order, showsState }: OrderCardProps): ReactElement {
         {(showsState || order.requiresId) && (
           <Stack direction="row" spacing={1}>
             {showsState && <StatusChip label={label} tone={tone} />}
-            {order.requiresId && <StatusChip label={`Check ID · ${alcoholMinimumAge}+`} tone="warning" />}
+            {order.requiresId && (
+              <StatusChip label={`Check ID · ${alcoholMinimumAge}+`} tone="warning" />
+            )}
           </Stack>
         )}
         <Box component="ul" sx={{ p: 0, listStyle: 'none', overflowWrap: 'anywhere' }}>
@@ -65,7 +76,11 @@ export function OrderCard({ order, showsState }: OrderCardProps): ReactElement {
         {(undo || next) && (
           <Box sx={{ display: 'flex', '&&': { mx: -1, mb: -1, mt: 0.5 }, '& button': { px: 1 } }}>
             {undo && (
-              <Button startIcon={<Undo2 size={16} />} disabled={move.isPending} onClick={() => move.mutate(undo)}>
+              <Button
+                startIcon={<Undo2 size={16} />}
+                disabled={move.isPending}
+                onClick={() => move.mutate(undo)}
+              >
                 Undo
               </Button>
             )}
@@ -77,7 +92,9 @@ export function OrderCard({ order, showsState }: OrderCardProps): ReactElement {
           </Box>
         )}
       </Stack>
-      {isCancelDialogOpen && <CancelOrderDialog order={order} onClose={() => setIsCancelDialogOpen(false)} />}
+      {isCancelDialogOpen && (
+        <CancelOrderDialog order={order} onClose={() => setIsCancelDialogOpen(false)} />
+      )}
     </Card>
   );
 }

@@ -16,8 +16,17 @@ export function OrderGrid({ title, emptyText, filter }: OrderGridProps): ReactEl
     <Stack component="section" aria-label={title} spacing={1.25}>
       <Typography variant="h2">{title}</Typography>
       {!data?.items.length && <Typography color="textSecondary">{placeholderText}</Typography>}
-      <Box sx={{ display: 'grid', gap: 1.5, alignItems: 'start', gridTemplateColumns: 'repeat(auto-fill, minmax(270px, 1fr))' }}>
-        {data?.items.map((order) => <OrderCard key={order.id} order={order} showsState />)}
+      <Box
+        sx={{
+          display: 'grid',
+          gap: 1.5,
+          alignItems: 'start',
+          gridTemplateColumns: 'repeat(auto-fill, minmax(270px, 1fr))',
+        }}
+      >
+        {data?.items.map((order) => (
+          <OrderCard key={order.id} order={order} showsState />
+        ))}
       </Box>
     </Stack>
   );

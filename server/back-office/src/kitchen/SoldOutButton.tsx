@@ -1,4 +1,14 @@
-import { Button, Dialog, DialogActions, DialogContent, DialogContentText, DialogTitle, FormControlLabel, Stack, Switch } from '@mui/material';
+import {
+  Button,
+  Dialog,
+  DialogActions,
+  DialogContent,
+  DialogContentText,
+  DialogTitle,
+  FormControlLabel,
+  Stack,
+  Switch,
+} from '@mui/material';
 import { type ReactElement, useState } from 'react';
 import { api, getData } from '../api/api';
 import type { Schemas } from '../api/types';
@@ -23,7 +33,9 @@ export function SoldOutButton({ standPoiId }: { standPoiId: string }): ReactElem
             {error?.message ?? 'Visitors cannot order an item while it is marked sold out.'}
           </DialogContentText>
           <Stack sx={{ mt: 1 }}>
-            {menu?.items.map((item) => <SoldOutSwitch key={item.id} item={item} />)}
+            {menu?.items.map((item) => (
+              <SoldOutSwitch key={item.id} item={item} />
+            ))}
           </Stack>
         </DialogContent>
         <DialogActions>
@@ -46,7 +58,13 @@ function SoldOutSwitch({ item }: { item: Schemas['MenuItem'] }): ReactElement {
       label={item.name}
       labelPlacement="start"
       disabled={update.isPending}
-      control={<Switch color="error" checked={!item.available} onChange={() => update.mutate(!item.available)} />}
+      control={
+        <Switch
+          color="error"
+          checked={!item.available}
+          onChange={() => update.mutate(!item.available)}
+        />
+      }
       sx={{ m: 0, minHeight: 48, justifyContent: 'space-between', overflowWrap: 'anywhere' }}
     />
   );

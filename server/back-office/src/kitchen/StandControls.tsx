@@ -37,7 +37,11 @@ export function StandControls({ stand }: { stand: Schemas['Stand'] }): ReactElem
         >
           <Minus size={18} />
         </IconButton>
-        <Typography variant="subtitle1" component="output" sx={{ minWidth: 92, textAlign: 'center' }}>
+        <Typography
+          variant="subtitle1"
+          component="output"
+          sx={{ minWidth: 92, textAlign: 'center' }}
+        >
           {waitMinutes} min wait
         </Typography>
         <IconButton
@@ -55,8 +59,20 @@ export function StandControls({ stand }: { stand: Schemas['Stand'] }): ReactElem
         <FormControlLabel
           label={open ? 'Open' : 'Closed'}
           disabled={update.isPending}
-          control={<Switch color="success" checked={open} onChange={() => update.mutate({ open: !open })} />}
-          slotProps={{ typography: { variant: 'subtitle1', component: 'span', color: open ? 'success' : 'error' } }}
+          control={
+            <Switch
+              color="success"
+              checked={open}
+              onChange={() => update.mutate({ open: !open })}
+            />
+          }
+          slotProps={{
+            typography: {
+              variant: 'subtitle1',
+              component: 'span',
+              color: open ? 'success' : 'error',
+            },
+          }}
           sx={{ m: 0, pl: 0.5, width: 128, height: '100%' }}
         />
       </Card>

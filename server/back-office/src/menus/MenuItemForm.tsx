@@ -1,5 +1,13 @@
 import type { ReactElement } from 'react';
-import { BooleanInput, CheckboxGroupInput, maxLength, minValue, NumberInput, required, TextInput } from 'react-admin';
+import {
+  BooleanInput,
+  CheckboxGroupInput,
+  maxLength,
+  minValue,
+  NumberInput,
+  required,
+  TextInput,
+} from 'react-admin';
 import type { Schemas } from '../api/types';
 import { useStaffMember } from '../auth/useStaffMember';
 import { MediaInput } from '../components/MediaInput';
@@ -24,7 +32,13 @@ const ALLERGEN_CHOICES = Object.entries(ALLERGEN_LABELS).map(([id, name]) => ({ 
 
 export function MenuItemCreate(): ReactElement {
   const { staffStandPoiId } = useStaffMember();
-  const defaults = { standPoiId: staffStandPoiId, available: true, ageRestricted: false, allergens: [], sortOrder: 100 };
+  const defaults = {
+    standPoiId: staffStandPoiId,
+    available: true,
+    ageRestricted: false,
+    allergens: [],
+    sortOrder: 100,
+  };
   return (
     <ResourceCreate title="Add menu item" record={defaults}>
       <MenuItemForm />
@@ -45,13 +59,26 @@ function MenuItemForm(): ReactElement {
     <ResourceForm deleteWarning="It leaves the menu and every cart. Orders already placed keep it.">
       <InputRow>
         <TextInput source="name" validate={[required(), maxLength(80)]} />
-        <MoneyInput source="priceCents" label="Price before tax" validate={[required(), minValue(1, 'Must be at least $0.01')]} />
+        <MoneyInput
+          source="priceCents"
+          label="Price before tax"
+          validate={[required(), minValue(1, 'Must be at least $0.01')]}
+        />
       </InputRow>
       <OptionalTextInput source="description" validate={maxLength(200)} />
       <InputRow>
         <StandInput source="standPoiId" label="Stand" validate={required()} />
-        <TextInput source="category" validate={[required(), maxLength(40)]} helperText="A menu heading, such as Drinks" />
-        <NumberInput source="sortOrder" label="Position" validate={[required(), minValue(0)]} helperText="Lower numbers come first" />
+        <TextInput
+          source="category"
+          validate={[required(), maxLength(40)]}
+          helperText="A menu heading, such as Drinks"
+        />
+        <NumberInput
+          source="sortOrder"
+          label="Position"
+          validate={[required(), minValue(0)]}
+          helperText="Lower numbers come first"
+        />
       </InputRow>
       <MediaInput source="imageId" label="Picture" />
       <CheckboxGroupInput source="allergens" label="Contains" choices={ALLERGEN_CHOICES} />

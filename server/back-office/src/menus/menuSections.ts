@@ -7,7 +7,13 @@ export const menuItemsSection: Section = {
   label: 'Menus',
   roles: ['concessions'],
   menu: { group: 'Venue', icon: UtensilsCrossed, description: 'Items, prices and allergens' },
-  resource: { name: 'menu-items', list: MenuItemList, create: MenuItemCreate, edit: MenuItemEdit, recordRepresentation: 'name' },
+  resource: {
+    name: 'menu-items',
+    list: MenuItemList,
+    create: MenuItemCreate,
+    edit: MenuItemEdit,
+    recordRepresentation: 'name',
+  },
 };
 
 export const standsSection: Section = {
