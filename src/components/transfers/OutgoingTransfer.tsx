@@ -1,6 +1,6 @@
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactElement, ReactNode } from 'react';
-import { Share, View } from 'react-native';
+import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { formatTransferTime } from '@/domain/transfers';
+import { useAdapters } from '@/hooks/useDependencies';
 import { useToast } from '@/hooks/useToast';
 import type { Transfer } from '@/types/transfers';
 import { CancelTransferButton } from './CancelTransferButton';
@@ -25,12 +26,13 @@ interface OutgoingTransferProps {
 
 /** A pending transfer as its sender sees it. */
 export function OutgoingTransfer({ transfer, banner }: OutgoingTransferProps): ReactElement {
+  const { shareSheet } = useAdapters();
   const showToast = useToast();
 
   function shareLink(): void {
-    Share.share({
-      message: `See you at ${transfer.event.name}! Accept my transfer: ${transfer.url}`,
-    }).catch(() => showToast('The link couldn’t be shared.', 'danger'));
+    shareSheet
+      .shareLink(`See you at ${transfer.event.name}! Accept my transfer:`, transfer.url)
+      .catch(() => showToast('The link couldn’t be shared.', 'danger'));
   }
 
   return (
