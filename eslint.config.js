@@ -37,7 +37,7 @@ const LUCIDE_BARREL = {
   allowTypeImports: true,
 };
 
-const ZOD_V4 = { name: 'zod', message: 'Import zod/v3: version 4 adds 0.8 MB of bytecode.' };
+const ZOD_V4 = { name: 'zod', message: 'Import zod/v3: version 4 adds 0.6 MB of bytecode.' };
 
 function restrictImports(layerName, forbiddenLayers) {
   const patterns = [
