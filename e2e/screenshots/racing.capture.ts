@@ -100,8 +100,9 @@ test('races states', async ({ phone }) => {
   await captureQueryStates(phone, { name: 'races', route: '/races', apiPath: '/races' });
 });
 
-test('race states', async ({ phone, backend }) => {
-  const route = `/races/${(await findRace(backend, 'Bluegrass Sprint')).id}`;
+test('race states', async ({ phone }) => {
+  // Home loads the current card, so only a race outside it needs a request.
+  const route = '/races/00000000-0000-4000-8000-000000000000';
   await captureQueryStates(phone, { name: 'race', route, apiPath: route });
 });
 
