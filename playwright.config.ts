@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/findChromium';
+import type { PhoneOptions } from './e2e/support/fixtures';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 
-export default defineConfig({
+export default defineConfig<PhoneOptions>({
   testDir: 'e2e',
   outputDir: 'output/test-results',
   globalSetup: './e2e/support/exportPreview.ts',
@@ -34,6 +35,11 @@ export default defineConfig({
       name: 'small-phone',
       testMatch: '**/*.capture.ts',
       use: { timezoneId: 'America/New_York', viewport: SMALL_PHONE_VIEWPORT },
+    },
+    {
+      name: 'large-text',
+      testMatch: '**/*.capture.ts',
+      use: { timezoneId: 'America/New_York', isMobile: true, fontScale: 2 },
     },
     { name: 'tablet', testMatch: '**/*.tablet.ts', use: { deviceScaleFactor: 1 } },
   ],

@@ -8,6 +8,7 @@ import { Backend, type BackendAddresses } from './Backend';
 import { BackOffice, TABLET_VIEWPORT } from './BackOffice';
 import { PREVIEW_DIRECTORY } from './exportPreview';
 import { Phone } from './Phone';
+import { scaleText } from './scaleText';
 
 export { expect } from '@playwright/test';
 
@@ -16,14 +17,20 @@ interface WorkerFixtures {
   previewUrl: string;
 }
 
-interface TestFixtures {
+export interface PhoneOptions {
+  /** The phone's text size setting: 2 is 200%. */
+  fontScale: number;
+}
+
+interface TestFixtures extends PhoneOptions {
   phone: Phone;
   /** Another visitor's phone, with its own storage. */
   secondPhone: Phone;
   backOffice: BackOffice;
 }
 
-async function createPhone(page: Page, backend: Backend): Promise<Phone> {
+async function createPhone(page: Page, backend: Backend, fontScale: number): Promise<Phone> {
+  if (fontScale !== 1) await scaleText(page, fontScale);
   await page.addInitScript(
     (apiUrl) => localStorage.setItem('dev.apiUrl', apiUrl),
     backend.addresses.apiUrl,
@@ -58,15 +65,17 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
   baseURL: ({ previewUrl }, use) => use(previewUrl),
-  phone: async ({ page, backend }, use) => use(await createPhone(page, backend)),
+  fontScale: [1, { option: true }],
+  phone: async ({ page, backend, fontScale }, use) =>
+    use(await createPhone(page, backend, fontScale)),
   backOffice: async ({ browser, backend }, use) => {
     const context = await browser.newContext({ viewport: TABLET_VIEWPORT });
     await use(new BackOffice(await context.newPage(), backend));
     await context.close();
   },
-  secondPhone: async ({ browser, backend }, use) => {
+  secondPhone: async ({ browser, backend, fontScale }, use) => {
     const context = await browser.newContext();
-    await use(await createPhone(await context.newPage(), backend));
+    await use(await createPhone(await context.newPage(), backend, fontScale));
     await context.close();
   },
 });
