@@ -54,7 +54,7 @@ test('a card imported in the back office appears in the app', async ({ phone, ba
 
   await phone.open('/races');
   await phone.page.getByRole('radio', { name: 'Sat, May 2' }).first().click();
-  await phone.getButton(/1:05 pm/).click();
+  await phone.getButton(/1:05\spm/).click();
   await expect(phone.getButton('Number 1A, Rivière (IRE), morning line 5 to 2')).toBeVisible();
 });
 

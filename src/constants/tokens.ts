@@ -31,6 +31,8 @@ export const radii = { input: 12, button: 14, card: 16, sheet: 20 } as const;
 
 export const GUTTER = 20;
 
+export const HEADER_HEIGHT = 52;
+
 /** Clears the raised disc of the tab bar. */
 export const SCROLL_BOTTOM_PADDING = 32;
 

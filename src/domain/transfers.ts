@@ -6,13 +6,13 @@ import type { Transfer } from '@/types/transfers';
 import { emailSchema } from './email';
 import { countCharacters, formatCount } from './text';
 import { getTicketStatus, type TicketStatus } from './tickets';
-import { formatDate, getVenueNow } from './venueTime';
+import { formatDate, getVenueNow, TIME_PATTERN } from './venueTime';
 
 export const MAX_NOTE_LENGTH = 200;
 const MAX_TICKETS_PER_TRANSFER = 40;
 const CUTOFF_BEFORE_GATES_MS = 2 * HOUR_MS;
 
-const TIME_PATTERN = 'ddd, MMM D, h:mm a';
+const DATE_TIME_PATTERN = `ddd, MMM D, ${TIME_PATTERN}`;
 const TRANSFER_LINK_PATTERN = /^https?:\/\/[^/]+\/accept\/([\da-f-]{36})$/;
 
 const REFUSAL_BY_STATUS: Record<Exclude<TicketStatus, 'active'>, string> = {
@@ -55,12 +55,12 @@ export function getTransferRefusal(ticket: Ticket, nowMs: number): string | unde
 
 /** Fri, Jun 11, 3:00 pm */
 export function formatTransferCutoff(event: EventSummary): string {
-  return getVenueNow(event.gatesOpenAt, getCutoffMs(event)).format(TIME_PATTERN);
+  return getVenueNow(event.gatesOpenAt, getCutoffMs(event)).format(DATE_TIME_PATTERN);
 }
 
 /** Fri, Jun 11, 3:00 pm */
 export function formatTransferTime(timestamp: string): string {
-  return formatDate(timestamp, TIME_PATTERN);
+  return formatDate(timestamp, DATE_TIME_PATTERN);
 }
 
 /** 2 tickets from Dana Whitfield */

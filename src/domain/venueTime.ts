@@ -5,6 +5,9 @@ import { formatCount } from './text';
 
 dayjs.extend(utc);
 
+/** The no-break space keeps the time and its am or pm on one line. */
+export const TIME_PATTERN = 'h:mm\u00a0a';
+
 // A timestamp from the API carries the venue's offset: 2027-05-01T10:30:00-04:00. Its first 19
 // characters are the venue's wall clock, which is read as UTC so that the phone's zone has no effect.
 
@@ -20,7 +23,7 @@ export function getVenueNow(timestamp: string, nowMs: number): Dayjs {
 
 /** 5:00 pm */
 export function formatTime(timestamp: string): string {
-  return getWallClock(timestamp).format('h:mm a');
+  return getWallClock(timestamp).format(TIME_PATTERN);
 }
 
 /** Sat, June 12 by default. Also takes a venue date such as 2027-06-12. */

@@ -35,6 +35,12 @@ export function getProblemCode(error: unknown): string | undefined {
   return error instanceof ApiError ? error.problem?.code : undefined;
 }
 
+/** For a request by id: the record does not exist, or the server rejects the id as malformed. */
+export function isNotFoundError(error: unknown): boolean {
+  const code = getProblemCode(error);
+  return code === 'not_found' || code === 'invalid_request';
+}
+
 /** A sentence for the visitor. */
 export function getErrorMessage(error: unknown): string {
   const problem = error instanceof ApiError ? error.problem : undefined;

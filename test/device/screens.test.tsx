@@ -19,7 +19,7 @@ const EXPECTED_TEXT_BY_ROUTE: Record<string, RegExp> = {
   '(tabs)/news': /The closer gets his stall/,
   '(tabs)/races': /Bluegrass Sprint/,
   '(tabs)/tickets': /Section 114/,
-  '+not-found': /This link leads nowhere/,
+  '+not-found': /We can’t find that/,
   'accept/[id]': /Morgan Ellis/,
   'events/[id]': /Check out/,
   'events/index': /From \$/,

@@ -2,7 +2,15 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { HOUR_MS } from '@/constants/time';
 import { advancePhoneClock } from '../appState';
 import { createEvent } from '../factories/events';
-import { adapters, api, renderApp, restartApp, setOnline, waitUntilCached } from '../testPhone';
+import {
+  adapters,
+  api,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+  waitUntilCached,
+} from '../testPhone';
 
 describe('query states', () => {
   it('shows a skeleton while the request is pending', async () => {
@@ -69,6 +77,29 @@ describe('query states', () => {
   it('shows the not-found screen for an unknown route', async () => {
     await renderApp('/no-such-screen');
 
-    expect(await screen.findByText('This link leads nowhere')).toBeVisible();
+    expect(await screen.findByText('We can’t find that')).toBeVisible();
+  });
+
+  it.each([
+    ['an unknown', 404, 'not_found'],
+    ['a malformed', 400, 'invalid_request'],
+  ])('leads Home from a link with %s id', async (_description, status, code) => {
+    api.refuse('GET /events/{id}', status, code);
+    await renderApp('/events/1');
+
+    await pressButton('Go to Home');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('shows the not-found state for a listed event that has been removed', async () => {
+    api.refuse('GET /events/{id}', 404, 'not_found');
+    await renderApp('/events');
+    const eventCard = await screen.findByText('Twilight Stakes');
+    advancePhoneClock(HOUR_MS);
+
+    fireEvent.press(eventCard);
+
+    expect(await screen.findByText('We can’t find that')).toBeVisible();
   });
 });

@@ -6,11 +6,13 @@ import { Screen } from '@/components/ui/Screen';
 import { CardListSkeleton } from '@/components/ui/Skeleton';
 import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { useEventQuery } from '@/hooks/events/useEventQueries';
+import { isNotFoundError } from '@/services/apiError';
 
 export default function EventScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const eventQuery = useEventQuery(id);
-  if (!eventQuery.data) {
+  // The cached list can hold an event that staff have removed since.
+  if (!eventQuery.data || isNotFoundError(eventQuery.error)) {
     return (
       <Screen title="Event">
         <QueryPlaceholder

@@ -12,10 +12,7 @@ import { getTransferState } from '@/domain/transfers';
 import { useTicketSync } from '@/hooks/transfers/useTransferMutations';
 import { useTransferQuery } from '@/hooks/transfers/useTransferQueries';
 import { useNow } from '@/hooks/useNow';
-import { getProblemCode } from '@/services/apiError';
-
-// An incomplete link has an id that the server rejects as invalid.
-const UNKNOWN_TRANSFER_CODES = ['not_found', 'invalid_request'];
+import { isNotFoundError } from '@/services/apiError';
 
 export default function TransferScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -24,7 +21,7 @@ export default function TransferScreen(): ReactElement {
   const transfer = transferQuery.data;
   useTicketSync(transfer?.state);
 
-  if (UNKNOWN_TRANSFER_CODES.includes(getProblemCode(transferQuery.error) ?? '')) {
+  if (isNotFoundError(transferQuery.error)) {
     return <UnavailableTransfer reason="This link doesn’t lead to an open transfer." />;
   }
   if (!transfer) {

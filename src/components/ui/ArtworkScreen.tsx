@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_HEIGHT } from '@/constants/tokens';
 import { ActionBar } from './ActionBar';
 import { AppText } from './AppText';
 import { RemoteImage } from './RemoteImage';
@@ -10,7 +11,6 @@ import { BackButton } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
 
 const ARTWORK_ASPECT_RATIO = 390 / 240;
-const HEADER_HEIGHT = 52;
 
 interface ArtworkScreenProps {
   /** Shown in the header once the artwork has scrolled away. */

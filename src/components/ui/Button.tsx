@@ -58,7 +58,11 @@ export function Button({
         className={`min-h-12 flex-row items-center justify-center gap-2 rounded-button px-4 py-2 active:scale-[0.97] ${variantClassName} ${disabledReason === undefined ? '' : 'opacity-50'}`}
       >
         {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-        {Icon && !isLoading && <Icon size={18} color={colors[color]} />}
+        {Icon && !isLoading && (
+          <View>
+            <Icon size={18} color={colors[color]} />
+          </View>
+        )}
         <AppText
           variant="bodyStrong"
           color={color}
@@ -71,7 +75,11 @@ export function Button({
             {detail}
           </AppText>
         ) : null}
-        {TrailingIcon && <TrailingIcon size={18} color={colors[color]} />}
+        {TrailingIcon && (
+          <View>
+            <TrailingIcon size={18} color={colors[color]} />
+          </View>
+        )}
       </Pressable>
       {disabledReason ? (
         <AppText variant="caption" color="secondary" className="mt-1.5 text-center">

@@ -40,7 +40,7 @@ export function Dialog({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           className="bg-primary/50"
-          contentContainerClassName="grow items-center justify-center px-6 py-14"
+          contentContainerClassName="grow items-center justify-center px-5 py-14"
         >
           <View
             style={shadows.floating}
@@ -48,11 +48,11 @@ export function Dialog({
           >
             <View className="items-center gap-2">
               {illustration && <Illustration name={illustration} size={64} />}
-              <AppText role="heading" variant="title" className="text-center">
+              <AppText role="heading" variant="title" className="max-w-full text-center">
                 {title}
               </AppText>
               {message ? (
-                <AppText color="secondary" className="text-center">
+                <AppText color="secondary" className="max-w-full text-center">
                   {message}
                 </AppText>
               ) : null}

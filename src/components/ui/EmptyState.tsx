@@ -19,17 +19,17 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-8">
+    <View className="grow items-center justify-center gap-2 px-2 py-8">
       <View className="mb-3 h-28 w-28 items-center justify-center rounded-full bg-tintBorder/70">
         <Illustration name={illustration} size={68} />
       </View>
-      <AppText role="heading" variant="title" className="text-center">
+      <AppText role="heading" variant="title" className="max-w-full text-center">
         {title}
       </AppText>
-      <AppText color="secondary" className="text-center">
+      <AppText color="secondary" className="max-w-full text-center">
         {message}
       </AppText>
-      {action && <Button {...action} className="mt-4 min-w-44" />}
+      {action && <Button {...action} className="mt-4 min-w-44 max-w-full" />}
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { getErrorKind, getErrorMessage } from '@/services/apiError';
+import { getErrorKind, getErrorMessage, isNotFoundError } from '@/services/apiError';
 import { EmptyState } from './EmptyState';
+import { NotFoundState } from './NotFoundState';
 import { Notice } from './Notice';
 
 const APPEARANCE_BY_KIND = {
@@ -21,8 +22,10 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactElement {
   const message = getErrorMessage(error);
   const action = { label: 'Retry', onPress: onRetry };
-  useAnnouncement(isCompact ? undefined : message);
+  const isNotFound = isNotFoundError(error);
+  useAnnouncement(isCompact || isNotFound ? undefined : message);
   if (isCompact) return <Notice tone="warning" message={message} action={action} />;
+  if (isNotFound) return <NotFoundState />;
   return (
     <EmptyState {...APPEARANCE_BY_KIND[getErrorKind(error)]} message={message} action={action} />
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from './AppText';
+import { WrappingRow } from './WrappingRow';
 
 interface FactRowProps {
   label: string;
@@ -9,13 +9,13 @@ interface FactRowProps {
 
 export function FactRow({ label, value }: FactRowProps): ReactElement {
   return (
-    <View accessible className="min-h-11 flex-row items-center justify-between gap-4 py-2.5">
+    <WrappingRow accessible className="min-h-11 py-2.5">
       <AppText variant="label" color="secondary">
         {label}
       </AppText>
-      <AppText variant="bodyStrong" isTabular className="flex-1 text-right">
+      <AppText variant="bodyStrong" isTabular className="max-w-full">
         {value}
       </AppText>
-    </View>
+    </WrappingRow>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { colors } from '@/constants/tokens';
 import { AppText } from './AppText';
+import { WrappingRow } from './WrappingRow';
 
 interface ListRowProps {
   title: string;
@@ -31,17 +32,19 @@ export function ListRow({
     <>
       {Icon && <Icon size={18} color={isDestructive ? colors.danger : colors.brand} />}
       {leading}
-      <View className="flex-1">
-        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'primary'}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="label" color="tertiary">
-            {subtitle}
+      <WrappingRow className="flex-1 gap-y-1">
+        <View className="grow basis-1/2">
+          <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'primary'}>
+            {title}
           </AppText>
-        ) : null}
-      </View>
-      {trailing}
+          {subtitle ? (
+            <AppText variant="label" color="tertiary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
+      </WrappingRow>
     </>
   );
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;

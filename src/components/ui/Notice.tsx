@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { colors, type Tone, tones } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
+import { WrappingRow } from './WrappingRow';
 
 interface NoticeProps {
   message: string;
@@ -24,20 +25,23 @@ export function Notice({ message, tone, icon: Icon = Info, action }: NoticeProps
       className="min-h-11 flex-row items-center gap-2.5 rounded-input px-3.5"
     >
       <Icon size={16} color={colors[text]} />
-      <AppText variant="label" color={text} className="flex-1 py-2.5">
-        {message}
-      </AppText>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
-        >
-          <AppText variant="labelStrong" color={text} className="underline">
-            {action.label}
-          </AppText>
-        </Pressable>
-      )}
+      <WrappingRow className="flex-1 gap-y-1 py-[13px]">
+        <AppText variant="label" color={text} className="grow basis-3/4">
+          {message}
+        </AppText>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={() => action.onPress()}
+            // The margins cancel the padding, which makes the touch target 44 high.
+            className="-mx-2 -my-[13px] px-2 py-[13px] active:opacity-60"
+          >
+            <AppText variant="labelStrong" color={text} className="underline">
+              {action.label}
+            </AppText>
+          </Pressable>
+        )}
+      </WrappingRow>
     </View>
   );
 }

@@ -17,7 +17,7 @@ interface QueryBoundaryProps<Data> {
   isSection?: boolean;
 }
 
-/** Owns the loading, slow, failed and offline states. Cached data wins over an error. */
+/** Owns the loading, slow, failed, not-found and offline states. Cached data wins over an error. */
 export function QueryBoundary<Data>({
   query,
   skeleton,

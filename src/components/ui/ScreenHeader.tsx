@@ -1,10 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { HEADER_HEIGHT } from '@/constants/tokens';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { WrappingRow } from './WrappingRow';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -22,12 +24,17 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps): ReactElement {
   return (
-    <View className={`min-h-[52px] flex-row items-center gap-2 pr-5 ${isTab ? 'pl-5' : 'pl-4'}`}>
+    <View
+      style={{ minHeight: HEADER_HEIGHT }}
+      className={`flex-row items-center gap-2 py-1 pr-5 ${isTab ? 'pl-5' : 'pl-4'}`}
+    >
       {!isTab && <BackButton onBack={onBack} />}
-      <AppText role="heading" variant={isTab ? 'display' : 'title'} className="flex-1">
-        {title}
-      </AppText>
-      {headerRight}
+      <WrappingRow className="flex-1">
+        <AppText role="heading" variant={isTab ? 'display' : 'title'} className="max-w-full">
+          {title}
+        </AppText>
+        {headerRight}
+      </WrappingRow>{' '}
     </View>
   );
 }

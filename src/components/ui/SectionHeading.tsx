@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from './AppText';
 import { TextLink, type TextLinkProps } from './TextLink';
+import { WrappingRow } from './WrappingRow';
 
 interface SectionHeadingProps {
   title: string;
@@ -10,11 +10,11 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
   return (
-    <View className="-mb-2 mt-1 min-h-11 flex-row items-center gap-3">
-      <AppText role="heading" variant="headline" className="flex-1">
+    <WrappingRow className="-mb-2 mt-1 min-h-11">
+      <AppText role="heading" variant="headline" className="max-w-full py-1.5">
         {title}
       </AppText>
       {action && <TextLink {...action} />}
-    </View>
+    </WrappingRow>
   );
 }

@@ -17,10 +17,10 @@ export function SuccessHeading({ title, message }: SuccessHeadingProps): ReactEl
           <Check size={36} strokeWidth={2.5} color={colors.inverse} />
         </View>
       </View>
-      <AppText role="heading" variant="display" className="text-center">
+      <AppText role="heading" variant="display" className="max-w-full text-center">
         {title}
       </AppText>
-      <AppText color="secondary" className="text-center">
+      <AppText color="secondary" className="max-w-full text-center">
         {message}
       </AppText>
     </View>

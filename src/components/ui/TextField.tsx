@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { colors, fonts } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { WrappingRow } from './WrappingRow';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -22,7 +23,7 @@ export function TextField({
   const focusBorder = isFocused ? 'border-brand' : 'border-borderStrong';
   return (
     <View className="gap-1.5">
-      <View className="flex-row justify-between gap-3">
+      <WrappingRow>
         <AppText variant="labelStrong" color="secondary" className="shrink">
           {label}
         </AppText>
@@ -31,7 +32,7 @@ export function TextField({
             {hint}
           </AppText>
         ) : null}
-      </View>
+      </WrappingRow>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.tertiary}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors } from '@/constants/tokens';
 import { AppText } from './AppText';
+import { WrappingRow } from './WrappingRow';
 
 export interface TimelineStep {
   label: string;
@@ -34,16 +35,20 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
                 />
               )}
             </View>
-            <AppText
-              variant={isReached ? 'bodyStrong' : 'body'}
-              color={isReached ? 'primary' : 'tertiary'}
-              className={nextStep ? 'flex-1 pb-5' : 'flex-1'}
-            >
-              {label}
-            </AppText>
-            <AppText variant="label" color="tertiary" isTabular className="pt-0.5">
-              {time}
-            </AppText>
+            <WrappingRow className={`flex-1 ${nextStep ? 'pb-5' : ''}`}>
+              <AppText
+                variant={isReached ? 'bodyStrong' : 'body'}
+                color={isReached ? 'primary' : 'tertiary'}
+                className="max-w-full"
+              >
+                {label}
+              </AppText>
+              {time ? (
+                <AppText variant="label" color="tertiary" isTabular>
+                  {time}
+                </AppText>
+              ) : null}
+            </WrappingRow>
           </View>
         );
       })}

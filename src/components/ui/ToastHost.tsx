@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { SECOND_MS } from '@/constants/time';
-import { colors, shadows, tones } from '@/constants/tokens';
+import { colors, HEADER_HEIGHT, shadows, tones } from '@/constants/tokens';
 import { useDependencies } from '@/hooks/useDependencies';
 import { AppText } from './AppText';
 import { FadeIn } from './FadeIn';
@@ -14,6 +14,7 @@ import { FadeIn } from './FadeIn';
 const TOAST_DURATION_MS = 4 * SECOND_MS;
 const ICON_BY_TONE = { success: CircleCheck, danger: CircleAlert, neutral: Info };
 
+/** Shows the toast below the header, so that Back stays in view. Touches pass through it. */
 export function ToastHost(): ReactElement | null {
   const { toastStore } = useDependencies().stores;
   const toast = useStore(toastStore, (state) => state.toast);
@@ -28,12 +29,16 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const Icon = ICON_BY_TONE[toast.tone];
   return (
-    <View pointerEvents="none" style={{ top: top + 8 }} className="absolute inset-x-5">
+    <View
+      pointerEvents="none"
+      style={{ top: top + HEADER_HEIGHT + 8 }}
+      className="absolute inset-x-5"
+    >
       <FadeIn>
         <View
           role="alert"
           style={shadows.floating}
-          className="flex-row items-center gap-3 rounded-card border border-divider bg-card px-4 py-3.5"
+          className="flex-row items-center gap-3 rounded-card border border-borderStrong bg-card px-4 py-3.5"
         >
           <Icon size={20} color={colors[tones[toast.tone].text]} />
           <AppText variant="bodyStrong" className="flex-1">

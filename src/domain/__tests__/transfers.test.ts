@@ -27,7 +27,7 @@ describe('getTransferRefusal', () => {
 
 describe('formatTransferCutoff', () => {
   it('uses the venue offset', () => {
-    expect(formatTransferCutoff(event)).toBe('Sat, Jun 12, 3:00 pm');
+    expect(formatTransferCutoff(event)).toBe('Sat, Jun 12, 3:00\u00a0pm');
   });
 });
 
