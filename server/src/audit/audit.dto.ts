@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from '../common/schemas.js';
-import { createStaffListSchema } from '../common/staff-list.js';
+import { createUncountedStaffListSchema } from '../common/staff-list.js';
 
 const auditEntrySchema = z
   .object({
@@ -18,6 +18,6 @@ const auditEntrySchema = z
   })
   .meta({ id: 'AuditEntry' });
 
-export const auditEntryListSchema = createStaffListSchema(auditEntrySchema, 'AuditEntryList');
+export const auditEntryListSchema = createUncountedStaffListSchema(auditEntrySchema, 'AuditEntryList');
 
 export type AuditEntryResponse = z.infer<typeof auditEntrySchema>;

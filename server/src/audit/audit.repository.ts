@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { desc, eq, ilike, or } from 'drizzle-orm';
+import { desc, eq, ilike, or, type SQL } from 'drizzle-orm';
 import {
   createSearchPattern,
-  getPageOffset,
-  type StaffList,
+  findUncountedPage,
+  type UncountedStaffList,
   type StaffListQuery,
 } from '../common/staff-list.js';
 import { getOnlyRow, type Transaction } from '../database/database.js';
@@ -27,22 +27,26 @@ export class AuditRepository {
     await transaction.delete(auditEntries).where(eq(auditEntries.id, entryId));
   }
 
-  async findEntries(
+  findEntries(
     transaction: Transaction,
     query: StaffListQuery,
-  ): Promise<StaffList<AuditEntry>> {
-    const { actorEmail, resource, recordName, recordId } = auditEntries;
-    const pattern = createSearchPattern(query.search ?? '');
-    const filter = or(
-      ...[actorEmail, resource, recordName, recordId].map((column) => ilike(column, pattern)),
+  ): Promise<UncountedStaffList<AuditEntry>> {
+    return findUncountedPage(query, (limit, offset) =>
+      transaction
+        .select()
+        .from(auditEntries)
+        .where(query.search ? createSearchFilter(query.search) : undefined)
+        .orderBy(desc(auditEntries.id))
+        .limit(limit)
+        .offset(offset),
     );
-    const items = await transaction
-      .select()
-      .from(auditEntries)
-      .where(filter)
-      .orderBy(desc(auditEntries.id))
-      .limit(query.perPage)
-      .offset(getPageOffset(query));
-    return { items, total: await transaction.$count(auditEntries, filter) };
   }
+}
+
+function createSearchFilter(search: string): SQL | undefined {
+  const { actorEmail, resource, recordName, recordId } = auditEntries;
+  const pattern = createSearchPattern(search);
+  return or(
+    ...[actorEmail, resource, recordName, recordId].map((column) => ilike(column, pattern)),
+  );
 }

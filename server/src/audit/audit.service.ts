@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { StaffList, StaffListQuery } from '../common/staff-list.js';
+import type { UncountedStaffList, StaffListQuery } from '../common/staff-list.js';
 import { formatVenueTime } from '../common/venue-time.js';
 import { Clock } from '../config/clock.js';
 import { Database } from '../database/database.js';
@@ -42,15 +42,15 @@ export class AuditService {
     return response;
   }
 
-  async listEntries(query: StaffListQuery): Promise<StaffList<AuditEntryResponse>> {
+  async listEntries(query: StaffListQuery): Promise<UncountedStaffList<AuditEntryResponse>> {
     const { timeZone } = await this.venueSettings.getSettings();
-    const { items, total } = await this.repository.findEntries(this.database, query);
+    const { items, hasNextPage } = await this.repository.findEntries(this.database, query);
     return {
       items: items.map((entry) => ({
         ...entry,
         createdAt: formatVenueTime(entry.createdAt, timeZone),
       })),
-      total,
+      hasNextPage,
     };
   }
 }

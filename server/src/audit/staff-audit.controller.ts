@@ -1,6 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { Access } from '../auth/access.decorator.js';
-import { type StaffList, type StaffListQuery, staffListQuerySchema } from '../common/staff-list.js';
+import { type UncountedStaffList, type StaffListQuery, staffListQuerySchema } from '../common/staff-list.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import { auditEntryListSchema, type AuditEntryResponse } from './audit.dto.js';
 import { AuditService } from './audit.service.js';
@@ -14,7 +14,7 @@ export class StaffAuditController {
   @RespondsWith(auditEntryListSchema)
   listEntries(
     @Query({ schema: staffListQuerySchema }) query: StaffListQuery,
-  ): Promise<StaffList<AuditEntryResponse>> {
+  ): Promise<UncountedStaffList<AuditEntryResponse>> {
     return this.audit.listEntries(query);
   }
 }

@@ -1,7 +1,7 @@
 import { Body, Controller, Get, Param, Post, Query } from '@nestjs/common';
 import { Access } from '../auth/access.decorator.js';
 import { idSchema } from '../common/schemas.js';
-import type { StaffList } from '../common/staff-list.js';
+import type { UncountedStaffList } from '../common/staff-list.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import {
   type RefundRequest,
@@ -24,7 +24,7 @@ export class StaffPurchasesController {
   @RespondsWith(staffPurchaseListSchema)
   listPurchases(
     @Query({ schema: staffPurchaseQuerySchema }) query: StaffPurchaseQuery,
-  ): Promise<StaffList<StaffPurchaseSummary>> {
+  ): Promise<UncountedStaffList<StaffPurchaseSummary>> {
     return this.purchases.listPurchases(query);
   }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema } from '../common/schemas.js';
-import { createStaffListSchema, staffListQuerySchema } from '../common/staff-list.js';
+import { createUncountedStaffListSchema, staffListQuerySchema } from '../common/staff-list.js';
 import { purchaseSchema } from '../purchases/purchases.dto.js';
 import { purchaseKindEnum, purchaseStateEnum } from '../purchases/purchases.table.js';
 import { staffTicketSchema } from '../tickets/tickets.dto.js';
@@ -18,7 +18,7 @@ export const staffPurchaseSchema = staffPurchaseSummarySchema
   .extend({ tickets: z.array(staffTicketSchema) })
   .meta({ id: 'StaffPurchase' });
 
-export const staffPurchaseListSchema = createStaffListSchema(
+export const staffPurchaseListSchema = createUncountedStaffListSchema(
   staffPurchaseSummarySchema,
   'StaffPurchaseList',
 );

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, desc, eq, getTableColumns, ilike, or, type SQL, sql } from 'drizzle-orm';
-import { emailSchema } from '../common/schemas.js';
-import { createSearchPattern, getPageOffset, type StaffList } from '../common/staff-list.js';
-import { getOnlyRow, type Transaction } from '../database/database.js';
+import { and, desc, eq, getTableColumns, ilike, or, type SQL, sql } from 'drizzle-orm';
+import { emailSchema, idSchema } from '../common/schemas.js';
+import { createSearchPattern, findUncountedPage, type UncountedStaffList } from '../common/staff-list.js';
+import type { Transaction } from '../database/database.js';
 import { type Purchase, purchases } from '../purchases/purchases.table.js';
 import { users } from '../users/users.table.js';
 import type { StaffPurchaseQuery } from './staff-purchases.dto.js';
@@ -16,29 +16,25 @@ const isBuyer = eq(users.id, purchases.userId);
 
 @Injectable()
 export class StaffPurchasesRepository {
-  async findPurchases(
+  findPurchases(
     transaction: Transaction,
     query: StaffPurchaseQuery,
-  ): Promise<StaffList<PurchaseWithBuyer>> {
+  ): Promise<UncountedStaffList<PurchaseWithBuyer>> {
     const filter = and(
       query.search ? createSearchFilter(query.search) : undefined,
       query.kind && eq(purchases.kind, query.kind),
       query.state && eq(purchases.state, query.state),
     );
-    const items = await transaction
-      .select(COLUMNS)
-      .from(purchases)
-      .leftJoin(users, isBuyer)
-      .where(filter)
-      .orderBy(desc(purchases.createdAt), desc(purchases.id))
-      .limit(query.perPage)
-      .offset(getPageOffset(query));
-    const totals = await transaction
-      .select({ total: count() })
-      .from(purchases)
-      .leftJoin(users, isBuyer)
-      .where(filter);
-    return { items, total: getOnlyRow(totals).total };
+    return findUncountedPage(query, (limit, offset) =>
+      transaction
+        .select(COLUMNS)
+        .from(purchases)
+        .leftJoin(users, isBuyer)
+        .where(filter)
+        .orderBy(desc(purchases.createdAt), desc(purchases.id))
+        .limit(limit)
+        .offset(offset),
+    );
   }
 
   async findPurchase(
@@ -54,10 +50,13 @@ export class StaffPurchasesRepository {
   }
 }
 
-/** A whole email address uses an index. Any other text reads every purchase. */
+/** A whole email address or purchase id uses an index. Other text reads until the page is full. */
 function createSearchFilter(search: string): SQL | undefined {
   const { data: email } = emailSchema.safeParse(search);
   if (email) return eq(users.email, email);
+  if (idSchema.safeParse(search).success) {
+    return or(eq(purchases.id, search), eq(purchases.paymentRef, search));
+  }
   const pattern = createSearchPattern(search);
   const searchedColumns = [users.email, purchases.description, purchases.paymentRef];
   return or(

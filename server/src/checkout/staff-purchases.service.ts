@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { StaffList } from '../common/staff-list.js';
+import type { UncountedStaffList } from '../common/staff-list.js';
 import { Clock } from '../config/clock.js';
 import { Database } from '../database/database.js';
 import { ConflictProblem, NotFoundProblem } from '../http/problem.js';
@@ -28,10 +28,10 @@ export class StaffPurchasesService {
     private readonly clock: Clock,
   ) {}
 
-  async listPurchases(query: StaffPurchaseQuery): Promise<StaffList<StaffPurchaseSummary>> {
+  async listPurchases(query: StaffPurchaseQuery): Promise<UncountedStaffList<StaffPurchaseSummary>> {
     const { timeZone } = await this.venueSettings.getSettings();
-    const { items, total } = await this.repository.findPurchases(this.database, query);
-    return { items: items.map((purchase) => toSummary(purchase, timeZone)), total };
+    const { items, hasNextPage } = await this.repository.findPurchases(this.database, query);
+    return { items: items.map((purchase) => toSummary(purchase, timeZone)), hasNextPage };
   }
 
   async getPurchase(purchaseId: string): Promise<StaffPurchase> {

@@ -15,8 +15,27 @@ export interface StaffList<Item> {
   total: number;
 }
 
+/** For a table that grows with the crowd, where a total would read every row. */
+export interface UncountedStaffList<Item> {
+  items: Item[];
+  hasNextPage: boolean;
+}
+
 export function createStaffListSchema(itemSchema: z.ZodType, id: string): z.ZodType {
   return z.object({ items: z.array(itemSchema), total: z.int() }).meta({ id });
+}
+
+export function createUncountedStaffListSchema(itemSchema: z.ZodType, id: string): z.ZodType {
+  return z.object({ items: z.array(itemSchema), hasNextPage: z.boolean() }).meta({ id });
+}
+
+/** Reads one row more than perPage, which tells whether another page follows. */
+export async function findUncountedPage<Item>(
+  query: StaffListQuery,
+  findRows: (limit: number, offset: number) => PromiseLike<Item[]>,
+): Promise<UncountedStaffList<Item>> {
+  const rows = await findRows(query.perPage + 1, getPageOffset(query));
+  return { items: rows.slice(0, query.perPage), hasNextPage: rows.length > query.perPage };
 }
 
 export function getPageOffset({ page, perPage }: StaffListQuery): number {

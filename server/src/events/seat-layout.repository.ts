@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { and, asc, eq, ne, sql } from 'drizzle-orm';
+import { and, asc, count, eq, isNotNull, min, ne, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
 import { ticketTypes } from './events.table.js';
 import type { SeatMove } from './plan-seat-changes.js';
+import type { SeatRow } from './seat-layout.js';
 import { type Seat, seats } from './seats.table.js';
 
 // Above every sortOrder in use.
@@ -17,6 +18,18 @@ export class SeatLayoutRepository {
       .from(seats)
       .where(and(eq(seats.ticketTypeId, ticketTypeId), ne(seats.state, 'removed')))
       .orderBy(asc(seats.sortOrder));
+  }
+
+  /** Best row first. Empty for a standing area. */
+  findRows(transaction: Transaction, ticketTypeId: string): Promise<SeatRow[]> {
+    return transaction
+      .select({ name: sql<string>`${seats.row}`, seatCount: count() })
+      .from(seats)
+      .where(
+        and(eq(seats.ticketTypeId, ticketTypeId), ne(seats.state, 'removed'), isNotNull(seats.row)),
+      )
+      .groupBy(seats.row)
+      .orderBy(min(seats.sortOrder));
   }
 
   async removeSeats(

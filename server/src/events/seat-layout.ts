@@ -8,7 +8,7 @@ export interface SeatRow {
 }
 
 // Leaves a gap in sortOrder between rows, so that a row's last seat is not adjacent to the next row.
-const SORT_ORDER_PER_ROW = 1000;
+export const SORT_ORDER_PER_ROW = 1000;
 
 export function createSeatedLayout(rows: SeatRow[]): SeatPosition[] {
   return rows.flatMap((row, rowIndex) =>

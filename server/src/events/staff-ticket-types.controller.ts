@@ -12,6 +12,7 @@ import {
   type StaffTicketTypeQuery,
   staffTicketTypeQuerySchema,
   staffTicketTypeSchema,
+  type StaffTicketTypeSummary,
   type TicketTypeChanges,
   ticketTypeChangesSchema,
 } from './staff-ticket-types.dto.js';
@@ -26,7 +27,7 @@ export class StaffTicketTypesController {
   @RespondsWith(staffTicketTypeListSchema)
   listTicketTypes(
     @Query({ schema: staffTicketTypeQuerySchema }) query: StaffTicketTypeQuery,
-  ): Promise<StaffList<StaffTicketType>> {
+  ): Promise<StaffList<StaffTicketTypeSummary>> {
     return this.ticketTypes.listTicketTypes(query);
   }
 

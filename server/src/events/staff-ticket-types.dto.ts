@@ -46,7 +46,7 @@ export const newTicketTypeSchema = ticketTypeFieldsSchema
   .extend({ eventId: idSchema, isStanding: z.boolean() })
   .meta({ id: 'NewTicketType' });
 
-export const staffTicketTypeSchema = z
+const staffTicketTypeSummarySchema = z
   .object({
     id: idSchema,
     eventId: idSchema,
@@ -58,16 +58,20 @@ export const staffTicketTypeSchema = z
     isStanding: z.boolean(),
     isAccessible: z.boolean(),
     priceCents: z.int(),
-    rows: z.array(z.object({ name: z.string(), seatCount: z.int() })),
+    rowCount: z.int().describe('0 for a standing area'),
     capacity: z.int(),
     soldCount: z.int(),
     heldCount: z.int(),
     admittedCount: z.int(),
   })
+  .meta({ id: 'StaffTicketTypeSummary' });
+
+export const staffTicketTypeSchema = staffTicketTypeSummarySchema
+  .extend({ rows: z.array(z.object({ name: z.string(), seatCount: z.int() })) })
   .meta({ id: 'StaffTicketType' });
 
 export const staffTicketTypeListSchema = createStaffListSchema(
-  staffTicketTypeSchema,
+  staffTicketTypeSummarySchema,
   'StaffTicketTypeList',
 );
 
@@ -75,5 +79,6 @@ export const staffTicketTypeQuerySchema = staffListQuerySchema.extend({ eventId:
 
 export type TicketTypeChanges = z.infer<typeof ticketTypeChangesSchema>;
 export type NewTicketType = z.infer<typeof newTicketTypeSchema>;
+export type StaffTicketTypeSummary = z.infer<typeof staffTicketTypeSummarySchema>;
 export type StaffTicketType = z.infer<typeof staffTicketTypeSchema>;
 export type StaffTicketTypeQuery = z.infer<typeof staffTicketTypeQuerySchema>;

@@ -3,19 +3,16 @@ import { and, asc, eq, getTableColumns, gt, inArray, type SQL, sql } from 'drizz
 import type { Transaction } from '../database/database.js';
 import { ticketReservations, tickets } from '../tickets/tickets.table.js';
 import { type TicketType, ticketTypes } from './events.table.js';
-import type { SeatRow } from './seat-layout.js';
+import { SORT_ORDER_PER_ROW } from './seat-layout.js';
 import { seats } from './seats.table.js';
-import type { StaffTicketType } from './staff-ticket-types.dto.js';
+import type { StaffTicketTypeSummary } from './staff-ticket-types.dto.js';
 
-// Drizzle omits table names in a single-table select list, so the outer column is written out.
-const seatRows = sql<SeatRow[]>`(
-  select coalesce(json_agg(json_build_object('name', name, 'seatCount', seat_count) order by first_seat), '[]')
-  from (
-    select "row" as name, count(*) as seat_count, min(sort_order) as first_seat from seats
-    where ticket_type_id = ticket_types.id and state <> 'removed' and not ticket_types.is_standing
-    group by "row"
-  ) seat_rows
-)`;
+// Reads one index entry: the last seat is in the last row, and a removed seat's sortOrder is negative.
+// Drizzle omits table names in a single-table select list, so the outer columns are written out.
+const seatRowCount = sql<number>`case when ticket_types.is_standing then 0 else (
+  select coalesce(max(sort_order) / ${SORT_ORDER_PER_ROW} + 1, 0) from seats
+  where ticket_type_id = ticket_types.id and sort_order >= 0
+) end`;
 
 @Injectable()
 export class StaffTicketTypesRepository {
@@ -23,7 +20,7 @@ export class StaffTicketTypesRepository {
     transaction: Transaction,
     eventId: string,
     now: Date,
-  ): Promise<StaffTicketType[]> {
+  ): Promise<StaffTicketTypeSummary[]> {
     return this.findTicketTypes(transaction, eq(ticketTypes.eventId, eventId), now);
   }
 
@@ -31,7 +28,7 @@ export class StaffTicketTypesRepository {
     transaction: Transaction,
     ticketTypeId: string,
     now: Date,
-  ): Promise<StaffTicketType | undefined> {
+  ): Promise<StaffTicketTypeSummary | undefined> {
     const [ticketType] = await this.findTicketTypes(
       transaction,
       eq(ticketTypes.id, ticketTypeId),
@@ -81,7 +78,7 @@ export class StaffTicketTypesRepository {
     transaction: Transaction,
     filter: SQL,
     now: Date,
-  ): Promise<StaffTicketType[]> {
+  ): Promise<StaffTicketTypeSummary[]> {
     const isHeld = and(
       eq(seats.ticketTypeId, ticketTypes.id),
       eq(seats.state, 'held'),
@@ -91,7 +88,7 @@ export class StaffTicketTypesRepository {
     return transaction
       .select({
         ...getTableColumns(ticketTypes),
-        rows: seatRows,
+        rowCount: seatRowCount,
         heldCount: transaction.$count(seats, isHeld),
         admittedCount: transaction.$count(tickets, isAdmitted),
       })

@@ -15,6 +15,7 @@ import {
   newTicketTypeSchema,
   type StaffTicketType,
   type StaffTicketTypeQuery,
+  type StaffTicketTypeSummary,
   type TicketTypeChanges,
 } from './staff-ticket-types.dto.js';
 import { StaffTicketTypesRepository } from './staff-ticket-types.repository.js';
@@ -32,7 +33,7 @@ export class StaffTicketTypesService {
     private readonly clock: Clock,
   ) {}
 
-  async listTicketTypes(query: StaffTicketTypeQuery): Promise<StaffList<StaffTicketType>> {
+  async listTicketTypes(query: StaffTicketTypeQuery): Promise<StaffList<StaffTicketTypeSummary>> {
     const items = await this.findEventTicketTypes(this.database, query.eventId);
     const offset = getPageOffset(query);
     return { items: items.slice(offset, offset + query.perPage), total: items.length };
@@ -48,7 +49,7 @@ export class StaffTicketTypesService {
       this.clock.getTime(),
     );
     if (!ticketType) throw new NotFoundProblem('Ticket type');
-    return ticketType;
+    return { ...ticketType, rows: await this.layouts.findRows(transaction, ticketTypeId) };
   }
 
   /** The idempotency key becomes the id, so a repeated request creates nothing. */
@@ -69,11 +70,12 @@ export class StaffTicketTypesService {
     eventId: string,
   ): Promise<void> {
     for (const source of await this.findEventTicketTypes(transaction, sourceEventId)) {
+      const rows = await this.layouts.findRows(transaction, source.id);
       // Parsing drops the id and the sales counts.
       await this.insertTicketType(
         transaction,
         randomUUID(),
-        newTicketTypeSchema.parse({ ...source, eventId }),
+        newTicketTypeSchema.parse({ ...source, rows, eventId }),
       );
     }
   }
@@ -119,7 +121,7 @@ export class StaffTicketTypesService {
   private findEventTicketTypes(
     transaction: Transaction,
     eventId: string,
-  ): Promise<StaffTicketType[]> {
+  ): Promise<StaffTicketTypeSummary[]> {
     return this.ticketTypes.findEventTicketTypes(transaction, eventId, this.clock.getTime());
   }
 

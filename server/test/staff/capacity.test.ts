@@ -79,6 +79,19 @@ describe('seat rows', () => {
   });
 
   it.each([
+    [{}, 0],
+    [{ A: 4 }, 1],
+    [{ C: 500, A: 1, B: 2 }, 3],
+  ])('lists the row count after a change to %j', async (seatCounts, rowCount) => {
+    const ticketType = await createTicketType({ rowSeatCounts: [4, 6] });
+    await updateTicketType(ticketType, { rows: createRows(seatCounts) }).expect(200);
+
+    const { body } = await admin.api.get(`/staff/ticket-types?eventId=${ticketType.eventId}`);
+
+    expect(body.items).toMatchObject([{ rowCount }]);
+  });
+
+  it.each([
     ['shortens', { A: 2 }],
     ['renames', { Z: 10 }],
     ['removes', {}],

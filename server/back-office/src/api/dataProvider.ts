@@ -2,6 +2,8 @@ import type { DataProvider, GetListParams, GetListResult, Identifier } from 'rea
 import { fetchApi } from './fetchApi';
 import { sendIdempotently } from './idempotency';
 
+type ListResponse = { items: [] } & ({ total: number } | { hasNextPage: boolean });
+
 function getRecordPath(resource: string, id: Identifier): string {
   return `/staff/${resource}/${encodeURIComponent(id)}`;
 }
@@ -27,10 +29,10 @@ async function sendJson<Result>(
 /** Each route has one fixed order, so `sort` is not sent. */
 async function getList(resource: string, params: GetListParams): Promise<GetListResult> {
   const query = new URLSearchParams({ ...params.pagination, ...params.filter });
-  const { items, total } = await readJson<{ items: []; total: number }>(
-    `/staff/${resource}?${query}`,
-  );
-  return { data: items, total };
+  const list = await readJson<ListResponse>(`/staff/${resource}?${query}`);
+  if ('total' in list) return { data: list.items, total: list.total };
+  const hasPreviousPage = (params.pagination?.page ?? 1) > 1;
+  return { data: list.items, pageInfo: { hasNextPage: list.hasNextPage, hasPreviousPage } };
 }
 
 function rejectBulkChange(): Promise<never> {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import {
   ArrayInput,
   BooleanInput,
+  Loading,
   maxLength,
   maxValue,
   minValue,
@@ -60,10 +61,12 @@ export function TicketTypeEdit(): ReactElement {
 
 function TicketTypeForm(): ReactElement {
   const record = useRecordContext<TicketType>();
+  // react-admin first supplies the list's record, which has no rows. Saving it would remove them.
+  if (!record?.rows) return <Loading />;
   return (
     <ResourceForm
       deleteWarning="A ticket type with purchases cannot be deleted."
-      deleteRedirect={`/events/${record?.eventId}/show`}
+      deleteRedirect={`/events/${record.eventId}/show`}
     >
       <InputRow>
         <TextInput source="name" validate={[required(), maxLength(80)]} />
@@ -88,11 +91,11 @@ function TicketTypeForm(): ReactElement {
         <BooleanInput
           source="isStanding"
           label="Standing area"
-          readOnly={record?.id !== undefined}
+          readOnly={record.id !== undefined}
         />
         <BooleanInput source="isAccessible" label="Wheelchair and companion seats" />
       </InputRow>
-      <LayoutInput occupiedCount={(record?.soldCount ?? 0) + (record?.heldCount ?? 0)} />
+      <LayoutInput occupiedCount={(record.soldCount ?? 0) + (record.heldCount ?? 0)} />
     </ResourceForm>
   );
 }

@@ -7,11 +7,11 @@ import { formatCount } from '../format/count';
 import { formatMoney } from '../format/money';
 import { SalesBar } from './SalesBar';
 
-type TicketType = Schemas['StaffTicketType'];
+type TicketType = Schemas['StaffTicketTypeSummary'];
 
-function describeLayout({ isStanding, isAccessible, rows }: TicketType): string {
-  const rowCount = rows.length === 1 ? '1 row' : `${rows.length} rows`;
-  return `${isStanding ? 'Standing' : rowCount}${isAccessible ? ' · Accessible' : ''}`;
+function describeLayout({ isStanding, isAccessible, rowCount }: TicketType): string {
+  const rowsText = rowCount === 1 ? '1 row' : `${rowCount} rows`;
+  return `${isStanding ? 'Standing' : rowsText}${isAccessible ? ' · Accessible' : ''}`;
 }
 
 export function TicketTypeTable({
