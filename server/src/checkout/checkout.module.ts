@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { EventsModule } from '../events/events.module.js';
 import { FoodModule } from '../food/food.module.js';
 import { MailModule } from '../mail/mail.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { PurchasesModule } from '../purchases/purchases.module.js';
 import { TicketsModule } from '../tickets/tickets.module.js';
 import { TransfersModule } from '../transfers/transfers.module.js';
@@ -13,6 +14,7 @@ import { FulfilmentRegistry } from './fulfilment-registry.js';
 import { OrderCancellationService } from './order-cancellation.service.js';
 import { PurchasesController } from './purchases.controller.js';
 import { ReceiptMailService } from './receipt-mail.service.js';
+import { RefundNotifier } from './refund-notifier.js';
 import { RefundsService } from './refunds.service.js';
 import { SettlementService } from './settlement.service.js';
 import { StaffOrderCancellationController } from './staff-order-cancellation.controller.js';
@@ -33,6 +35,7 @@ import { VisitorPurchasesService } from './visitor-purchases.service.js';
     EventsModule,
     FoodModule,
     MailModule,
+    NotificationsModule,
     PurchasesModule,
     TicketsModule,
     TransfersModule,
@@ -44,6 +47,7 @@ import { VisitorPurchasesService } from './visitor-purchases.service.js';
     FulfilmentRegistry,
     OrderCancellationService,
     ReceiptMailService,
+    RefundNotifier,
     RefundsService,
     SettlementService,
     StaffPurchasesRepository,

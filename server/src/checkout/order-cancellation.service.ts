@@ -80,10 +80,14 @@ export class OrderCancellationService {
     for (const orderId of await this.orders.findOverdueOrderIds(this.database, now)) {
       await this.database.transaction(async (transaction) => {
         const { purchase, state } = await this.lockOrder(transaction, orderId);
-        if (state === 'ready') await this.orders.cancelActiveOrder(transaction, orderId, now);
+        if (state === 'ready') {
+          await this.orders.cancelActiveOrder(transaction, orderId, now);
+          await this.kitchen.notifyUncollected(transaction, orderId);
+        }
         if (state === 'placed' || state === 'preparing') {
           const refundReason = 'The day ended before the stand made your order.';
           await this.refunds.refundPurchase(transaction, purchase, refundReason);
+          await this.kitchen.notifyCancellation(transaction, orderId);
         }
       });
     }

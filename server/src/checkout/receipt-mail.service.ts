@@ -4,6 +4,7 @@ import { Database, type Transaction } from '../database/database.js';
 import { type JobDefinition, JobHandler } from '../jobs/job-handler.decorator.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { Mailer } from '../mail/mailer.js';
+import { formatMoney } from '../purchases/format-money.js';
 import { PurchasesRepository } from '../purchases/purchases.repository.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
@@ -34,8 +35,6 @@ export class ReceiptMailService {
 
     const { name: venueName, timeZone } = await this.venueSettings.getSettings();
     const { description, totalCents, taxCents, currency, createdAt } = purchase;
-    const formatMoney = (cents: number): string =>
-      (cents / 100).toLocaleString('en-US', { style: 'currency', currency });
     await this.mailer.sendMail({
       to: buyer.email,
       subject: `Your receipt from ${venueName}`,
@@ -43,9 +42,9 @@ export class ReceiptMailService {
       paragraphs: [description],
       facts: [
         { label: 'Date', value: formatReadableTime(formatVenueTime(createdAt, timeZone)) },
-        { label: 'Subtotal', value: formatMoney(totalCents - taxCents) },
-        { label: 'Tax', value: formatMoney(taxCents) },
-        { label: 'Total paid', value: formatMoney(totalCents) },
+        { label: 'Subtotal', value: formatMoney(totalCents - taxCents, currency) },
+        { label: 'Tax', value: formatMoney(taxCents, currency) },
+        { label: 'Total paid', value: formatMoney(totalCents, currency) },
       ],
       footnote: `This email is not a ticket or a pickup code: those are in the Homestretch app. Reference ${purchase.id}`,
     });

@@ -8,6 +8,7 @@ import { PurchasesRepository } from '../purchases/purchases.repository.js';
 import type { Purchase } from '../purchases/purchases.table.js';
 import { TransferClosingService } from '../transfers/transfer-closing.service.js';
 import { FulfilmentRegistry } from './fulfilment-registry.js';
+import { RefundNotifier } from './refund-notifier.js';
 
 const SEND_REFUND_JOB = { name: 'send_refund' };
 
@@ -18,12 +19,13 @@ export class RefundsService {
     private readonly purchases: PurchasesRepository,
     private readonly fulfilments: FulfilmentRegistry,
     private readonly transfers: TransferClosingService,
+    private readonly notifier: RefundNotifier,
     private readonly gateway: PaymentGateway,
     private readonly jobs: JobQueue,
     private readonly clock: Clock,
   ) {}
 
-  /** Takes back what the purchase bought and queues the refund. The caller holds its lock. */
+  /** Takes back what the purchase bought and queues the refund and its mail. The caller holds its lock. */
   async refundPurchase(
     transaction: Transaction,
     purchase: Purchase,
@@ -39,6 +41,7 @@ export class RefundsService {
       await fulfilment.releaseReservation(transaction, purchase);
     }
     await this.jobs.enqueueJob(transaction, SEND_REFUND_JOB, { purchaseId: purchase.id });
+    await this.notifier.enqueueMail(transaction, purchase.id);
     return this.purchases.updatePurchase(transaction, purchase.id, {
       state: 'refunded',
       failureReason: null,

@@ -8,6 +8,7 @@ import { PurchasesRepository } from '../purchases/purchases.repository.js';
 import { toStaffTicketResponse } from '../tickets/tickets.mapper.js';
 import { TicketsRepository } from '../tickets/tickets.repository.js';
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
+import { RefundNotifier } from './refund-notifier.js';
 import { RefundsService } from './refunds.service.js';
 import type {
   StaffPurchase,
@@ -24,6 +25,7 @@ export class StaffPurchasesService {
     private readonly purchases: PurchasesRepository,
     private readonly tickets: TicketsRepository,
     private readonly refunds: RefundsService,
+    private readonly refundNotifier: RefundNotifier,
     private readonly venueSettings: VenueSettingsService,
     private readonly clock: Clock,
   ) {}
@@ -51,13 +53,15 @@ export class StaffPurchasesService {
     await this.getPurchase(purchaseId);
     await this.database.transaction(async (transaction) => {
       const purchase = await this.purchases.lockPurchase(transaction, purchaseId);
-      if (purchase.state === 'pending' || purchase.state === 'failed') {
+      if (purchase.state === 'refunded') return;
+      if (purchase.state !== 'paid') {
         throw new ConflictProblem(
           'not_paid',
           'This purchase is not paid, so there is nothing to refund.',
         );
       }
-      await this.refunds.refundPurchase(transaction, purchase, reason);
+      const refundedPurchase = await this.refunds.refundPurchase(transaction, purchase, reason);
+      await this.refundNotifier.notifyStaffRefund(transaction, refundedPurchase);
     });
     return this.getPurchase(purchaseId);
   }

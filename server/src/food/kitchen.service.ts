@@ -64,6 +64,14 @@ export class KitchenService {
     });
   }
 
+  async notifyUncollected(transaction: Transaction, orderId: string): Promise<void> {
+    const { order, stand } = await this.getDetails(transaction, orderId);
+    await this.notifyOwner(transaction, order, {
+      title: 'Your order was not collected',
+      body: `${stand.name} closed it at the end of the day. The food was made, so there is no refund.`,
+    });
+  }
+
   private async notifyReady(transaction: Transaction, orderId: string): Promise<void> {
     const { order, stand } = await this.getDetails(transaction, orderId);
     await this.notifyOwner(transaction, order, {

@@ -8,6 +8,7 @@ import {
 } from '../factories/food.js';
 import { createStaffMember, createVisitor } from '../factories/users.js';
 import { runJobs } from '../support/jobs.js';
+import { receiveMail } from '../support/mail.js';
 import { app, clock, standIns } from '../support/test-server.js';
 
 let owner, item, kitchen, order;
@@ -129,9 +130,41 @@ describe('end of the business day', () => {
     expect((await getOrder()).state).toBe(expectedState);
     expect(getPayment()?.status).toBe(expectedStatus);
   });
+
+  it.each([
+    ['placed', 'You get a full refund'],
+    ['ready', 'there is no refund'],
+  ])('notifies the owner of a %s order that "%s"', async (state, expectedText) => {
+    await moveOrder(kitchen, order.id, 'placed', state).expect(200);
+
+    await closeOrdersAt('2027-05-02T04:00:00-04:00');
+
+    const { body } = await owner.api.get('/notifications');
+    expect(body.items[0]).toMatchObject({
+      body: expect.stringContaining(expectedText),
+      path: `/food/orders/${order.id}`,
+    });
+  });
+
+  it('mails the refund of an order that was not made', async () => {
+    await closeOrdersAt('2027-05-02T04:00:00-04:00');
+
+    expect(await receiveMail(owner.email, 2)).toContainEqual(
+      expect.objectContaining({ text: expect.stringContaining('The day ended before the stand') }),
+    );
+  });
 });
 
 describe('admin refund', () => {
+  it('notifies the owner with the path of the order', async () => {
+    const admin = await createStaffMember('admin');
+
+    await admin.api.post(`/staff/purchases/${order.id}/refund`).send({ reason: 'Cold' });
+
+    const { body } = await owner.api.get('/notifications');
+    expect(body.items).toMatchObject([{ path: `/food/orders/${order.id}` }]);
+  });
+
   it('keeps the kitchen from reopening a collected order', async () => {
     const admin = await createStaffMember('admin');
     await moveOrder(kitchen, order.id, 'placed', 'collected').expect(200);

@@ -1,8 +1,10 @@
 import { createTicketType } from '../factories/events.js';
 import { createTicket, createTickets, scanTicket, startCheckout } from '../factories/tickets.js';
+import { acceptTransfer, createPendingTransfer } from '../factories/transfers.js';
 import { createStaffMember, createVisitor } from '../factories/users.js';
 import { guestApi } from '../support/api.js';
 import { runJobs } from '../support/jobs.js';
+import { receiveMail } from '../support/mail.js';
 
 const admin = await createStaffMember('admin');
 
@@ -72,6 +74,40 @@ it('reports a refund as settled only after the gateway confirms it', async () =>
   const after = await admin.api.get(`/staff/purchases/${purchaseId}`);
 
   expect([before.body.isSettled, after.body.isSettled]).toEqual([false, true]);
+});
+
+it('notifies the buyer once when a refund is repeated', async () => {
+  const owner = await createVisitor();
+  const [{ purchaseId }] = await createTickets(2, { owner });
+
+  await Promise.all([refundPurchase(purchaseId), refundPurchase(purchaseId)]);
+
+  expect((await owner.api.get('/notifications')).body.items).toMatchObject([
+    { title: 'We’re refunding $136.00', body: expect.stringContaining('Racing was cancelled.') },
+  ]);
+});
+
+it('mails the buyer the amount and the reason of a refund', async () => {
+  const owner = await createVisitor();
+  const { purchaseId } = await createTicket({ owner });
+
+  await refundPurchase(purchaseId).expect(200);
+
+  const mail = await receiveMail(owner.email, 2);
+  expect(mail.filter(({ subject }) => subject.startsWith('Your refund'))).toMatchObject([
+    { text: expect.stringMatching(/We’re refunding \$68\.00[^]*Racing was cancelled\./) },
+  ]);
+});
+
+it('notifies the recipient of a refunded ticket without the reason', async () => {
+  const { recipient, ticket, transfer } = await createPendingTransfer();
+  await acceptTransfer(recipient, transfer).expect(200);
+
+  await refundPurchase(ticket.purchaseId).expect(200);
+
+  const { body, text } = await recipient.api.get('/notifications');
+  expect(body.items).toMatchObject([{ title: 'Tickets cancelled', path: '/tickets' }]);
+  expect(text).not.toContain('Racing was cancelled.');
 });
 
 it('refuses to refund a pending purchase', async () => {
