@@ -82,9 +82,10 @@ export class SignInService {
       );
     }
     return this.database.transaction(async (transaction) => {
+      // The user's lock precedes the challenge's, as in account deletion.
+      const user = await this.users.findOrCreateUser(transaction, challenge.email, now);
       const isFirstUse = await this.repository.deleteChallenge(transaction, challengeId);
       if (!isFirstUse) throw createExpiredCodeProblem();
-      const user = await this.users.findOrCreateUser(transaction, challenge.email, now);
       return this.sessions.createSession(transaction, user);
     });
   }

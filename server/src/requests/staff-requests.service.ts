@@ -5,6 +5,7 @@ import { Database, type Transaction } from '../database/database.js';
 import { NotFoundProblem } from '../http/problem.js';
 import { MediaService } from '../media/media.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
+import { UsersRepository } from '../users/users.repository.js';
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
 import type { StaffRequestQuery, StaffRequestResponse } from './requests.dto.js';
 import { toStaffRequestResponse } from './requests.mapper.js';
@@ -16,6 +17,7 @@ export class StaffRequestsService {
   constructor(
     private readonly database: Database,
     private readonly requests: RequestsRepository,
+    private readonly users: UsersRepository,
     private readonly media: MediaService,
     private readonly notifications: NotificationsService,
     private readonly venueSettings: VenueSettingsService,
@@ -85,7 +87,9 @@ export class StaffRequestsService {
     requestId: string,
     applyChange: (transaction: Transaction, request: ServiceRequest) => Promise<void>,
   ): Promise<StaffRequestResponse> {
+    const { userId } = (await this.getDetails(requestId)).request;
     await this.database.transaction(async (transaction) => {
+      await this.users.lockUser(transaction, userId);
       const request = await this.requests.lockRequest(transaction, requestId);
       if (!request) throw new NotFoundProblem('Request');
       await applyChange(transaction, request);

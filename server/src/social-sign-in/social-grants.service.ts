@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { SessionsService } from '../auth/sessions.service.js';
+import { UnauthorizedProblem } from '../auth/unauthorized.problem.js';
 import { addMilliseconds, MINUTE_MS } from '../common/time.js';
 import { Clock } from '../config/clock.js';
 import { Database, type Transaction } from '../database/database.js';
@@ -39,8 +40,8 @@ export class SocialGrantsService {
 
   exchangeGrant(proof: GrantProof): Promise<ExchangeResult> {
     return this.database.transaction(async (transaction) => {
-      const grant = await this.lockGrant(transaction, proof);
-      const linkedUser = await this.repository.findLinkedUser(transaction, grant);
+      const grant = await this.getGrant(transaction, proof);
+      const linkedUser = await this.repository.lockLinkedUser(transaction, grant);
       if (linkedUser) return this.signInUser(transaction, grant, linkedUser);
 
       const { email, isEmailVouched } = grant;
@@ -58,7 +59,8 @@ export class SocialGrantsService {
   /** Follows `email_code_required`: the session of `user` proves that the address is theirs. */
   linkIdentity(user: User, proof: GrantProof): Promise<User> {
     return this.database.transaction(async (transaction) => {
-      const grant = await this.lockGrant(transaction, proof);
+      if (!(await this.users.lockUser(transaction, user.id))) throw new UnauthorizedProblem();
+      const grant = await this.getGrant(transaction, proof);
       if (grant.email !== user.email) {
         throw new ConflictProblem('email_mismatch', 'That account uses another email address.');
       }
@@ -71,12 +73,10 @@ export class SocialGrantsService {
     return this.repository.deleteExpiredGrants(this.database, this.clock.getTime());
   }
 
-  private async lockGrant(transaction: Transaction, proof: GrantProof): Promise<SocialGrant> {
+  private async getGrant(transaction: Transaction, proof: GrantProof): Promise<SocialGrant> {
     const now = this.clock.getTime();
-    const grant = await this.repository.lockGrant(transaction, computeHash(proof.code), now);
-    if (grant?.codeChallenge !== computeHash(proof.codeVerifier)) {
-      throw new ConflictProblem('expired_sign_in', 'That sign-in has expired. Try again.');
-    }
+    const grant = await this.repository.findGrant(transaction, computeHash(proof.code), now);
+    if (grant?.codeChallenge !== computeHash(proof.codeVerifier)) throw createExpiredProblem();
     return grant;
   }
 
@@ -90,19 +90,23 @@ export class SocialGrantsService {
     return { outcome: 'signed_in', session };
   }
 
-  /** Returns `user`, with the provider's name if it had none. */
+  /** Returns `user`, with the provider's name if it had none. The caller holds the user's lock. */
   private async redeemGrant(
     transaction: Transaction,
     { codeHash, provider, subject, refreshToken, displayName }: SocialGrant,
     user: User,
   ): Promise<User> {
-    await this.repository.deleteGrant(transaction, codeHash);
+    if (!(await this.repository.deleteGrant(transaction, codeHash))) throw createExpiredProblem();
     const identity = { provider, subject, refreshToken, userId: user.id };
     await this.repository.saveIdentity(transaction, identity);
     if (user.displayName) return user;
     await this.users.updateDisplayName(transaction, user.id, displayName);
     return { ...user, displayName };
   }
+}
+
+function createExpiredProblem(): ConflictProblem {
+  return new ConflictProblem('expired_sign_in', 'That sign-in has expired. Try again.');
 }
 
 /** SHA-256 in base64url, which is also PKCE's S256. */

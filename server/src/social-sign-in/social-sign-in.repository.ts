@@ -17,7 +17,7 @@ export class SocialSignInRepository {
     await transaction.insert(socialGrants).values(grant);
   }
 
-  async lockGrant(
+  async findGrant(
     transaction: Transaction,
     codeHash: string,
     now: Date,
@@ -25,13 +25,16 @@ export class SocialSignInRepository {
     const [grant] = await transaction
       .select()
       .from(socialGrants)
-      .where(and(eq(socialGrants.codeHash, codeHash), gt(socialGrants.expiresAt, now)))
-      .for('update');
+      .where(and(eq(socialGrants.codeHash, codeHash), gt(socialGrants.expiresAt, now)));
     return grant;
   }
 
-  async deleteGrant(transaction: Transaction, codeHash: string): Promise<void> {
-    await transaction.delete(socialGrants).where(eq(socialGrants.codeHash, codeHash));
+  /** Returns false when a concurrent request deleted the grant first. */
+  async deleteGrant(transaction: Transaction, codeHash: string): Promise<boolean> {
+    const { rowCount } = await transaction
+      .delete(socialGrants)
+      .where(eq(socialGrants.codeHash, codeHash));
+    return rowCount === 1;
   }
 
   deleteGrantsByEmail(transaction: Transaction, email: string): Promise<SocialGrant[]> {
@@ -42,7 +45,7 @@ export class SocialSignInRepository {
     await transaction.delete(socialGrants).where(lte(socialGrants.expiresAt, now));
   }
 
-  async findLinkedUser(
+  async lockLinkedUser(
     transaction: Transaction,
     { provider, subject }: Pick<SocialIdentity, 'provider' | 'subject'>,
   ): Promise<User | undefined> {
@@ -50,7 +53,8 @@ export class SocialSignInRepository {
       .select({ user: users })
       .from(socialIdentities)
       .innerJoin(users, eq(users.id, socialIdentities.userId))
-      .where(and(eq(socialIdentities.provider, provider), eq(socialIdentities.subject, subject)));
+      .where(and(eq(socialIdentities.provider, provider), eq(socialIdentities.subject, subject)))
+      .for('no key update', { of: users });
     return row?.user;
   }
 

@@ -14,6 +14,7 @@ const lockUser = prepareStatement('lock_user', (transaction) =>
 
 @Injectable()
 export class UsersRepository {
+  /** Also locks the user. */
   async findOrCreateUser(transaction: Transaction, email: string, now: Date): Promise<User> {
     const rows = await transaction
       .insert(users)
@@ -36,7 +37,10 @@ export class UsersRepository {
     return user;
   }
 
-  /** Serializes one account's checkouts, transfer acceptances and deletion. */
+  /**
+   * Serializes one account's checkouts, transfer acceptances and deletion. Take it before locking any
+   * row that the deletion removes, or the two can deadlock.
+   */
   async lockUser(transaction: Transaction, userId: string): Promise<User | undefined> {
     const [user] = await lockUser(transaction, { userId });
     return user;
