@@ -225,6 +225,7 @@ CREATE TABLE "entries" (
 	"morning_line" text,
 	"scratched" boolean DEFAULT false NOT NULL,
 	"also_eligible" boolean DEFAULT false NOT NULL,
+	"drawn_in" boolean DEFAULT false NOT NULL,
 	"finish_position" integer,
 	"idempotency_key" uuid,
 	CONSTRAINT "entries_idempotencyKey_unique" UNIQUE("idempotency_key"),

@@ -55,6 +55,8 @@ export const entries = pgTable(
     scratched: boolean().notNull().default(false),
     /** A reserve that runs only if another entry is scratched. */
     alsoEligible: boolean().notNull().default(false),
+    /** Staff turned alsoEligible off, which an import must not undo. */
+    drawnIn: boolean().notNull().default(false),
     /** Entries in a dead heat share a position. Published only while the race is official. */
     finishPosition: integer(),
     idempotencyKey: uuid().unique(),

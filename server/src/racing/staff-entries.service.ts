@@ -43,9 +43,11 @@ export class StaffEntriesService {
     if (request.raceId !== (await this.getRaceId(entryId))) {
       throw new InvalidRequestProblem('raceId: an entry cannot move to another race');
     }
-    await this.editor.editRace(request.raceId, (transaction) =>
-      this.repository.updateEntry(transaction, entryId, request),
-    );
+    await this.editor.editRace(request.raceId, (transaction, race) => {
+      const stored = getRaceEntry(race, entryId);
+      const drawnIn = !request.alsoEligible && (stored.alsoEligible || stored.drawnIn);
+      return this.repository.updateEntry(transaction, entryId, { ...request, drawnIn });
+    });
     return this.getEntry(entryId);
   }
 

@@ -45,6 +45,13 @@ describe('parseRaceCard', () => {
     ['True and False', cleanCsv.replace(/,Y$/gm, ',True').replace(/,N$/gm, ',False')],
     ['1 and an empty cell', cleanCsv.replace(/,Y$/gm, ',1').replace(/,N$/gm, ',')],
     ['abbreviated distances', cleanCsv.replaceAll(' furlongs', 'f').replaceAll(' miles', 'M')],
+    [
+      'exponent notation that shows every digit',
+      cleanCsv
+        .replace(/,([123]),/g, ',$1.00E+00,')
+        .replaceAll('"$58,000"', '5.8000E+04')
+        .replaceAll('"$150,000"', '"1,500000e+05"'),
+    ],
     ['month names', cleanCsv.replaceAll('2027-05-01', '01-MAY-27')],
     [
       'race details on the first row only',
@@ -64,6 +71,12 @@ describe('parseRaceCard', () => {
     ['2027-05-01', '5/1/2027', 2, 'Date', 'could be 2027-01-05 or 2027-05-01'],
     ['6 furlongs', '6', 2, 'Distance', 'has no unit'],
     ['Tin Whistle', '', 4, 'Horse', 'empty'],
+    ['Tin Whistle', 'N/A', 4, 'Horse', '“N/A” counts as empty'],
+    ['SCR,N', 'SCR,N\nTotal,8', 8, 'Horse', 'a note or a total'],
+    ['Jenny Tran', '#N/A', 3, 'Jockey', 'formula’s error'],
+    ['"$58,000"', '1.13E+06', 2, 'Purse', 'scientific notation'],
+    ['2027-05-01', '46508', 2, 'Date', 'number for a date'],
+    ['1:05 PM', '0.55', 2, 'Post time', 'number for a time'],
     ['Clara Brandt', 'Brandt, Jr.', 4, null, 'has 14 cells'],
     ['Horse,', 'Animal,', 1, null, 'no column for: Horse'],
     ['Rivière', 'Rivi\uFFFDre', null, null, 'not UTF-8'],

@@ -73,6 +73,28 @@ describe('race card import', () => {
     expect((await getRaces())[0].entries[0]).toMatchObject({ scratched: true, morningLine: '7-2' });
   });
 
+  it.each([
+    ['an AE1 number', cleanCsv],
+    ['an Also eligible column', cleanCsv.replace('Scratched', 'AE').replace(/AE1(.*)N$/m, '13$1Y')],
+  ])('keeps a reserve with %s drawn in', async (_source, csv) => {
+    await importCard(csv);
+    const [{ id: raceId, entries }] = await getRaces();
+    const drawnIn = { ...entries[3], raceId, alsoEligible: false };
+    await api.put(`/staff/entries/${drawnIn.id}`).send(drawnIn).expect(200);
+
+    await importCard(csv.replace('5/2', '7/2'));
+    await importCard(csv);
+
+    expect(entries[3].alsoEligible).toBe(true);
+    expect((await getRaces())[0].entries[3].alsoEligible).toBe(false);
+  });
+
+  it('makes an entry also eligible when the file renumbers it as a reserve', async () => {
+    await importCard(cleanCsv.replace('AE1', '3'));
+
+    expect((await importFirstRace()).entries[3].alsoEligible).toBe(true);
+  });
+
   it('deletes an entry that the file no longer lists', async () => {
     await importCard();
 

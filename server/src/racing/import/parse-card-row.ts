@@ -46,6 +46,7 @@ export interface ParsedRow {
 }
 
 const EMPTY_CELL_PATTERN = /^([-–—]*|n\/a)$/i;
+const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|SPILL|VALUE|ERROR)!)$/;
 
 export function createCellError(
   table: CardTable,
@@ -60,9 +61,16 @@ export function createCellError(
 export function parseCardRow(table: CardTable, row: CardRow, cardDate?: string): ParsedRow {
   assertCellCount(table, row);
 
+  function getText(field: Field): string {
+    return row.cells[table.columns[field] ?? -1] ?? '';
+  }
+
   function readCell<Value>(field: Field, parseCell: (text: string) => Value): Value | undefined {
-    const text = row.cells[table.columns[field] ?? -1] ?? '';
+    const text = getText(field);
     try {
+      if (FORMULA_ERROR_PATTERN.test(text)) {
+        throw new CardError(`“${text}” is a spreadsheet formula’s error. Type the value instead.`);
+      }
       return EMPTY_CELL_PATTERN.test(text) ? undefined : parseCell(text);
     } catch (error) {
       if (!(error instanceof CardError)) throw error;
@@ -72,9 +80,13 @@ export function parseCardRow(table: CardTable, row: CardRow, cardDate?: string):
 
   function requireValue<Value>(field: Field, value: Value | undefined): Value {
     if (value !== undefined) return value;
-    throw createCellError(table, row.rowNumber, field, 'The cell is empty.');
+    const cause = getText(field) ? `“${getText(field)}” counts as empty` : 'The cell is empty';
+    const message = `${cause}, and every row needs a value here. Fill it in, or remove the row if it is a note or a total.`;
+    throw createCellError(table, row.rowNumber, field, message);
   }
 
+  // First, because a missing horse is what tells a note or a total from an entry.
+  const horseName = requireValue('horseName', readCell('horseName', parseText));
   const number = requireValue('number', readCell('number', parseRaceNumber));
   const date = readCell('date', (text) => parseDateCell(text, cardDate)) ?? cardDate;
   const programNumber = requireValue('programNumber', readCell('programNumber', parseProgramCell));
@@ -94,7 +106,7 @@ export function parseCardRow(table: CardTable, row: CardRow, cardDate?: string):
     },
     entry: {
       programNumber,
-      horseName: requireValue('horseName', readCell('horseName', parseText)),
+      horseName,
       jockey: readCell('jockey', parseText),
       trainer: readCell('trainer', parseText),
       morningLine: readCell('morningLine', parseOddsCell) ?? undefined,

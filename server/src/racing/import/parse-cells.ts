@@ -8,6 +8,8 @@ const FALSE_PATTERN = /^(false|f|no|n|0)$/i;
 const SPREADSHEET_DATE_PATTERN =
   /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|^\d+[-/.]\d+[-/.]\d+|^\d{5}$/i;
 
+const EXPONENT_PATTERN = /^\d(?:[.,](?<decimals>\d+))?E\+?(?<exponent>\d{1,2})$/i;
+
 const SURFACE_NAMES = new Map([
   ['d', 'Dirt'],
   ['t', 'Turf'],
@@ -24,13 +26,13 @@ export function parseText(text: string): string {
 }
 
 export function parseRaceNumber(text: string): number {
-  const number = Number(/^(?:race ?|r|#)?(\d+)(?:[.,]0+)?$/i.exec(text)?.[1]);
+  const number = Number(/^(?:race ?|r|#)?(\d+)(?:[.,]0+)?$/i.exec(normalizeNumber(text))?.[1]);
   if (number >= 1 && number <= MAX_RACE_NUMBER) return number;
   throw new CardError(`“${text}” is not a race number from 1 to ${MAX_RACE_NUMBER}.`);
 }
 
 export function parseProgramCell(text: string): string {
-  const programNumber = parseProgramNumber(removeZeroDecimals(text));
+  const programNumber = parseProgramNumber(normalizeNumber(text));
   if (programNumber) return programNumber;
   throw new CardError(`“${text}” is not a program number such as 7, 1A or AE1.`);
 }
@@ -41,7 +43,7 @@ export function isScratchMark(text: string): boolean {
 
 export function parseOddsCell(text: string): string | null {
   if (isScratchMark(text)) return null;
-  const morningLine = parseMorningLine(removeZeroDecimals(text));
+  const morningLine = parseMorningLine(normalizeNumber(text));
   if (morningLine) return morningLine;
   throw new CardError(
     SPREADSHEET_DATE_PATTERN.test(text)
@@ -51,13 +53,13 @@ export function parseOddsCell(text: string): string | null {
 }
 
 export function parseFlag(text: string): boolean {
-  if (TRUE_PATTERN.test(removeZeroDecimals(text))) return true;
-  if (FALSE_PATTERN.test(removeZeroDecimals(text))) return false;
+  if (TRUE_PATTERN.test(normalizeNumber(text))) return true;
+  if (FALSE_PATTERN.test(normalizeNumber(text))) return false;
   throw new CardError(`“${text}” is neither yes nor no. Write Y or N.`);
 }
 
 export function parsePurse(text: string): number {
-  const amount = removeZeroDecimals(text.replace(/^(\$|USD) ?| ?(\$|USD)$/gi, ''));
+  const amount = normalizeNumber(text.replace(/^(\$|USD) ?| ?(\$|USD)$/gi, ''));
   // Dollars never have three decimals, so any mark before three digits separates thousands.
   const isWholeAmount = /^(\d+|\d{1,3}([,.’ ]\d{3})+)$/.test(amount);
   const dollars = Number(amount.replace(/\D/g, ''));
@@ -82,7 +84,15 @@ export function parseDistance(text: string): string {
   return parseText(text);
 }
 
-/** A spreadsheet can write 3 as 3.0 or 3,00. */
-function removeZeroDecimals(text: string): string {
-  return text.replace(/[.,]00?$/, '');
+/** A spreadsheet can write 3 as 3.0, 3,00 or 3.00E+00. */
+function normalizeNumber(text: string): string {
+  const groups = EXPONENT_PATTERN.exec(text)?.groups;
+  if (!groups) return text.replace(/[.,]00?$/, '');
+  // 1.13E+06 stands for every value from 1,125,000 to 1,134,999.
+  if (Number(groups.exponent) > (groups.decimals?.length ?? 0)) {
+    throw new CardError(
+      `“${text}” is in scientific notation, which can hide digits. Format the column as a number and save the file again.`,
+    );
+  }
+  return String(Number(text.replace(',', '.')));
 }

@@ -15,11 +15,16 @@ const DATE_FORMATS = [
   ]),
 ];
 
+// A spreadsheet stores a date as a count of days, and a time as a fraction of a day.
+const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
+const SERIAL_TIME_PATTERN = /^(0|\d{5})[.,]\d+$/;
+
 const TIME_PATTERN =
   /^(?<hour>\d{1,2})(?:[:.](?<minute>[0-5]\d)(?::[0-5]\d)?)? ?(?:(?<meridiem>[ap])\.?(?:m\.?)?)?$/i;
 
 /** Returns YYYY-MM-DD. `cardDate` decides between the two readings of 5/1/2027. */
 export function parseDateCell(text: string, cardDate?: string): string {
+  if (SERIAL_DATE_PATTERN.test(text)) throw createSerialNumberError(text, 'date');
   const dates = findDateReadings(text);
   const [date] = dates;
   if (!date) throw new CardError(`“${text}” is not a date. Write it as 2027-05-01.`);
@@ -46,6 +51,7 @@ function findDateReadings(text: string): string[] {
 
 /** Returns HH:mm on a 24-hour clock. */
 export function parseTimeCell(text: string): string {
+  if (SERIAL_TIME_PATTERN.test(text)) throw createSerialNumberError(text, 'time');
   const { hour: hourText, minute, meridiem } = TIME_PATTERN.exec(text)?.groups ?? {};
   const hour = Number(hourText);
   const isValid = meridiem ? hour >= 1 && hour <= 12 : hour <= 23 && minute !== undefined;
@@ -55,4 +61,10 @@ export function parseTimeCell(text: string): string {
   }
   const clockHour = meridiem ? (hour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0) : hour;
   return `${String(clockHour).padStart(2, '0')}:${minute ?? '00'}`;
+}
+
+function createSerialNumberError(text: string, cellFormat: 'date' | 'time'): CardError {
+  return new CardError(
+    `“${text}” is a spreadsheet’s number for a ${cellFormat}. Format the column as a ${cellFormat} and save the file again.`,
+  );
 }

@@ -67,9 +67,9 @@ function planEntry(entry: CardEntry, stored: NamedEntry | undefined): EntryPlan 
     jockey: entry.jockey ?? stored?.jockey ?? '',
     trainer: entry.trainer ?? stored?.trainer ?? '',
     morningLine: entry.morningLine ?? stored?.morningLine ?? null,
-    // The morning's file must not undo a scratch that staff made since.
+    // The morning's file must not undo a scratch or a draw-in that staff made since.
     scratched: entry.scratched || (stored?.scratched ?? false),
-    alsoEligible: entry.alsoEligible ?? stored?.alsoEligible ?? false,
+    alsoEligible: !stored?.drawnIn && (entry.alsoEligible ?? stored?.alsoEligible ?? false),
   };
   if (!stored) return { action: 'create', values };
   return { action: hasValues(stored, values) ? 'unchanged' : 'update', values, stored };
