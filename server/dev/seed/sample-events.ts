@@ -9,10 +9,13 @@ export interface SampleEvent {
   name: string;
   description: string;
   image: string;
+  onSale?: boolean;
+}
+
+export interface ScheduledEvent extends SampleEvent {
   dayOffset: number;
   /** Times of day at the venue: gates open, first race, end. */
   schedule: [string, string, string];
-  onSale?: boolean;
 }
 
 interface SampleTicketType extends Omit<typeof ticketTypes.$inferInsert, 'eventId'> {
@@ -24,11 +27,9 @@ export const TODAY_EVENT: SampleEvent = {
   description:
     'Ten races build to the Larkspur Derby, when twenty three-year-olds meet for the garland.',
   image: 'derby-day',
-  dayOffset: 0,
-  schedule: ['10:30', '12:00', '21:00'],
 };
 
-export const UPCOMING_EVENTS: SampleEvent[] = [
+export const UPCOMING_EVENTS: ScheduledEvent[] = [
   {
     name: 'Twilight Stakes',
     description: 'Eight races as the sun goes down, with a band in the paddock between them.',

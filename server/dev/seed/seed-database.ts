@@ -29,12 +29,12 @@ export async function seedDatabase(
   await seedVenue(context);
   await seedMenus(context);
   await seedUsers(context);
+  await seedHorses(context);
+  await seedNews(context);
+  await seedRaces(context);
   await seedEvents(context);
   await seedTickets(context);
   await seedTransfers(context);
   await seedOrders(context);
   await seedRequests(context);
-  await seedHorses(context);
-  await seedNews(context);
-  await seedRaces(context);
 }

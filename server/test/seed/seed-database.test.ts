@@ -61,6 +61,29 @@ describe('seedDatabase', () => {
     expect(await countTickets(owner)).toBe(2);
   });
 
+  // The repeated date covers a restart later in the day.
+  it.each([
+    '2027-05-02T00:00:00-04:00',
+    '2027-05-02T01:20:00-04:00',
+    '2027-05-02T06:45:00-04:00',
+    '2027-05-03T10:29:00-04:00',
+    '2027-05-04T15:00:00-04:00',
+    '2027-05-04T23:59:00-04:00',
+  ])('has open gates and every race within the event at %s', async (time) => {
+    clock.setTime(time);
+
+    await runSeed();
+
+    const date = time.slice(0, 10);
+    const event = (await listEvents()).find(({ gatesOpenAt }) => gatesOpenAt.startsWith(date));
+    const { body: card } = await guestApi.get('/races');
+    const postTimes = card.items.map(({ postTime }) => postTime);
+    expect(Date.parse(event.gatesOpenAt)).toBeLessThanOrEqual(Date.parse(time));
+    expect(Date.parse(event.gatesOpenAt)).toBeLessThan(Date.parse(event.startsAt));
+    expect(event.startsAt).toBe(postTimes[0]);
+    expect(Date.parse(event.endsAt)).toBeGreaterThan(Date.parse(postTimes.at(-1)));
+  });
+
   it.each(['2027-05-06T23:50:00-04:00', '2027-11-07T00:10:00-04:00', '2028-03-12T12:00:00-04:00'])(
     'tops up to an event today and several ahead at %s',
     async (time) => {
