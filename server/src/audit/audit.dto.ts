@@ -18,6 +18,9 @@ const auditEntrySchema = z
   })
   .meta({ id: 'AuditEntry' });
 
-export const auditEntryListSchema = createUncountedStaffListSchema(auditEntrySchema, 'AuditEntryList');
+export const auditEntryListSchema = createUncountedStaffListSchema(
+  auditEntrySchema,
+  'AuditEntryList',
+);
 
 export type AuditEntryResponse = z.infer<typeof auditEntrySchema>;

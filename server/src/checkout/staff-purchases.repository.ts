@@ -1,7 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, getTableColumns, ilike, or, type SQL, sql } from 'drizzle-orm';
 import { emailSchema, idSchema } from '../common/schemas.js';
-import { createSearchPattern, findUncountedPage, type UncountedStaffList } from '../common/staff-list.js';
+import {
+  createSearchPattern,
+  findUncountedPage,
+  type UncountedStaffList,
+} from '../common/staff-list.js';
 import type { Transaction } from '../database/database.js';
 import { type Purchase, purchases } from '../purchases/purchases.table.js';
 import { users } from '../users/users.table.js';

@@ -30,7 +30,9 @@ export class StaffPurchasesService {
     private readonly clock: Clock,
   ) {}
 
-  async listPurchases(query: StaffPurchaseQuery): Promise<UncountedStaffList<StaffPurchaseSummary>> {
+  async listPurchases(
+    query: StaffPurchaseQuery,
+  ): Promise<UncountedStaffList<StaffPurchaseSummary>> {
     const { timeZone } = await this.venueSettings.getSettings();
     const { items, hasNextPage } = await this.repository.findPurchases(this.database, query);
     return { items: items.map((purchase) => toSummary(purchase, timeZone)), hasNextPage };
