@@ -37,6 +37,14 @@ export function getRunnerProfile(
   };
 }
 
+/** A path for seedMedia: runners/riviere-ire.webp for Rivière (IRE). */
+export function getPicturePath(name: string): string {
+  const contenderNumber = CONTENDERS.findIndex((horse) => horse.name === name) + 1;
+  if (contenderNumber > 0) return `horses/${String(contenderNumber).padStart(2, '0')}.webp`;
+  const asciiName = name.normalize('NFD').toLowerCase().replace(/[^a-z ]/g, '');
+  return `runners/${asciiName.replaceAll(' ', '-')}.webp`;
+}
+
 function getCyclicItem<Item>(items: Item[], index: number): Item {
   const item = items[index % items.length];
   if (item === undefined) throw new Error('items must not be empty');

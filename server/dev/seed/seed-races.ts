@@ -6,8 +6,8 @@ import { entries, type NewRace, picks, races } from '../../src/racing/races.tabl
 import { CONTENDER_AGE, getSampleHorseId } from './sample-horses.js';
 import { TODAY_PICKS } from './sample-picks.js';
 import { NEXT_RACE_DAY, PAST_RACE_DAYS, type SampleRace, TODAY_RACES } from './sample-races.js';
-import { getRunnerProfile } from './sample-runners.js';
-import { createSeedId, type SeedContext, VENUE_TIME_ZONE } from './seed-context.js';
+import { getPicturePath, getRunnerProfile } from './sample-runners.js';
+import { createSeedId, type SeedContext, seedMedia, VENUE_TIME_ZONE } from './seed-context.js';
 
 interface ScheduledRace extends NewRace {
   id: string;
@@ -116,18 +116,20 @@ async function insertRace(context: SeedContext, scheduledRace: ScheduledRace): P
 }
 
 async function insertEntries(
-  { database, now }: SeedContext,
+  context: SeedContext,
   { id: raceId, number, sample, finishOrder }: ScheduledRace,
 ): Promise<void> {
+  const { database, now } = context;
   for (const [index, text] of sample.entries.entries()) {
     const { programNumber, name, morningLine } = parseEntry(text);
     const profile = getRunnerProfile(name, index, number);
     const alsoEligible = sample.alsoEligibleNumbers?.includes(programNumber);
     const horseId = getSampleHorseId(name);
     const foalingYear = now.getUTCFullYear() - (alsoEligible ? CONTENDER_AGE : RUNNER_AGE);
+    const photoId = await seedMedia(context, getPicturePath(name));
     await database
       .insert(horses)
-      .values({ ...profile, id: horseId, foalingYear })
+      .values({ ...profile, id: horseId, foalingYear, photoId })
       .onConflictDoNothing({ target: horses.id });
     await database.insert(entries).values({
       id: createSeedId(`${raceId}:${programNumber}`),

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { seedHorses } from '../../dev/seed/seed-horses.js';
 import { seedRaces } from '../../dev/seed/seed-races.js';
+import { horses } from '../../src/racing/horses.table.js';
 import { guestApi } from '../support/api.js';
 import { app, clock, database } from '../support/test-server.js';
 
@@ -22,4 +23,15 @@ describe('sample races', () => {
       expect(futureEntries).toContainEqual(expect.objectContaining({ scratched: true }));
     },
   );
+
+  it('gives each horse a distinct picture', async () => {
+    const context = { app, database, now: clock.getTime(), standInUrl: '' };
+    await seedHorses(context);
+    await seedRaces(context);
+
+    const photoIds = (await database.select().from(horses)).map(({ photoId }) => photoId);
+
+    expect(photoIds).not.toContain(null);
+    expect(new Set(photoIds).size).toBe(photoIds.length);
+  });
 });
