@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { createCarPinStore } from './carPinStore';
 import { createCartStore } from './cartStore';
 import { createClockStore } from './clockStore';
+import { createNotificationOfferStore } from './notificationOfferStore';
 import { createNotificationPrimerStore } from './notificationPrimerStore';
 import { createPositionStore } from './positionStore';
 import { createRequestQueueStore } from './requestQueueStore';
@@ -16,6 +17,7 @@ export interface Stores {
   carPinStore: ReturnType<typeof createCarPinStore>;
   cartStore: ReturnType<typeof createCartStore>;
   clockStore: ReturnType<typeof createClockStore>;
+  notificationOfferStore: ReturnType<typeof createNotificationOfferStore>;
   notificationPrimerStore: ReturnType<typeof createNotificationPrimerStore>;
   positionStore: ReturnType<typeof createPositionStore>;
   requestQueueStore: ReturnType<typeof createRequestQueueStore>;
@@ -32,6 +34,7 @@ export function createStores(adapters: Adapters): Stores {
     carPinStore: createCarPinStore(adapters.storage),
     cartStore: createCartStore(adapters.storage),
     clockStore: createClockStore(adapters.storage),
+    notificationOfferStore: createNotificationOfferStore(adapters.storage),
     notificationPrimerStore: createNotificationPrimerStore(),
     positionStore: createPositionStore(adapters.location),
     requestQueueStore: createRequestQueueStore(adapters.storage, adapters.photoFiles),

@@ -1,7 +1,16 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createFoodOrder } from '../factories/food';
 import { createTimestamp } from '../factories/time';
-import { api, renderApp, restartApp, setOnline, storeSession, waitUntilCached } from '../testPhone';
+import {
+  adapters,
+  api,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+  storeSession,
+  waitUntilCached,
+} from '../testPhone';
 
 const ORDER_PATH = '/food/orders/purchase-1';
 
@@ -74,6 +83,27 @@ describe('Order status', () => {
     confirmCancellation();
 
     expect(await screen.findByText('The kitchen has started.')).toBeOnTheScreen();
+  });
+});
+
+describe('notification primer', () => {
+  beforeEach(async () => {
+    adapters.notifications.permission = 'undetermined';
+    await openOrder();
+    await pressButton('Not now');
+  });
+
+  it('stays dismissed after a restart', async () => {
+    await restartApp(ORDER_PATH);
+
+    await screen.findByText('Get an alert when it’s ready.');
+    expect(screen.queryByText('Turn on notifications?')).toBeNull();
+  });
+
+  it('leaves an inline control that requests the permission', async () => {
+    await pressButton('Turn on');
+
+    await waitFor(() => expect(adapters.notifications.permission).toBe('granted'));
   });
 });
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { PriceLine } from '@/components/ui/PriceLine';
@@ -37,6 +38,9 @@ export function OrderDetail({ order }: { order: FoodOrder }): ReactElement {
             </AppText>
           </View>
         </Card>
+      )}
+      {(order.state === 'placed' || order.state === 'preparing') && (
+        <NotificationPrompt reason="Get an alert when it’s ready." />
       )}
       <Card>
         <Timeline steps={getOrderSteps(order)} />

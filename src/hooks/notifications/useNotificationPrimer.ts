@@ -8,7 +8,7 @@ interface NotificationPrimer {
   permission: PermissionStatus | undefined;
   /**
    * For a moment when an alert would help, such as after ordering. Shows `reason` in a dialog
-   * before the system prompt, unless the visitor has already decided. Its identity is stable.
+   * before the system prompt, unless the visitor has decided or seen it. Its identity is stable.
    */
   offerNotifications: (reason: string) => Promise<void>;
   /** For a control that turns them on: the system prompt, or the way to Settings once denied. */
@@ -18,16 +18,17 @@ interface NotificationPrimer {
 /** NotificationHost, in the root layout, renders the dialog and the sheet. */
 export function useNotificationPrimer(): NotificationPrimer {
   const { adapters, stores } = useDependencies();
-  const { notificationPrimerStore: store } = stores;
+  const { notificationOfferStore: offerStore, notificationPrimerStore: store } = stores;
   const { status, requestPermission } = usePermission('notifications');
 
   const offerNotifications = useCallback(
     async (reason: string) => {
       const canAsk = (await adapters.notifications.getPermission()) === 'undetermined';
-      if (!canAsk || store.getState().hasOffered) return;
-      store.setState({ primerMessage: reason, hasOffered: true });
+      if (!canAsk || offerStore.getState().hasOffered) return;
+      offerStore.setState({ hasOffered: true });
+      store.setState({ primerMessage: reason });
     },
-    [adapters, store],
+    [adapters, offerStore, store],
   );
 
   async function enableNotifications(): Promise<void> {
