@@ -23,10 +23,7 @@ export function mergeRequests(
 ): RequestEntry[] {
   const sentKeys = new Set(sentRequests.map(({ idempotencyKey }) => idempotencyKey));
   const unsentRequests = queue.filter(({ idempotencyKey }) => !sentKeys.has(idempotencyKey));
-  return [
-    ...unsentRequests.reverse().map(toQueuedEntry),
-    ...sentRequests.map((sent) => ({ ...sent, sent })),
-  ];
+  return [...unsentRequests.reverse().map(toQueuedEntry), ...sentRequests.map(toSentEntry)];
 }
 
 /** `id` is the server's id, as in a push, or the idempotency key, which survives being sent. */
@@ -49,6 +46,10 @@ export function getSendOrder(queue: QueuedRequest[]): QueuedRequest[] {
 export function formatRequestTime(timestamp: string, nowMs: number): string {
   const day = formatDay(timestamp, nowMs);
   return day === 'Today' ? formatTime(timestamp) : `${day}, ${formatTime(timestamp)}`;
+}
+
+export function toSentEntry(sent: ServiceRequest): RequestEntry {
+  return { ...sent, sent };
 }
 
 function toQueuedEntry(queued: QueuedRequest): RequestEntry {

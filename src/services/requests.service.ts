@@ -1,11 +1,18 @@
-import type { QueuedRequest, ServiceRequest, ServiceRequestList } from '@/types/requests';
+import type { QueuedRequest, ServiceRequest, ServiceRequestPage } from '@/types/requests';
 import { type ApiClient, withIdempotencyKey } from './apiClient';
 
 // The timeout covers the whole upload, and a photo is slow on a crowded network.
 const PHOTO_TIMEOUT_FACTOR = 6;
 
-export async function listRequests(api: ApiClient): Promise<ServiceRequest[]> {
-  return (await api.get<ServiceRequestList>('/requests')).data.items;
+export async function listRequests(
+  api: ApiClient,
+  cursor: string | null,
+): Promise<ServiceRequestPage> {
+  return (await api.get<ServiceRequestPage>('/requests', { params: { cursor } })).data;
+}
+
+export async function getRequest(api: ApiClient, requestId: string): Promise<ServiceRequest> {
+  return (await api.get<ServiceRequest>(`/requests/${encodeURIComponent(requestId)}`)).data;
 }
 
 export async function createRequest(

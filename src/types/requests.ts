@@ -3,7 +3,7 @@ import type { Schemas } from './api';
 export type RequestCategory = Schemas['RequestCategory'];
 export type ServiceRequest = Schemas['ServiceRequest'];
 export type ServiceRequestInput = Schemas['ServiceRequestInput'];
-export type ServiceRequestList = Schemas['ServiceRequestList'];
+export type ServiceRequestPage = Schemas['ServiceRequestPage'];
 
 /** A request that the server has not confirmed yet. */
 export interface QueuedRequest {

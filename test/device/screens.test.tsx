@@ -88,7 +88,7 @@ beforeEach(async () => {
   api.respond('GET /races', { date: race.date, items: [race] });
   api.respond('GET /races/calendar', createRaceCalendar(race.date));
   api.respond('GET /races/{id}', race);
-  api.respond('GET /requests', { items: [createServiceRequest({ id: ID })] });
+  api.respond('GET /requests', { items: [createServiceRequest({ id: ID })], nextCursor: null });
   api.respond('GET /stands', { items: [createStand()] });
   api.respond('GET /stands/{id}/menu', createMenu());
   api.respond('GET /tickets', { items: [createTicket({ id: ID })] });

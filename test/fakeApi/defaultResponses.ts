@@ -17,7 +17,7 @@ export function createDefaultResponses(): FixedResponses {
     'GET /events/{id}': createEvent(),
     'GET /health/live': undefined,
     'GET /notifications': { items: [] },
-    'GET /requests': { items: [] },
+    'GET /requests': { items: [], nextCursor: null },
     'GET /news': { items: [], nextCursor: null },
     'GET /races': { date: createRaceCalendar().currentDate, items: [] },
     'GET /races/calendar': createRaceCalendar(),

@@ -68,6 +68,15 @@ describe('request queue', () => {
     expect(adapters.photoFiles.contentsByName.size).toBe(0);
   });
 
+  it('lists a sent request before the list is refetched', async () => {
+    api.delay('GET /requests');
+    await storeQueue(createQueuedRequest());
+
+    await renderApp('/requests');
+
+    expect(await screen.findByText('Open')).toBeVisible();
+  });
+
   it('repeats the idempotency key after a lost response', async () => {
     api.dropResponse('POST /requests');
     await storeQueue(createQueuedRequest());
@@ -176,7 +185,7 @@ describe('request queue', () => {
 describe('request detail', () => {
   it('opens by the server id that a push carries, with the staff reply', async () => {
     const replies = [{ text: 'On our way.', at: createServiceRequest().createdAt }];
-    api.respond('GET /requests', { items: [createServiceRequest({ replies })] });
+    api.respond('GET /requests', { items: [createServiceRequest({ replies })], nextCursor: null });
     await storeSession();
 
     await renderApp('/requests/request-1');

@@ -4,12 +4,14 @@ import {
   Get,
   Param,
   Post,
+  Query,
   type StreamableFile,
   UploadedFile,
 } from '@nestjs/common';
 import { ApiOperation, ApiProduces } from '@nestjs/swagger';
 import { Access } from '../auth/access.decorator.js';
 import { CurrentUser } from '../auth/current-user.decorator.js';
+import { type Page, type PageQuery, pageQuerySchema } from '../common/cursor.js';
 import { idSchema } from '../common/schemas.js';
 import { IdempotencyKey } from '../http/idempotency-key.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
@@ -19,8 +21,7 @@ import {
   MAX_PHOTO_MEGABYTES,
   type ServiceRequestInput,
   serviceRequestInputSchema,
-  type ServiceRequestListResponse,
-  serviceRequestListSchema,
+  serviceRequestPageSchema,
   type ServiceRequestResponse,
   serviceRequestSchema,
 } from './requests.dto.js';
@@ -48,9 +49,9 @@ export class RequestsController {
 
   @Get()
   @Access('visitor')
-  @RespondsWith(serviceRequestListSchema)
-  listRequests(@CurrentUser() user: User): Promise<ServiceRequestListResponse> {
-    return this.requests.listRequests(user.id);
+  @RespondsWith(serviceRequestPageSchema)
+  listRequests(@CurrentUser() user: User, @Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<ServiceRequestResponse>> {
+    return this.requests.listRequests(user.id, query);
   }
 
   @Get(':id')

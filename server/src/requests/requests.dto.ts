@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createPageSchema } from '../common/cursor.js';
 import { createTextSchema, idSchema, timestampSchema } from '../common/schemas.js';
 import { createStaffListSchema, staffListQuerySchema } from '../common/staff-list.js';
 import { requestCategoryEnum, requestStatusEnum } from './requests.table.js';
@@ -50,9 +51,7 @@ export const serviceRequestSchema = z
   })
   .meta({ id: 'ServiceRequest' });
 
-export const serviceRequestListSchema = z
-  .object({ items: z.array(serviceRequestSchema) })
-  .meta({ id: 'ServiceRequestList' });
+export const serviceRequestPageSchema = createPageSchema(serviceRequestSchema, 'ServiceRequestPage');
 
 export const staffRequestSchema = serviceRequestSchema
   .omit({ idempotencyKey: true })
@@ -72,7 +71,6 @@ export const replyInputSchema = z
 
 export type ServiceRequestInput = z.infer<typeof serviceRequestInputSchema>;
 export type ServiceRequestResponse = z.infer<typeof serviceRequestSchema>;
-export type ServiceRequestListResponse = z.infer<typeof serviceRequestListSchema>;
 export type StaffRequestResponse = z.infer<typeof staffRequestSchema>;
 export type StaffRequestQuery = z.infer<typeof staffRequestQuerySchema>;
 export type ReplyInput = z.infer<typeof replyInputSchema>;

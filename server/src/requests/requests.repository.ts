@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, asc, count, desc, eq, gt, ilike, inArray, or, type SQL } from 'drizzle-orm';
+import { isAfterCursor, type PageQuery } from '../common/cursor.js';
 import { createSearchPattern, getPageOffset, type StaffList } from '../common/staff-list.js';
 import { getOnlyRow, type Transaction } from '../database/database.js';
 import { type User, users } from '../users/users.table.js';
@@ -25,7 +26,6 @@ interface DetailsQuery {
   offset?: number;
 }
 
-const MAX_LISTED_REQUESTS = 100;
 const SAFETY_THEN_OLDEST = [
   desc(eq(serviceRequests.category, 'safety')),
   asc(serviceRequests.createdAt),
@@ -67,11 +67,12 @@ export class RequestsRepository {
     return details;
   }
 
-  findOwnedRequests(transaction: Transaction, userId: string): Promise<RequestDetails[]> {
+  /** Newest first, limit + 1 rows. */
+  findOwnedRequests(transaction: Transaction, userId: string, { cursor, limit }: PageQuery): Promise<RequestDetails[]> {
     return this.findDetails(transaction, {
-      condition: eq(serviceRequests.userId, userId),
-      order: [desc(serviceRequests.createdAt)],
-      limit: MAX_LISTED_REQUESTS,
+      condition: and(eq(serviceRequests.userId, userId), isAfterCursor(serviceRequests.createdAt, serviceRequests.id, cursor)),
+      order: [desc(serviceRequests.createdAt), desc(serviceRequests.id)],
+      limit: limit + 1,
     });
   }
 

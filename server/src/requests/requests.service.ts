@@ -1,5 +1,6 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import { UnauthorizedProblem } from '../auth/unauthorized.problem.js';
+import { createPage, type Page, type PageQuery } from '../common/cursor.js';
 import { addMilliseconds, HOUR_MS } from '../common/time.js';
 import { Clock } from '../config/clock.js';
 import { Database, type Transaction } from '../database/database.js';
@@ -12,7 +13,6 @@ import { UsersRepository } from '../users/users.repository.js';
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
 import type {
   ServiceRequestInput,
-  ServiceRequestListResponse,
   ServiceRequestResponse,
 } from './requests.dto.js';
 import { toRequestResponse } from './requests.mapper.js';
@@ -59,10 +59,11 @@ export class RequestsService {
     return this.getRequest(userId, requestId);
   }
 
-  async listRequests(userId: string): Promise<ServiceRequestListResponse> {
+  async listRequests(userId: string, query: PageQuery): Promise<Page<ServiceRequestResponse>> {
     const { timeZone } = await this.venueSettings.getSettings();
-    const requests = await this.requests.findOwnedRequests(this.database, userId);
-    return { items: requests.map((details) => toRequestResponse(details, timeZone)) };
+    const rows = await this.requests.findOwnedRequests(this.database, userId, query);
+    const page = createPage(rows, query.limit, ({ request }) => ({ time: request.createdAt, id: request.id }));
+    return { ...page, items: page.items.map((details) => toRequestResponse(details, timeZone)) };
   }
 
   async getRequest(userId: string, requestId: string): Promise<ServiceRequestResponse> {

@@ -95,6 +95,17 @@ describe('GET /requests', () => {
     expect(body.items).toEqual([newer, older]);
   });
 
+  it('returns each request once across pages when createdAt is equal', async () => {
+    const visitor = await createVisitor();
+    const requests = await Promise.all([1, 2, 3].map(() => createRequest({ visitor })));
+
+    const { body: firstPage } = await visitor.api.get('/requests?limit=2');
+    const { body: lastPage } = await visitor.api.get(`/requests?cursor=${firstPage.nextCursor}`);
+
+    expect([firstPage.items.length, lastPage.items.length, lastPage.nextCursor]).toEqual([2, 1, null]);
+    expect([...firstPage.items, ...lastPage.items]).toEqual(expect.arrayContaining(requests));
+  });
+
   it('returns 404 for another visitor’s request', async () => {
     const { id } = await createRequest();
     const otherVisitor = await createVisitor();

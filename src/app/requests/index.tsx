@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { RequestList } from '@/components/requests/RequestList';
 import { RequestsSignedOutState } from '@/components/requests/RequestsSignedOutState';
 import { Button } from '@/components/ui/Button';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { CardListSkeleton } from '@/components/ui/Skeleton';
@@ -27,7 +28,12 @@ export default function MyRequestsScreen(): ReactElement {
     >
       {user ? (
         <QueryBoundary query={query} skeleton={<CardListSkeleton count={3} picture="left" />}>
-          {(entries) => <RequestList entries={entries} />}
+          {(entries) => (
+            <>
+              <RequestList entries={entries} />
+              <NextPageButton label="Show older requests" query={query} />
+            </>
+          )}
         </QueryBoundary>
       ) : (
         <RequestsSignedOutState />

@@ -38,7 +38,10 @@ function RequestCard({ entry }: { entry: RequestEntry }): ReactElement {
   const { idempotencyKey, description, locationText, queued, sent } = entry;
   const latestReply = sent?.replies.at(-1);
   return (
-    <Card className="gap-2.5 p-4" onPress={() => router.push(`/requests/${idempotencyKey}`)}>
+    <Card
+      className="gap-2.5 p-4"
+      onPress={() => router.push(`/requests/${sent?.id ?? idempotencyKey}`)}
+    >
       <RequestHeading
         entry={entry}
         detail={joinFacts(sent && formatRequestTime(sent.createdAt, nowMs), locationText)}

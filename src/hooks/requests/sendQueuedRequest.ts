@@ -3,7 +3,8 @@ import { ApiError, getErrorMessage } from '@/services/apiError';
 import { ACCOUNT_QUERY_SCOPE } from '@/services/queryCache';
 import { createRequest } from '@/services/requests.service';
 import type { QueuedRequest, ServiceRequest } from '@/types/requests';
-import { REQUESTS_QUERY_KEY } from './useRequests';
+import { getPagedItems, type PagedData } from '../usePagedQuery';
+import { REQUEST_LIST_QUERY_KEY } from './useRequests';
 
 const MISSING_PHOTO_REASON =
   'The photo is no longer on this phone. Add it again, or send without it.';
@@ -45,11 +46,15 @@ function cacheSentRequest(
   sentRequest: ServiceRequest,
 ): void {
   if (stores.sessionStore.getState().user?.id !== accountId) return;
-  const queryKey = [ACCOUNT_QUERY_SCOPE, accountId, ...REQUESTS_QUERY_KEY];
-  queryClient.setQueryData<ServiceRequest[]>(queryKey, (requests = []) => [
-    sentRequest,
-    ...requests.filter(({ id }) => id !== sentRequest.id),
-  ]);
+  const queryKey = [ACCOUNT_QUERY_SCOPE, accountId, ...REQUEST_LIST_QUERY_KEY];
+  queryClient.setQueryData<PagedData<ServiceRequest>>(queryKey, (data) => {
+    if (getPagedItems(data).some(({ id }) => id === sentRequest.id)) return data;
+    const [firstPage = { items: [], nextCursor: null }, ...laterPages] = data?.pages ?? [];
+    return {
+      pages: [{ ...firstPage, items: [sentRequest, ...firstPage.items] }, ...laterPages],
+      pageParams: data?.pageParams ?? [null],
+    };
+  });
   void queryClient.invalidateQueries({ queryKey });
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { OrderHistory } from '@/components/food/OrderHistory';
-import { Button } from '@/components/ui/Button';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { SignedOutState } from '@/components/ui/SignedOutState';
@@ -27,14 +27,7 @@ export default function OrdersScreen(): ReactElement {
       <QueryBoundary query={ordersQuery} skeleton={<CardListSkeleton picture="left" />}>
         {(orders) => <OrderHistory orders={orders} />}
       </QueryBoundary>
-      {ordersQuery.hasNextPage && (
-        <Button
-          variant="text"
-          label="Show older orders"
-          isLoading={ordersQuery.isFetchingNextPage}
-          onPress={ordersQuery.fetchNextPage}
-        />
-      )}
+      <NextPageButton label="Show older orders" query={ordersQuery} />
     </Screen>
   );
 }
