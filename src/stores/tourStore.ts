@@ -6,7 +6,7 @@ import {
   type PersistedStore,
 } from './createPersistedStore';
 
-/** A guest's progress stays on the phone, under this key. */
+/** A guest's progress stays on the phone, under this key, until sign-in. */
 export const GUEST_ACCOUNT_ID = 'guest';
 
 type VisitByPoiId = Record<string, SyncedValue<boolean>>;
@@ -18,6 +18,8 @@ interface TourState extends AccountScopedState {
     poiId: string,
     update: (visit: SyncedValue<boolean> | undefined) => SyncedValue<boolean>,
   ) => void;
+  /** Moves the guest's visits into the account, as changes to send. */
+  mergeGuestVisits: (accountId: string) => void;
 }
 
 export function createTourStore(storage: KeyValueStorage): PersistedStore<TourState> {
@@ -30,6 +32,18 @@ export function createTourStore(storage: KeyValueStorage): PersistedStore<TourSt
       updateVisit: (accountId, poiId, update) => {
         const visits = get().visitsByAccountId[accountId];
         setVisits(accountId, { ...visits, [poiId]: update(visits?.[poiId]) });
+      },
+      mergeGuestVisits: (accountId) => {
+        const guestVisits = get().visitsByAccountId[GUEST_ACCOUNT_ID];
+        if (!guestVisits) return;
+        for (const [poiId, guestVisit] of Object.entries(guestVisits)) {
+          // A guest's undo concerns the guest's own visit, and must not erase the account's.
+          if (!guestVisit.value) continue;
+          get().updateVisit(accountId, poiId, (visit) =>
+            visit && visit.changedAt >= guestVisit.changedAt ? visit : guestVisit,
+          );
+        }
+        setVisits(GUEST_ACCOUNT_ID, undefined);
       },
       eraseAccount: (accountId) => setVisits(accountId, undefined),
     };

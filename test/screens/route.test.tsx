@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
+import { LANDMARK_IMAGES } from '@/constants/landmarkImages.generated';
 import { VENUE_SNAPSHOT } from '@/constants/venueSnapshot';
 import { createTicket } from '../factories/tickets';
 import { createVenueStatus, getSamplePoi } from '../factories/venue';
-import { adapters, api, pressButton, renderApp, storeSession } from '../testPhone';
+import { adapters, api, pressButton, renderApp, restartApp, storeSession } from '../testPhone';
 
 const [westElevator = getSamplePoi('gate-main')] = VENUE_SNAPSHOT.paths
   .filter(({ id }) => id === 'west-elevator')
@@ -100,6 +101,29 @@ describe('Tour', () => {
     await pressButton('Mark visited');
 
     expect(await screen.findByText(/m to Larkspur Garden$/)).toBeVisible();
+  });
+
+  it('bundles the picture of each landmark in the snapshot', () => {
+    const imageUrls = VENUE_SNAPSHOT.landmarks.map(({ imageUrl }) => imageUrl);
+
+    expect(Object.keys(LANDMARK_IMAGES)).toEqual(imageUrls);
+  });
+
+  it('sends the visits of a guest to the account at sign-in', async () => {
+    const route = 'PUT /tour/visits/landmark-founders-statue';
+    api.respond(route, { items: [] });
+    await renderApp('/map/tour');
+    fireEvent.press((await screen.findAllByRole('button', { name: 'Mark visited' }))[0]);
+    await storeSession();
+
+    await restartApp('/map/tour');
+
+    expect(await screen.findByText('1 of 8 landmarks visited')).toBeVisible();
+    await waitFor(() =>
+      expect(api.getRequests(route)).toMatchObject([
+        { bodyText: expect.stringContaining('"visited":true') },
+      ]),
+    );
   });
 
   it('shows the progress stored in the account', async () => {

@@ -22,6 +22,7 @@ export default function TourScreen(): ReactElement {
           illustration="classicalBuilding"
           title="No tour yet"
           message="The track hasn’t added its landmarks."
+          action={{ label: 'Back to the map', onPress: () => router.dismissTo('/map') }}
         />
       </Screen>
     );

@@ -8,6 +8,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { RemoteImage } from '@/components/ui/RemoteImage';
+import { WrappingRow } from '@/components/ui/WrappingRow';
+import { LANDMARK_IMAGES } from '@/constants/landmarkImages.generated';
 import type { TourStop } from '@/hooks/map/useTour';
 
 interface TourStopCardProps {
@@ -18,22 +20,27 @@ interface TourStopCardProps {
 
 export function TourStopCard({ stop, isNext, onSetVisited }: TourStopCardProps): ReactElement {
   const router = useRouter();
+  const bundledImage = LANDMARK_IMAGES[stop.imageUrl];
   return (
     <Card isFeatured className="">
-      <RemoteImage path={stop.imageUrl} style={{ width: '100%', aspectRatio: 16 / 9 }} />
+      <RemoteImage
+        path={bundledImage ? null : stop.imageUrl}
+        fallback={bundledImage}
+        style={{ width: '100%', aspectRatio: 16 / 9 }}
+      />
       <View role="group" aria-label={stop.title} className="gap-2 p-4">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 gap-0.5">
+        <View className="gap-0.5">
+          <WrappingRow className="min-h-6">
             <AppText variant="overline" color="tertiary">
               Stop {stop.stopNumber}
             </AppText>
-            <AppText role="heading" variant="title">
-              {stop.title}
-            </AppText>
-          </View>
-          {stop.isVisited && <Badge label="Visited" tone="success" icon={Check} />}
-          {!stop.isVisited && !stop.isOpen && <Badge label="Closed" tone="neutral" />}
-          {isNext && <Badge label="Up next" tone="brand" />}
+            {stop.isVisited && <Badge label="Visited" tone="success" icon={Check} />}
+            {!stop.isVisited && !stop.isOpen && <Badge label="Closed" tone="neutral" />}
+            {isNext && <Badge label="Up next" tone="brand" />}
+          </WrappingRow>
+          <AppText role="heading" variant="title">
+            {stop.title}
+          </AppText>
         </View>
         <AppText color="secondary">{stop.story}</AppText>
         <View className="mt-1.5 flex-row flex-wrap gap-2">

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { LANDMARK_IMAGES } from '@/constants/landmarkImages.generated';
 import { SECOND_MS } from '@/constants/time';
 import type { AppDependencies } from '@/createAppDependencies';
 import { mergeServerValue, type SyncedValue } from '@/domain/map/syncedValue';
@@ -24,18 +25,26 @@ export function useMapSync(): void {
   const pin = useStore(carPinStore, (state) => state.pinByAccountId[accountId]);
   const visits = useStore(tourStore, (state) => state.visitsByAccountId[accountId]);
 
+  useEffect(() => {
+    if (accountId) tourStore.getState().mergeGuestVisits(accountId);
+  }, [accountId, tourStore]);
+
   useVenueStatusQuery();
   useLandmarkImagePrefetch();
   useAccountSync('carPinSync', pin ? [pin] : [], syncCarPin);
   useAccountSync('tourSync', Object.values(visits ?? {}), syncTour);
 }
 
+/** Caches the pictures that have changed since the app was built. */
 function useLandmarkImagePrefetch(): void {
   const { apiUrl } = useDependencies().adapters;
-  const urls = useVenueMap().landmarks.map(({ imageUrl }) => apiUrl + imageUrl);
+  const urls = useVenueMap()
+    .landmarks.filter(({ imageUrl }) => !(imageUrl in LANDMARK_IMAGES))
+    .map(({ imageUrl }) => apiUrl + imageUrl);
   useQuery({
     queryKey: ['landmarkImages', urls],
     queryFn: () => Image.prefetch(urls, 'disk'),
+    enabled: urls.length > 0,
     // prefetch resolves with false on a failure, which is retried on reconnection.
     staleTime: ({ state }) => (state.data ? Infinity : 0),
   });

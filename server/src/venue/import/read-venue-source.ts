@@ -9,11 +9,11 @@ import { formatFeatureProblem, VenueFileError } from './venue-file.error.js';
 
 const MAX_IMAGE_WIDTH_PIXELS = 1600;
 
-interface VenueSource {
+export interface VenueSource {
   geometry: VenueGeometry;
   /** In tour order. */
   landmarks: Landmark[];
-  images: NewMedia[];
+  images: (NewMedia & { id: string })[];
 }
 
 /** Reads a venue file and the images that it names. Throws `VenueFileError`. */
