@@ -1,15 +1,53 @@
-import { createEmailAddress } from '../support/Backend';
+import { type Backend, createEmailAddress } from '../support/Backend';
 import { test } from '../support/fixtures';
 import { findPoi, getMapPoint, setPosition, setSimulation } from '../support/location';
-import { captureScreen } from './capture';
+import type { Phone } from '../support/Phone';
+import { captureScreen, SERVER_ERROR } from './capture';
 
 const MAIN_WALK = { lat: 38.16318, lng: -84.62 };
 const FAR_AWAY = { lat: 38.04, lng: -84.5 };
+
+const LONG_NAMES: Record<string, string> = {
+  'restroom-main-gate': 'Whitcomb Memorial Thoroughbred Pavilion Family Restrooms',
+  'lot-a': 'Northwest Backstretch Overflow and Motorcoach Lot',
+  'landmark-founders-statue': 'The Eleanor Whitcomb Centennial Commemorative Bronze',
+};
+
+/** Takes effect at the next start of the app. */
+async function overrideVenue(phone: Phone, backend: Backend, changes: object, status: object = {}) {
+  const { data: venue } = await backend.guestApi.get('/venue');
+  const version = JSON.stringify(Object.keys(changes));
+  await phone.overrideResponse('/venue', { ...venue, ...changes, version });
+  await phone.overrideResponse('/venue/status', {
+    venueVersion: version,
+    closedPoiIds: [],
+    fullPoiIds: [],
+    closedPathIds: [],
+    ...status,
+  });
+  await phone.page.addInitScript(() => localStorage.removeItem('queryCache'));
+}
+
+/** Pulls the sheet up, if there is one, and captures the end of whatever scrolls. */
+async function captureEnd(phone: Phone, name: string) {
+  const handle = phone.getButton('Show more or less');
+  const hasHandle = await handle.isVisible();
+  if (hasHandle) await handle.click();
+  await phone.page.waitForTimeout(400);
+  await phone.page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
+    }
+  });
+  await captureScreen(phone, name);
+  if (hasHandle) await handle.click();
+}
 
 test('map', async ({ phone }) => {
   await phone.open('/map');
   await phone.page.getByTestId('svg-map').waitFor();
   await captureScreen(phone, 'map');
+  await captureEnd(phone, 'map-expanded');
 
   await phone.getButton('Nearest restroom').click();
   await captureScreen(phone, 'map-location-primer');
@@ -68,8 +106,11 @@ test('route', async ({ phone, backend }) => {
   await phone.open('/map/route?poiId=section-112');
   await phone.getButton('End').waitFor();
   await captureScreen(phone, 'route');
-  await phone.getButton('Show more or less').click();
-  await captureScreen(phone, 'route-steps');
+  await captureEnd(phone, 'route-steps');
+
+  await setPosition(phone, MAIN_WALK, 90);
+  await phone.getText(/Weak GPS/).waitFor();
+  await captureScreen(phone, 'route-weak-gps');
 
   await setPosition(phone, await findPoi(backend, 'section-112'));
   await phone.getText('You’ve arrived').waitFor();
@@ -85,14 +126,7 @@ test('route', async ({ phone, backend }) => {
   await phone.getButton('I’m on Level 3').waitFor();
   await captureScreen(phone, 'route-elevator');
 
-  const closedPathIds = ['west-elevator', 'east-elevator'];
-  await phone.overrideResponse('/venue/status', {
-    venueVersion: venue.version,
-    closedPoiIds: [],
-    fullPoiIds: [],
-    closedPathIds,
-  });
-  await phone.page.addInitScript(() => localStorage.removeItem('queryCache'));
+  await overrideVenue(phone, backend, {}, { closedPathIds: ['west-elevator', 'east-elevator'] });
   await phone.open('/map/route?poiId=section-301');
   await phone.getText('No step-free route').waitFor();
   await captureScreen(phone, 'route-no-step-free');
@@ -118,6 +152,10 @@ test('parking and my car', async ({ phone, backend }) => {
   await phone.open('/map/car');
   await phone.getButton('Find my car').waitFor();
   await captureScreen(phone, 'car');
+  await captureEnd(phone, 'car-end');
+  await phone.getButton('Pin here').click();
+  await captureScreen(phone, 'car-replace');
+  await phone.getButton('Cancel').click();
   await phone.getButton('Find my car').click();
   await phone.getButton('End').waitFor();
   await captureScreen(phone, 'route-car');
@@ -127,19 +165,101 @@ test('parking and my car', async ({ phone, backend }) => {
   await captureScreen(phone, 'parking');
   await phone.goOffline();
   await captureScreen(phone, 'parking-offline');
+  await captureEnd(phone, 'parking-end');
 });
 
-test('tour', async ({ phone, backend }) => {
+test('tour on a first start offline', async ({ phone, backend }) => {
+  await phone.goOffline();
   await phone.open('/map/tour');
   await phone.getButton('Start tour').waitFor();
   await captureScreen(phone, 'tour');
+  await captureEnd(phone, 'tour-end');
 
   await setPosition(phone, await findPoi(backend, 'landmark-founders-statue'));
   await phone.getButton('Start tour').click();
   await phone.getText('You’ve arrived').waitFor();
   await captureScreen(phone, 'tour-arrived');
+  await captureEnd(phone, 'tour-story');
   await phone.getButton('Mark visited').click();
   await captureScreen(phone, 'tour-next-stop');
   await phone.getButton('End').click();
   await captureScreen(phone, 'tour-in-progress');
+});
+
+test('long names', async ({ phone, backend }) => {
+  const { data: venue } = await backend.guestApi.get('/venue');
+  const pois = venue.pois.map((poi: { id: string; name: string }) => ({
+    ...poi,
+    name: LONG_NAMES[poi.id] ?? poi.name,
+  }));
+  const landmarks = venue.landmarks.map((landmark: { poiId: string; title: string }) => ({
+    ...landmark,
+    title: LONG_NAMES[landmark.poiId] ?? landmark.title,
+  }));
+  await overrideVenue(phone, backend, { pois, landmarks }, { fullPoiIds: ['lot-a'] });
+  await phone.open('/map');
+  await setPosition(phone, MAIN_WALK);
+  await phone.getButton('Nearest restroom').click();
+  await phone.page.getByRole('heading', { name: /Whitcomb Memorial/ }).waitFor();
+  await captureScreen(phone, 'map-long-name');
+
+  await phone.open('/map/route?poiId=lot-a');
+  await phone.getText(/Motorcoach Lot is full/).waitFor();
+  await captureScreen(phone, 'route-long-name-full');
+
+  await phone.open('/map/parking');
+  await phone.page.getByRole('group', { name: /Motorcoach/ }).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'parking-long-name');
+
+  await phone.open('/map/tour');
+  await phone.page.getByRole('heading', { name: /Commemorative/ }).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'tour-long-name');
+});
+
+test('empty and failed states', async ({ phone, backend }) => {
+  await phone.open('/map/route?poiId=unknown');
+  await phone.getButton('Done').waitFor();
+  await captureScreen(phone, 'route-not-found');
+
+  const { data: venue } = await backend.guestApi.get('/venue');
+  const pois: { id: string; type: string }[] = venue.pois;
+  await overrideVenue(
+    phone,
+    backend,
+    { pois: pois.filter(({ type }) => type !== 'parking'), landmarks: [] },
+    { closedPoiIds: pois.filter(({ type }) => type === 'atm').map(({ id }) => id) },
+  );
+  await phone.open('/map/parking');
+  await phone.getText('No official lots').waitFor();
+  await captureScreen(phone, 'parking-empty');
+  await phone.open('/map/tour');
+  await phone.getText('No tour yet').waitFor();
+  await captureScreen(phone, 'tour-empty');
+
+  await setPosition(phone, MAIN_WALK);
+  await phone.open('/map');
+  await phone.waitUntilCached('atm-paddock');
+  await phone.getButton('Nearest ATM').click();
+  await phone.getText('Every ATM is closed').waitFor();
+  await captureScreen(phone, 'map-all-closed');
+  await phone.page.getByRole('checkbox', { name: 'My car' }).click();
+  await phone.getText('No car pinned').waitFor();
+  await captureScreen(phone, 'map-no-car');
+
+  await phone.overrideResponse('/venue/status', SERVER_ERROR, 500);
+  await phone.open('/map/parking');
+  await phone.getText(/Couldn’t refresh/).waitFor();
+  await captureScreen(phone, 'parking-error');
+});
+
+test('tour complete', async ({ phone }) => {
+  await phone.open('/map');
+  await setPosition(phone, MAIN_WALK);
+  await phone.open('/map/route?to=tour');
+  for (let stopNumber = 1; stopNumber <= 8; stopNumber++) {
+    await phone.getText(`Stop ${stopNumber} of 8`).waitFor();
+    await phone.getButton('Mark visited').click();
+  }
+  await phone.getText('Tour complete').waitFor();
+  await captureScreen(phone, 'tour-complete');
 });

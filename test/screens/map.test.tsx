@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { VENUE_SNAPSHOT } from '@/constants/venueSnapshot';
 import { createVenueStatus, getSamplePoi } from '../factories/venue';
+import { layOutMap } from '../layOutMap';
 import {
   adapters,
   api,
@@ -10,11 +11,6 @@ import {
   setOnline,
   waitUntilCached,
 } from '../testPhone';
-
-async function layOutMap() {
-  const layout = { x: 0, y: 0, width: 390, height: 760 };
-  fireEvent(await screen.findByTestId('venue-map'), 'layout', { nativeEvent: { layout } });
-}
 
 function getPoiIds(type: string) {
   return VENUE_SNAPSHOT.pois.filter((poi) => poi.type === type).map(({ id }) => id);

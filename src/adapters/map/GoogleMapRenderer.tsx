@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { type Camera, type MapStyleElement, PROVIDER_GOOGLE } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import {
   createCamera,
   fromGoogleZoom,
@@ -11,7 +12,7 @@ import {
   toGoogleZoom,
 } from '@/domain/map/camera';
 import { fromCoordinate, toCoordinate } from './googleCoordinates';
-import { GoogleLabel, GoogleMarker, GooglePosition } from './GoogleMarkers';
+import { GoogleAnnotations, GooglePosition } from './GoogleMarkers';
 import { GoogleBaseLayer, GoogleLines } from './GoogleShapes';
 import { CAMERA_ANIMATION_MS, type MapRendererProps } from './mapRenderers';
 
@@ -24,6 +25,7 @@ const ROUTE_Z_INDEX = 100_000;
 
 export function GoogleMapRenderer({
   scene,
+  position,
   annotations,
   camera,
   insets,
@@ -33,6 +35,8 @@ export function GoogleMapRenderer({
 }: MapRendererProps & { onLoad: () => void }): ReactElement {
   const mapRef = useRef<MapView>(null);
   const gestureCameraRef = useRef<MapCamera>(null);
+  const isMovedByMarkerRef = useRef(false);
+  const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
   // Google's camera is centered on the area inside mapPadding.
   const { lat, lng } = getVisibleCenter(camera, insets);
@@ -45,10 +49,10 @@ export function GoogleMapRenderer({
     const isFromGesture = gestureCameraRef.current === camera;
     gestureCameraRef.current = null;
     if (!isReady || isFromGesture) return;
-    mapRef.current?.animateCamera(createGoogleCamera(lat, lng, zoom), {
-      duration: CAMERA_ANIMATION_MS,
-    });
-  }, [camera, isReady, lat, lng, zoom]);
+    const googleCamera = createGoogleCamera(lat, lng, zoom);
+    if (isMotionReduced) mapRef.current?.setCamera(googleCamera);
+    else mapRef.current?.animateCamera(googleCamera, { duration: CAMERA_ANIMATION_MS });
+  }, [camera, isMotionReduced, isReady, lat, lng, zoom]);
 
   async function reportCamera(): Promise<void> {
     // getCamera rejects when the map has unmounted since the gesture.
@@ -85,7 +89,13 @@ export function GoogleMapRenderer({
         if (isGesture) onCameraChange(camera);
       }}
       onRegionChangeComplete={(_region, { isGesture }) => {
-        if (isGesture) void reportCamera();
+        if (isGesture || isMovedByMarkerRef.current) void reportCamera();
+        isMovedByMarkerRef.current = false;
+      }}
+      onMarkerPress={({ nativeEvent }) => {
+        // iOS ignores moveOnMarkerPress, and centers the map on the marker.
+        isMovedByMarkerRef.current = Platform.OS === 'ios';
+        onPress(fromCoordinate(nativeEvent.coordinate));
       }}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onPress(fromCoordinate(nativeEvent.coordinate));
@@ -102,14 +112,8 @@ export function GoogleMapRenderer({
         metersPerPoint={camera.metersPerPoint}
         zIndex={ROUTE_Z_INDEX}
       />
-      {annotations.labels.map((label) => (
-        <GoogleLabel key={`${label.id}:${label.text}`} label={label} onPress={onPress} />
-      ))}
-      {annotations.markers.map((marker) => (
-        // Android reads a marker's zIndex only when it is created.
-        <GoogleMarker key={`${marker.id}:${marker.size}`} marker={marker} onPress={onPress} />
-      ))}
-      {scene.position && <GooglePosition position={scene.position} onPress={onPress} />}
+      <GoogleAnnotations annotations={annotations} />
+      {position && <GooglePosition position={position} />}
     </MapView>
   );
 }

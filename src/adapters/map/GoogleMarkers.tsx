@@ -1,13 +1,12 @@
-import { type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { Circle, type MapMarker, type MapMarkerProps, Marker } from 'react-native-maps';
 import { MAP_COLORS } from '@/constants/mapStyle';
 import { MARKER_IMAGES } from '@/constants/markerImages.generated';
-import type { LabelAnnotation, MarkerAnnotation } from '@/domain/map/annotations';
+import type { Annotations, LabelAnnotation, MarkerAnnotation } from '@/domain/map/annotations';
 import type { ScenePosition } from '@/domain/map/scene';
 import { toCoordinate } from './googleCoordinates';
 import { getLabelBoxWidth, MapLabelText } from './MapLabelText';
-import type { MapRendererProps } from './mapRenderers';
 import { getMarkerImage, type MarkerImage } from './markerImages';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -15,18 +14,30 @@ const Z_INDEXES = { label: 1, dot: 2, regular: 3, large: 4, position: 5 };
 // Shapes are ordered apart from markers. This lies between the base layer and the route.
 const ACCURACY_Z_INDEX = 99_999;
 
-// A marker takes a tap away from the map, so each passes it on at its own coordinate.
-type PressProps = Pick<MapRendererProps, 'onPress'>;
-
 /** Android's marker has no `icon`. On iOS `image` makes a view, which would need tracksViewChanges. */
 function getImageProps({ byDensity }: MarkerImage): Pick<MapMarkerProps, 'icon' | 'image'> {
   return Platform.OS === 'ios' ? { icon: byDensity } : { image: byDensity };
 }
 
-export function GoogleMarker({
-  marker,
-  onPress,
-}: PressProps & { marker: MarkerAnnotation }): ReactElement {
+export const GoogleAnnotations = memo(function GoogleAnnotations({
+  annotations,
+}: {
+  annotations: Annotations;
+}): ReactElement {
+  return (
+    <>
+      {annotations.labels.map((label) => (
+        <GoogleLabel key={`${label.id}:${label.text}`} label={label} />
+      ))}
+      {annotations.markers.map((marker) => (
+        // Android reads a marker's zIndex only when it is created.
+        <GoogleMarker key={`${marker.id}:${marker.size}`} marker={marker} />
+      ))}
+    </>
+  );
+});
+
+function GoogleMarker({ marker }: { marker: MarkerAnnotation }): ReactElement {
   return (
     <Marker
       coordinate={toCoordinate(marker)}
@@ -34,15 +45,11 @@ export function GoogleMarker({
       anchor={CENTER_ANCHOR}
       zIndex={Z_INDEXES[marker.size]}
       tracksViewChanges={false}
-      onPress={() => onPress(marker)}
     />
   );
 }
 
-export function GoogleLabel({
-  label,
-  onPress,
-}: PressProps & { label: LabelAnnotation }): ReactElement {
+function GoogleLabel({ label }: { label: LabelAnnotation }): ReactElement {
   const markerRef = useRef<MapMarker>(null);
   // An anchor must lie inside the view, so the view extends up to mirror the text's offset.
   const height = label.height + 2 * label.offsetY;
@@ -53,7 +60,6 @@ export function GoogleLabel({
       anchor={CENTER_ANCHOR}
       zIndex={Z_INDEXES.label}
       tracksViewChanges={false}
-      onPress={() => onPress(label)}
     >
       {/* Android sizes the bitmap from the first native child, and clips it if that is flattened. */}
       <View
@@ -67,10 +73,7 @@ export function GoogleLabel({
   );
 }
 
-export function GooglePosition({
-  position,
-  onPress,
-}: PressProps & { position: ScenePosition }): ReactElement {
+export function GooglePosition({ position }: { position: ScenePosition }): ReactElement {
   return (
     <>
       {position.accuracyMeters !== null && (
@@ -88,7 +91,6 @@ export function GooglePosition({
         anchor={CENTER_ANCHOR}
         zIndex={Z_INDEXES.position}
         tracksViewChanges={false}
-        onPress={() => onPress(position)}
       />
     </>
   );

@@ -1,44 +1,27 @@
 import { Image } from 'expo-image';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { MARKER_DIAMETERS, MARKER_IMAGE_MARGIN } from '@/constants/mapStyle';
-import { MARKER_IMAGES } from '@/constants/markerImages.generated';
+import type { Annotations } from '@/domain/map/annotations';
 import type { Size } from '@/domain/map/camera';
 import type { LatLng } from '@/domain/routing';
 import { getLabelBoxWidth, MapLabelText } from './MapLabelText';
-import type { MapRendererProps } from './mapRenderers';
 import { getMarkerImage, type MarkerImage } from './markerImages';
 import { toWorldPoint } from './svgGeometry';
 import type { LiveCamera } from './useSvgCamera';
 
-interface SvgAnnotationsProps extends Pick<MapRendererProps, 'scene' | 'annotations' | 'viewport'> {
+/** What maps a coordinate to the screen. */
+interface Projection {
+  origin: LatLng;
+  viewport: Size;
   liveCamera: SharedValue<LiveCamera>;
 }
 
 /** Views above the SVG, so that they keep their size during a pinch. */
-export function SvgAnnotations({
-  scene,
+export const SvgAnnotations = memo(function SvgAnnotations({
   annotations,
-  viewport,
-  liveCamera,
-}: SvgAnnotationsProps): ReactElement {
-  const projection = { origin: scene.base.bounds.southWest, viewport, liveCamera };
-
-  function renderImage(
-    id: string,
-    point: LatLng,
-    image: MarkerImage,
-    diameter: number,
-  ): ReactElement {
-    const side = diameter + 2 * MARKER_IMAGE_MARGIN;
-    const size = { width: side, height: side };
-    return (
-      <AnchoredView key={id} testID={`marker-${id}`} point={point} size={size} {...projection}>
-        <Image source={image.full} accessibilityLabel="" style={size} />
-      </AnchoredView>
-    );
-  }
-
+  ...projection
+}: Projection & { annotations: Annotations }): ReactElement {
   return (
     <>
       {annotations.labels.map((label) => (
@@ -52,24 +35,41 @@ export function SvgAnnotations({
           <MapLabelText label={label} />
         </AnchoredView>
       ))}
-      {[...annotations.markers]
-        .reverse()
-        .map((marker) =>
-          renderImage(marker.id, marker, getMarkerImage(marker), MARKER_DIAMETERS[marker.size]),
-        )}
-      {scene.position &&
-        renderImage('position', scene.position, MARKER_IMAGES.position, MARKER_DIAMETERS.position)}
+      {[...annotations.markers].reverse().map((marker) => (
+        <SvgMarker
+          key={marker.id}
+          id={marker.id}
+          point={marker}
+          image={getMarkerImage(marker)}
+          diameter={MARKER_DIAMETERS[marker.size]}
+          {...projection}
+        />
+      ))}
     </>
+  );
+});
+
+interface SvgMarkerProps extends Projection {
+  id: string;
+  point: LatLng;
+  image: MarkerImage;
+  diameter: number;
+}
+
+export function SvgMarker({ id, image, diameter, ...anchorProps }: SvgMarkerProps): ReactElement {
+  const side = diameter + 2 * MARKER_IMAGE_MARGIN;
+  const size = { width: side, height: side };
+  return (
+    <AnchoredView testID={`marker-${id}`} size={size} {...anchorProps}>
+      <Image source={image.full} accessibilityLabel="" style={size} />
+    </AnchoredView>
   );
 }
 
-interface AnchoredViewProps {
+interface AnchoredViewProps extends Projection {
   point: LatLng;
   size: Size;
   offsetY?: number;
-  origin: LatLng;
-  viewport: Size;
-  liveCamera: SharedValue<LiveCamera>;
   testID?: string;
   children: ReactNode;
 }

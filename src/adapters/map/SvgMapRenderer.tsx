@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Circle } from 'react-native-svg';
-import { MAP_COLORS } from '@/constants/mapStyle';
+import { MAP_COLORS, MARKER_DIAMETERS } from '@/constants/mapStyle';
+import { MARKER_IMAGES } from '@/constants/markerImages.generated';
 import type { MapRendererProps } from './mapRenderers';
-import { SvgAnnotations } from './SvgAnnotations';
+import { SvgAnnotations, SvgMarker } from './SvgAnnotations';
 import { toWorldPoint } from './svgGeometry';
 import { SvgBaseLayer, SvgLines, SvgTile } from './SvgShapes';
 import { useSvgCamera } from './useSvgCamera';
@@ -16,8 +17,8 @@ const OVERSCAN_POINTS = 96;
 const BACKDROP_SIZE = { width: 480, height: 480 };
 
 export function SvgMapRenderer(props: MapRendererProps): ReactElement {
-  const { scene, annotations, camera, viewport } = props;
-  const { base, routeLines, position } = scene;
+  const { scene, position, annotations, camera, viewport } = props;
+  const { base, routeLines } = scene;
   const { metersPerPoint } = camera;
   const origin = base.bounds.southWest;
   const northEast = toWorldPoint(origin, base.bounds.northEast);
@@ -25,6 +26,7 @@ export function SvgMapRenderer(props: MapRendererProps): ReactElement {
   const positionPoint = position && toWorldPoint(origin, position);
 
   const { liveCamera, gesture } = useSvgCamera(props);
+  const projection = { origin, viewport, liveCamera };
   // Tiles are placed in world coordinates, so redrawing one never has to reset this transform.
   const worldStyle = useAnimatedStyle(() => {
     const live = liveCamera.get();
@@ -71,12 +73,16 @@ export function SvgMapRenderer(props: MapRendererProps): ReactElement {
               <SvgLines lines={routeLines} origin={origin} metersPerPoint={metersPerPoint} />
             </SvgTile>
           </Animated.View>
-          <SvgAnnotations
-            scene={scene}
-            annotations={annotations}
-            viewport={viewport}
-            liveCamera={liveCamera}
-          />
+          <SvgAnnotations annotations={annotations} {...projection} />
+          {position && (
+            <SvgMarker
+              id="position"
+              point={position}
+              image={MARKER_IMAGES.position}
+              diameter={MARKER_DIAMETERS.position}
+              {...projection}
+            />
+          )}
         </View>
       </View>
     </GestureDetector>

@@ -74,6 +74,7 @@ export const SvgBaseLayer = memo(function SvgBaseLayer({
       {areas.map(({ id, pathData, fillColor, outlineColor }) => (
         <Path
           key={id}
+          testID={id}
           d={pathData}
           fill={fillColor}
           fillRule="evenodd"

@@ -1,11 +1,12 @@
 import type { ComponentType } from 'react';
 import type { Annotations } from '@/domain/map/annotations';
 import type { MapCamera, MapInsets, Size } from '@/domain/map/camera';
-import type { MapScene } from '@/domain/map/scene';
+import type { MapScene, ScenePosition } from '@/domain/map/scene';
 import type { LatLng } from '@/domain/routing';
 
 export interface MapRendererProps {
   scene: MapScene;
+  position: ScenePosition | null;
   /** The markers and labels of `scene` that fit at the zoom of `camera`. */
   annotations: Annotations;
   /** The renderer animates to each new value. */

@@ -15,18 +15,21 @@ import { getOriginMarkers } from '@/domain/map/origin';
 import { useMapScene } from '@/hooks/map/useMapScene';
 import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useMapView } from '@/hooks/map/useMapView';
-import { usePosition } from '@/hooks/map/usePosition';
-import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
+import { useCurrentLevel } from '@/hooks/map/usePosition';
+import { useOriginSelector } from '@/hooks/map/useWalkingOrigin';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 export default function MapScreen(): ReactElement {
-  const view = useMapView(usePosition().level);
-  const { origin } = useWalkingOrigin();
+  const view = useMapView(useCurrentLevel().level);
+  const pickedOrigin = useOriginSelector(({ origin }) =>
+    origin?.source === 'picked' ? origin : null,
+  );
+  const startsAtPosition = useOriginSelector(({ origin }) => origin?.source === 'position');
   const { filters, markers, selection, nearestFailure, select, showMarker, toggleFilter } =
     useMapSelection(view);
   const scene = useMapScene({
     level: view.level,
-    markers: [...getOriginMarkers(origin), ...markers],
+    markers: [...getOriginMarkers(pickedOrigin), ...markers],
   });
   const [isSearching, setIsSearching] = useState(false);
   useHardwareBack(selection ? () => select(null) : undefined);
@@ -79,7 +82,7 @@ export default function MapScreen(): ReactElement {
             <Divider />
             <RuledRows>
               <AccessibleOnlyRow subtitle="Step-free routes and accessible restrooms" />
-              {origin?.source !== 'position' && <StartPointRow />}
+              {!startsAtPosition && <StartPointRow />}
             </RuledRows>
           </>
         )}

@@ -35,6 +35,7 @@ export default function ParkingScreen(): ReactElement {
           illustration="parking"
           title="No official lots"
           message="The track hasn’t listed any parking."
+          action={{ label: 'Back to the map', onPress: () => router.dismissTo('/map') }}
         />
       )}
       {lots.map((lot) => (

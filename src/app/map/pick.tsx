@@ -9,7 +9,7 @@ import { useUser } from '@/hooks/account/useSession';
 import { useCarPin } from '@/hooks/map/useCarPin';
 import { useLocationPermission } from '@/hooks/map/useLocationPermission';
 import { useMySeat } from '@/hooks/map/useMySeat';
-import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
+import { usePickOrigin } from '@/hooks/map/useWalkingOrigin';
 import { useGoBack } from '@/hooks/useGoBack';
 
 export default function PickPointScreen(): ReactElement {
@@ -51,7 +51,7 @@ function CarPicker({ details }: { details: CarDetails }): ReactElement {
 
 function StartPicker(): ReactElement {
   const goBack = useGoBack('/map');
-  const { pickOrigin } = useWalkingOrigin();
+  const pickOrigin = usePickOrigin();
   const seat = useMySeat();
 
   function confirmStart(point: LevelPoint): void {

@@ -1,9 +1,13 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useAccessibleOnly } from '@/hooks/map/useAccessibleOnly';
 
-export function AccessibleOnlyRow({ subtitle }: { subtitle?: string }): ReactElement {
+export const AccessibleOnlyRow = memo(function AccessibleOnlyRow({
+  subtitle,
+}: {
+  subtitle?: string;
+}): ReactElement {
   const [isOn, setIsOn] = useAccessibleOnly();
   return (
     <ToggleRow
@@ -14,4 +18,4 @@ export function AccessibleOnlyRow({ subtitle }: { subtitle?: string }): ReactEle
       onChange={setIsOn}
     />
   );
-}
+});

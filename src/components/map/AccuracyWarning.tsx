@@ -3,16 +3,18 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { isAccuracyPoor } from '@/domain/routing';
 import { useFormatDistance } from '@/hooks/map/useFormatDistance';
-import { usePosition } from '@/hooks/map/usePosition';
-import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
+import { usePositionSelector } from '@/hooks/map/usePosition';
+import { useOriginSelector } from '@/hooks/map/useWalkingOrigin';
 
 export function AccuracyWarning({ onPickPoint }: { onPickPoint: () => void }): ReactElement | null {
-  const { position } = usePosition();
-  const { metersAway } = useWalkingOrigin();
   const formatDistance = useFormatDistance();
-  if (!position || metersAway !== null || !isAccuracyPoor(position.accuracyMeters)) return null;
+  const isFar = useOriginSelector(({ metersAway }) => metersAway !== null);
+  const error = usePositionSelector((position) => {
+    if (!position || !isAccuracyPoor(position.accuracyMeters)) return null;
+    return position.accuracyMeters === null ? 'well' : formatDistance(position.accuracyMeters);
+  });
+  if (isFar || error === null) return null;
 
-  const error = position.accuracyMeters === null ? 'well' : formatDistance(position.accuracyMeters);
   return (
     <Notice
       tone="warning"

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { Divider, RuledRows } from '@/components/ui/RowGroup';
 import { focusOnPoints } from '@/domain/map/focus';
 import type { Navigation } from '@/domain/map/navigation';
@@ -37,26 +38,52 @@ export function ActiveRoute({
   const { origin, progress, level } = navigation;
   const guidance = getGuidance(route, progress);
   const isPicked = origin.source !== 'position';
-  const remainingPoints = getRemainingPoints(route, progress.metersFromStart);
-  const currentPoint = isPicked
-    ? { ...origin, ...getPointAlongRoute(route, progress.metersFromStart) }
-    : origin;
-  const scene = useMapScene({
-    level,
-    markers: [target.marker, ...getOriginMarkers(currentPoint)],
-    routePoints: remainingPoints,
-  });
+  const pickedMeters = isPicked ? progress.metersFromStart : null;
+  const pickedPoint = useMemo(
+    () => (pickedMeters === null ? null : getPointAlongRoute(route, pickedMeters)),
+    [pickedMeters, route],
+  );
+  const markers = useMemo(
+    () => [target.marker, ...getOriginMarkers(pickedPoint)],
+    [pickedPoint, target.marker],
+  );
+  const routePoints = getRemainingPoints(route, progress.metersFromStart);
+  const scene = useMapScene({ level, markers, routePoints });
+  // Starts at the last turn instead of the position, because each new zoom redraws the whole map.
+  const overviewPoints = route.points.slice(route.steps[guidance.stepIndex - 1]?.pointIndex ?? 0);
   // Recenter alternates between following the visitor and showing the whole route.
   const [recenterCount, setRecenterCount] = useState(0);
+  const recenter = useCallback(() => setRecenterCount((count) => count + 1), []);
   const isFollowing = recenterCount % 2 === 1;
   const [nextStep, ...laterSteps] = route.steps.slice(guidance.stepIndex + 1);
+
+  function renderPreview(): ReactElement | undefined {
+    if (guidance.hasArrived) {
+      return (
+        target.tourStop && (
+          <AppText color="secondary" className="pb-3.5">
+            {target.tourStop.story}
+          </AppText>
+        )
+      );
+    }
+    return (
+      <>
+        <Divider />
+        <RuledRows>
+          <AccessibleOnlyRow />
+          {nextStep && <RouteStepRow step={nextStep} />}
+        </RuledRows>
+      </>
+    );
+  }
 
   return (
     <MapLayout
       scene={scene}
-      focus={focusOnPoints(isFollowing ? [currentPoint] : [currentPoint, ...remainingPoints])}
+      focus={focusOnPoints(isFollowing ? [pickedPoint ?? origin] : overviewPoints)}
       focusKey={recenterCount}
-      onRecenter={() => setRecenterCount(recenterCount + 1)}
+      onRecenter={recenter}
       subjectKey={`${target.marker.id} ${guidance.hasArrived}`}
       header={
         <View pointerEvents="box-none" className="gap-1.5 px-3">
@@ -68,23 +95,14 @@ export function ActiveRoute({
         </View>
       }
       summary={
-        <>
-          <RouteSummary
-            target={target}
-            guidance={guidance}
-            isManual={isPicked || !position || isAccuracyPoor(position.accuracyMeters)}
-            onCompleteStep={onCompleteStep}
-          />
-          {!guidance.hasArrived && (
-            <>
-              <Divider />
-              <AccessibleOnlyRow />
-              <Divider />
-              {nextStep && <RouteStepRow step={nextStep} />}
-            </>
-          )}
-        </>
+        <RouteSummary
+          target={target}
+          guidance={guidance}
+          isManual={isPicked || !position || isAccuracyPoor(position.accuracyMeters)}
+          onCompleteStep={onCompleteStep}
+        />
       }
+      preview={renderPreview()}
     >
       {!guidance.hasArrived && (laterSteps.length > 0 || isPicked) && (
         <>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { describeCarLocation, toCarMarker } from '@/domain/map/carPin';
 import { focusOnPoints, focusOnVenue } from '@/domain/map/focus';
 import { joinFacts } from '@/domain/text';
@@ -22,8 +23,8 @@ export function CarPinCard({ pin, isSynced }: { pin: CarPin; isSynced: boolean }
   return (
     <Card isFeatured className="">
       <MapPreview markers={[toCarMarker(venue, pin, true)]} focus={focusOnPoints([pin])} />
-      <View className="flex-row items-center gap-3 p-4">
-        <View className="flex-1">
+      <WrappingRow className="gap-y-1 p-4">
+        <View className="grow basis-1/2">
           <AppText role="heading" variant="title">
             {describeCarLocation(venue, pin)}
           </AppText>
@@ -32,7 +33,7 @@ export function CarPinCard({ pin, isSynced }: { pin: CarPin; isSynced: boolean }
           </AppText>
         </View>
         {walk && <WalkFigures walk={walk} variant="instruction" />}
-      </View>
+      </WrappingRow>
     </Card>
   );
 }

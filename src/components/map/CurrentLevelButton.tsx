@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ModalSheet } from '@/components/ui/ModalSheet';
@@ -7,21 +7,26 @@ import { SelectableRow } from '@/components/ui/SelectableRow';
 import { colors, shadows } from '@/constants/tokens';
 import { resolveLevel } from '@/domain/map/levels';
 import { isAccuracyPoor } from '@/domain/routing';
-import { usePosition } from '@/hooks/map/usePosition';
+import { useCurrentLevel, usePositionSelector } from '@/hooks/map/usePosition';
 import { useVenueMap } from '@/hooks/map/useVenue';
-import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
+import { useOriginSelector } from '@/hooks/map/useWalkingOrigin';
 
 /** Shows and edits the level that the visitor is on. A picked start carries its own level. */
-export function CurrentLevelButton({
+export const CurrentLevelButton = memo(function CurrentLevelButton({
   onChange,
 }: {
   onChange?: (level: number) => void;
 }): ReactElement | null {
   const venue = useVenueMap();
-  const { position, level, confirmLevel } = usePosition();
-  const { origin } = useWalkingOrigin();
+  const { level, confirmLevel } = useCurrentLevel();
+  const startsAtPosition = useOriginSelector(({ origin }) => origin?.source === 'position');
   const [isOpen, setIsOpen] = useState(false);
-  if (venue.levels.length < 2 || !position || origin?.source !== 'position') return null;
+  const outsideLevels = usePositionSelector((position) =>
+    isOpen && position && !isAccuracyPoor(position.accuracyMeters)
+      ? venue.levels.filter((option) => resolveLevel(venue, position, option) !== option)
+      : [],
+  );
+  if (venue.levels.length < 2 || !startsAtPosition) return null;
 
   return (
     <>
@@ -54,9 +59,7 @@ export function CurrentLevelButton({
         onClose={() => setIsOpen(false)}
       >
         {venue.levels.map((option) => {
-          const isOutside =
-            !isAccuracyPoor(position.accuracyMeters) &&
-            resolveLevel(venue, position, option) !== option;
+          const isOutside = outsideLevels.includes(option);
           return (
             <SelectableRow
               key={option}
@@ -86,4 +89,4 @@ export function CurrentLevelButton({
       </ModalSheet>
     </>
   );
-}
+});

@@ -6,10 +6,12 @@ import { MAP_COLORS } from '@/constants/mapStyle';
 import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
 import { VenueMap, type VenueMapProps } from './VenueMap';
 
-// With very large text the summary scrolls instead of covering the map.
-const MAX_COLLAPSED_SHEET_FRACTION = 0.55;
-// Keeps the status bar legible over labels and markers.
-const STATUS_BAR_SCRIM_COLORS = [
+// Above this share of the screen, the summary is cut off until the sheet is pulled up.
+const MAX_SUMMARY_FRACTION = 0.7;
+// The preview shows only while the collapsed sheet stays within this share.
+const MAX_PREVIEW_FRACTION = 0.45;
+// Fades the labels and markers that lie behind the status bar and the header.
+const SCRIM_COLORS = [
   MAP_COLORS.background,
   `${MAP_COLORS.background}D9`,
   `${MAP_COLORS.background}00`,
@@ -20,6 +22,8 @@ interface MapLayoutProps extends Omit<VenueMapProps, 'insets'> {
   header: ReactNode;
   /** The part of the sheet that always shows. */
   summary: ReactNode;
+  /** Follows the summary, and shows with it on a screen that has the room. */
+  preview?: ReactNode;
   /** The part of the sheet that shows when it is pulled up. */
   children?: ReactNode;
   /** The sheet collapses when this changes. */
@@ -31,6 +35,7 @@ interface MapLayoutProps extends Omit<VenueMapProps, 'insets'> {
 export function MapLayout({
   header,
   summary,
+  preview,
   children,
   subjectKey,
   isTab = false,
@@ -41,11 +46,13 @@ export function MapLayout({
   const [height, setHeight] = useState(window.height);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [summaryHeight, setSummaryHeight] = useState(0);
+  const [previewHeight, setPreviewHeight] = useState(0);
   const bottomInset = isTab ? 0 : safeArea.bottom;
-  const collapsedHeight = Math.min(
-    SHEET_HANDLE_HEIGHT + summaryHeight + bottomInset,
-    height * MAX_COLLAPSED_SHEET_FRACTION,
-  );
+  const minHeight = SHEET_HANDLE_HEIGHT + summaryHeight + bottomInset;
+  const collapsedHeight =
+    preview && minHeight + previewHeight <= height * MAX_PREVIEW_FRACTION
+      ? minHeight + previewHeight
+      : Math.min(minHeight, height * MAX_SUMMARY_FRACTION);
 
   return (
     <View
@@ -54,9 +61,9 @@ export function MapLayout({
     >
       <VenueMap {...mapProps} insets={{ top: headerHeight, bottom: collapsedHeight }} />
       <LinearGradient
-        colors={STATUS_BAR_SCRIM_COLORS}
+        colors={SCRIM_COLORS}
         pointerEvents="none"
-        style={{ position: 'absolute', top: 0, left: 0, right: 0, height: safeArea.top * 1.5 }}
+        style={{ position: 'absolute', top: 0, left: 0, right: 0, height: headerHeight }}
       />
       <View
         pointerEvents="box-none"
@@ -68,9 +75,8 @@ export function MapLayout({
       </View>
       <MapSheet
         collapsedHeight={collapsedHeight}
-        maxHeight={height - safeArea.top}
+        availableHeight={height - safeArea.top}
         bottomInset={bottomInset}
-        isExpandable={Boolean(children)}
         subjectKey={subjectKey}
       >
         <View
@@ -81,7 +87,17 @@ export function MapLayout({
         >
           {summary}
         </View>
-        {children ? <View className="px-5 pb-8">{children}</View> : null}
+        {preview ? (
+          <View
+            className="px-5"
+            onLayout={({ nativeEvent }) =>
+              setPreviewHeight(nativeEvent.layout.height || previewHeight)
+            }
+          >
+            {preview}
+          </View>
+        ) : null}
+        {children ? <View className={`px-5 ${isTab ? 'pb-8' : 'pb-2'}`}>{children}</View> : null}
       </MapSheet>
     </View>
   );

@@ -1,44 +1,52 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { colors, radii, shadows } from '@/constants/tokens';
+import { getSnapPoints } from '@/domain/map/snapPoints';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 export const SHEET_HANDLE_HEIGHT = 24;
-const EXPANDED_HEIGHT_FRACTIONS = [0.56, 0.95];
-const MIN_SNAP_DISTANCE = 60;
 
 interface MapSheetProps {
   collapsedHeight: number;
-  maxHeight: number;
+  availableHeight: number;
   bottomInset: number;
-  isExpandable: boolean;
   subjectKey?: string;
   children: ReactNode;
 }
 
 export function MapSheet({
   collapsedHeight,
-  maxHeight,
+  availableHeight,
   bottomInset,
-  isExpandable,
   subjectKey,
   children,
 }: MapSheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
-  const snapPoints = useMemo(() => {
-    const expandedHeights = EXPANDED_HEIGHT_FRACTIONS.map(
-      (fraction) => fraction * maxHeight,
-    ).filter((height) => isExpandable && height > collapsedHeight + MIN_SNAP_DISTANCE);
-    return [collapsedHeight, ...expandedHeights];
-  }, [collapsedHeight, isExpandable, maxHeight]);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const snapPoints = useMemo(
+    () => getSnapPoints({ collapsedHeight, contentHeight, availableHeight }),
+    [availableHeight, collapsedHeight, contentHeight],
+  );
 
+  // The sheet keeps its index when the snap points change, even an index that no longer exists.
   useEffect(() => {
     sheetRef.current?.collapse();
-  }, [isExpandable, subjectKey]);
+  }, [snapPoints.length, subjectKey]);
+  useHardwareBack(isExpanded ? () => sheetRef.current?.collapse() : undefined);
+
+  function handleChange(index: number): void {
+    setIsExpanded(index > 0);
+    // Scrolling is locked below the highest snap point, so an offset would hide the summary.
+    if (index === 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <BottomSheet
@@ -51,11 +59,17 @@ export function MapSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       backgroundComponent={SheetBackground}
-      handleComponent={isExpandable ? SheetHandle : SheetTopMargin}
+      handleComponent={snapPoints.length > 1 ? SheetHandle : SheetTopMargin}
+      onChange={handleChange}
     >
       <BottomSheetScrollView
+        ref={scrollViewRef}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom: bottomInset }}
+        onContentSizeChange={(_width, height) => {
+          // A screen that is covered reports a size of zero.
+          if (height > 0) setContentHeight(SHEET_HANDLE_HEIGHT + height);
+        }}
       >
         {children}
       </BottomSheetScrollView>
@@ -77,15 +91,15 @@ function SheetTopMargin(): ReactElement {
   return <View style={{ height: SHEET_HANDLE_HEIGHT }} />;
 }
 
-/** Also a button, because a screen reader cannot drag. */
+/** Also a button, because a screen reader cannot drag. Only the expanded sheet scrolls. */
 function SheetHandle(): ReactElement {
-  const { animatedIndex, collapse, snapToIndex } = useBottomSheet();
+  const { animatedIndex, collapse, expand } = useBottomSheet();
   return (
     <Pressable
       role="button"
       aria-label="Show more or less"
       hitSlop={10}
-      onPress={() => (Math.round(animatedIndex.get()) > 0 ? collapse() : snapToIndex(1))}
+      onPress={() => (Math.round(animatedIndex.get()) > 0 ? collapse() : expand())}
       style={{ height: SHEET_HANDLE_HEIGHT }}
       className="items-center justify-center active:opacity-60"
     >

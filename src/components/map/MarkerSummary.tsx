@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import type { Walk } from '@/domain/routing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { WalkFigures } from './WalkFigures';
@@ -27,8 +28,8 @@ export function MarkerSummary({
   useAnnouncement(`${title}. ${subtitle}`);
   return (
     <View className="gap-3.5 pb-7">
-      <View className="flex-row gap-3">
-        <View className="flex-1 items-start gap-0.5">
+      <WrappingRow className="gap-y-1">
+        <View className="grow basis-2/3 items-start gap-0.5">
           <AppText role="heading" variant="headline">
             {title}
           </AppText>
@@ -38,7 +39,7 @@ export function MarkerSummary({
           {badge ? <View className="mt-1">{badge}</View> : null}
         </View>
         {walk && <WalkFigures walk={walk} variant="instruction" />}
-      </View>
+      </WrappingRow>
       <View className="flex-row gap-2.5">
         <Button label="Route" icon={Navigation} onPress={onRoute} className="flex-1" />
         <Button label="Close" variant="muted" onPress={onClose} />

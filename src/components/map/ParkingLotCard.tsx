@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatWalkingTime } from '@/domain/map/formatDistance';
 import { isAvailable, type PoiWithStatus } from '@/domain/map/pois';
 import type { Walk } from '@/domain/routing';
@@ -28,17 +29,19 @@ export function ParkingLotCard({ lot, walk, isStatusKnown }: ParkingLotCardProps
       <View role="group" aria-label={lot.name} className="gap-3">
         <View className="flex-row items-center gap-3">
           <PoiIcon type="parking" isClosed={!isAvailable(lot)} />
-          <View className="flex-1">
-            <AppText role="heading" variant="headline">
-              {lot.name}
-            </AppText>
+          <View className="flex-1 gap-0.5">
+            <WrappingRow className="gap-y-1">
+              <AppText role="heading" variant="headline" className="shrink">
+                {lot.name}
+              </AppText>
+              {isStatusKnown && <PoiStatusBadge poi={lot} />}
+            </WrappingRow>
             {lot.description ? (
               <AppText variant="label" color="secondary">
                 {lot.description}
               </AppText>
             ) : null}
           </View>
-          {isStatusKnown && <PoiStatusBadge poi={lot} />}
         </View>
         <View className="flex-row flex-wrap gap-2">
           <Button

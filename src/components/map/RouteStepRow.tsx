@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/constants/tokens';
@@ -6,7 +6,11 @@ import type { RouteStep } from '@/domain/routing';
 import { useFormatDistance } from '@/hooks/map/useFormatDistance';
 import { MANEUVER_ICONS } from './icons';
 
-export function RouteStepRow({ step }: { step: RouteStep }): ReactElement {
+export const RouteStepRow = memo(function RouteStepRow({
+  step,
+}: {
+  step: RouteStep;
+}): ReactElement {
   const formatDistance = useFormatDistance();
   const Icon = MANEUVER_ICONS[step.maneuver];
   // The length of a level change stands for its waiting time, and is no distance to walk.
@@ -31,4 +35,4 @@ export function RouteStepRow({ step }: { step: RouteStep }): ReactElement {
       )}
     </View>
   );
-}
+});

@@ -82,7 +82,6 @@ export function RouteSummary({
           onPress={() => setVisited(tourStop.poiId, true)}
         />
       )}
-      {tourStop && hasArrived && <AppText color="secondary">{tourStop.story}</AppText>}
     </View>
   );
 }

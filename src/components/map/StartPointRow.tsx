@@ -4,18 +4,21 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { describePosition } from '@/domain/routing';
 import { useVenue } from '@/hooks/map/useVenue';
-import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
+import { useOriginSelector } from '@/hooks/map/useWalkingOrigin';
 
 /** Lets a visitor without a usable position set or change the start of their walks. */
 export function StartPointRow(): ReactElement {
   const router = useRouter();
   const { pois } = useVenue();
-  const { origin } = useWalkingOrigin();
+  const { hasOrigin, description } = useOriginSelector(({ origin }) => ({
+    hasOrigin: origin !== null,
+    description: origin && describePosition(pois, origin),
+  }));
   return (
     <ListRow
       icon={MapPin}
-      title={origin ? 'Change start point' : 'Set a start point'}
-      subtitle={(origin && describePosition(pois, origin)) ?? undefined}
+      title={hasOrigin ? 'Change start point' : 'Set a start point'}
+      subtitle={description ?? undefined}
       onPress={() => router.push('/map/pick')}
     />
   );

@@ -7,7 +7,7 @@ import { focusOnPoints } from '@/domain/map/focus';
 import type { RouteResult } from '@/domain/routing';
 import { useMapScene } from '@/hooks/map/useMapScene';
 import type { RouteTarget } from '@/hooks/map/useRouteTarget';
-import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
+import { useOriginSelector } from '@/hooks/map/useWalkingOrigin';
 import { AccessibleOnlyRow } from './AccessibleOnlyRow';
 import { CurrentLevelButton } from './CurrentLevelButton';
 import { MapLayout } from './MapLayout';
@@ -24,7 +24,7 @@ interface UnavailableRouteProps {
 /** Shows the destination, and why there is no route to it. */
 export function UnavailableRoute({ target, status }: UnavailableRouteProps): ReactElement {
   const router = useRouter();
-  const { origin } = useWalkingOrigin();
+  const isPicked = useOriginSelector(({ origin }) => origin?.source === 'picked');
   const { destination, marker, poi } = target;
   const scene = useMapScene({ level: marker.level, markers: [marker] });
 
@@ -38,7 +38,7 @@ export function UnavailableRoute({ target, status }: UnavailableRouteProps): Rea
         message={`Every way to ${destination.name} ${isStepFreeMissing ? 'that is open has stairs' : 'is closed'}. Staff can help you get there.`}
       >
         {isStepFreeMissing && <AccessibleOnlyRow />}
-        {origin?.source === 'picked' && <StartPointRow />}
+        {isPicked && <StartPointRow />}
         <Button label="Ask staff for help" onPress={() => router.push('/requests/new')} />
       </SheetPrompt>
     );

@@ -1,10 +1,6 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { MapRendererProps } from '@/adapters/map/mapRenderers';
-import { IconButton } from '@/components/ui/IconButton';
 import { MAP_COLORS } from '@/constants/mapStyle';
 import { findMarkerAt, layoutAnnotations } from '@/domain/map/annotations';
 import {
@@ -18,9 +14,11 @@ import {
 import type { MapScene, SceneMarker } from '@/domain/map/scene';
 import type { LatLng } from '@/domain/routing';
 import { useOnlineRenderer } from '@/hooks/map/useOnlineRenderer';
+import { usePosition } from '@/hooks/map/usePosition';
 import { useAdapters } from '@/hooks/useDependencies';
+import { MapControls } from './MapControls';
 
-const ZOOM_BUTTON_FACTOR = 2;
+const MIN_HEIGHT_FOR_CONTROLS = 50;
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 220;
 
 export interface VenueMapProps {
@@ -61,8 +59,6 @@ function MeasuredMap({
   onPress,
   onRecenter,
 }: VenueMapProps & { viewport: Size }): ReactElement {
-  const { OfflineRenderer } = useAdapters().mapRenderers;
-  const { OnlineRenderer, onLoad } = useOnlineRenderer();
   const [moved, setMoved] = useState<{ focusKey: number; camera: MapCamera } | null>(null);
   const {
     center: { lat, lng },
@@ -73,65 +69,63 @@ function MeasuredMap({
     [lat, lng, metersPerPoint],
   );
   const camera = moved?.focusKey === focusKey ? moved.camera : fittedCamera;
-  const annotations = layoutAnnotations(scene, camera.metersPerPoint);
-  const moveCamera = (newCamera: MapCamera): void => setMoved({ focusKey, camera: newCamera });
+  const { base, markers } = scene;
+  const hasRoute = scene.routeLines.length > 0;
+  const annotations = useMemo(
+    () => layoutAnnotations({ base, markers, hasRoute }, camera.metersPerPoint),
+    [base, camera.metersPerPoint, hasRoute, markers],
+  );
+  const moveCamera = useCallback(
+    (newCamera: MapCamera) => setMoved({ focusKey, camera: newCamera }),
+    [focusKey],
+  );
+  const { top, bottom } = insets;
+  const zoomBy = useCallback(
+    (factor: number) => moveCamera(zoomCamera(camera, factor, { top, bottom })),
+    [bottom, camera, moveCamera, top],
+  );
+  const visibleHeight = viewport.height - top - bottom;
 
-  const rendererProps: MapRendererProps = {
-    scene,
-    annotations,
-    camera,
-    viewport,
-    insets,
-    onCameraChange: moveCamera,
-    onPress: (point) => {
-      // A tap can resize the sheet, which must not move the map under the finger.
-      moveCamera(camera);
-      onPress?.(point, findMarkerAt(annotations.markers, point, camera.metersPerPoint));
-    },
-  };
-  const hasZoomButtons = viewport.height - insets.top - insets.bottom > MIN_HEIGHT_FOR_ZOOM_BUTTONS;
+  function handlePress(point: LatLng): void {
+    if (!onPress) return;
+    // A tap can resize the sheet, which must not move the map under the finger.
+    moveCamera(camera);
+    onPress(point, findMarkerAt(annotations.markers, point, camera.metersPerPoint));
+  }
 
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={`Map of Level ${scene.base.level}`}
-        className="flex-1"
-      >
-        {OnlineRenderer ? (
-          <OnlineRenderer {...rendererProps} onLoad={onLoad} />
-        ) : (
-          <OfflineRenderer {...rendererProps} />
-        )}
+      <View accessible role="img" aria-label={`Map of Level ${base.level}`} className="flex-1">
+        <ActiveRenderer
+          scene={scene}
+          annotations={annotations}
+          camera={camera}
+          viewport={viewport}
+          insets={insets}
+          onCameraChange={moveCamera}
+          onPress={handlePress}
+        />
       </View>
-      {onRecenter && (
-        <View className="absolute right-3" style={{ bottom: insets.bottom + 6 }}>
-          {hasZoomButtons && (
-            <>
-              <IconButton
-                isFloating
-                icon={Plus}
-                label="Zoom in"
-                onPress={() => moveCamera(zoomCamera(camera, ZOOM_BUTTON_FACTOR, insets))}
-              />
-              <IconButton
-                isFloating
-                icon={Minus}
-                label="Zoom out"
-                onPress={() => moveCamera(zoomCamera(camera, 1 / ZOOM_BUTTON_FACTOR, insets))}
-              />
-            </>
-          )}
-          <IconButton
-            isFloating
-            icon={LocateFixed}
-            color="brand"
-            label="Recenter"
-            onPress={onRecenter}
+      {onRecenter && visibleHeight > MIN_HEIGHT_FOR_CONTROLS && (
+        <View className="absolute right-3" style={{ bottom: bottom + 6 }}>
+          <MapControls
+            onZoom={visibleHeight > MIN_HEIGHT_FOR_ZOOM_BUTTONS ? zoomBy : undefined}
+            onRecenter={onRecenter}
           />
         </View>
       )}
     </>
+  );
+}
+
+/** Subscribes to the position here, so that a fix does not re-render the screen. */
+function ActiveRenderer(props: Omit<MapRendererProps, 'position'>): ReactElement {
+  const { OfflineRenderer } = useAdapters().mapRenderers;
+  const { OnlineRenderer, onLoad } = useOnlineRenderer();
+  const { position } = usePosition();
+  return OnlineRenderer ? (
+    <OnlineRenderer {...props} position={position} onLoad={onLoad} />
+  ) : (
+    <OfflineRenderer {...props} position={position} />
   );
 }

@@ -42,7 +42,7 @@ type Footprint = LatLng & Pick<LabelAnnotation, 'width' | 'height' | 'offsetY'>;
 
 /** Chooses what fits at this zoom without overlap. Earlier `markers` take precedence. */
 export function layoutAnnotations(
-  { base, markers, routeLines }: MapScene,
+  { base, markers, hasRoute }: Pick<MapScene, 'base' | 'markers'> & { hasRoute: boolean },
   metersPerPoint: number,
 ): Annotations {
   const footprints: Footprint[] = [];
@@ -69,10 +69,14 @@ export function layoutAnnotations(
     .map((marker) => withSize(marker, 'dot'))
     .filter(reserveMarker);
   // Names would lie across the route, whose banner names what matters.
-  const hasNames = routeLines.length === 0 && metersPerPoint <= MAX_MARKER_NAME_METERS_PER_POINT;
+  const hasNames = !hasRoute && metersPerPoint <= MAX_MARKER_NAME_METERS_PER_POINT;
+  const namedIcons = icons.filter((icon) => icon.isAlwaysNamed);
   const labels = [
-    ...getAreaLabels(base.labels, metersPerPoint),
-    ...(hasNames ? icons.map(getNameLabel) : []),
+    ...namedIcons.map(getNameLabel),
+    ...getAreaLabels(base.labels, metersPerPoint).filter(
+      ({ text }) => !namedIcons.some(({ name }) => name === text),
+    ),
+    ...icons.filter((icon) => hasNames && !icon.isAlwaysNamed).map(getNameLabel),
   ].filter((label) => reserveSpace(label));
 
   return { markers: [...icons, ...dots], labels };

@@ -41,10 +41,8 @@ export function getMetersAway(venue: Venue, position: PositionFix | null): numbe
 }
 
 /** A picked origin gets a marker. The position has its own dot. */
-export function getOriginMarkers(origin: WalkingOrigin | null): SceneMarker[] {
-  return origin?.source === 'picked'
-    ? [{ ...origin, id: 'origin', kind: 'point', name: 'You' }]
-    : [];
+export function getOriginMarkers(pickedPoint: LevelPoint | null): SceneMarker[] {
+  return pickedPoint ? [{ ...pickedPoint, id: 'origin', kind: 'point', name: 'You' }] : [];
 }
 
 function toOrigin({ lat, lng, level }: LevelPoint, source: WalkingOrigin['source']): WalkingOrigin {

@@ -71,7 +71,19 @@ export function sortByWalk<Item extends Poi>(
 
 export function toPoiMarker(poi: PoiWithStatus, isSelected = false): SceneMarker {
   const { id, type, name, lat, lng, level } = poi;
-  return { id, kind: type, name, lat, lng, level, isClosed: !isAvailable(poi), isSelected };
+  // Visitors choose a lot by its name, and all lots have the same icon.
+  const isAlwaysNamed = type === 'parking';
+  return {
+    id,
+    kind: type,
+    name,
+    lat,
+    lng,
+    level,
+    isClosed: !isAvailable(poi),
+    isSelected,
+    isAlwaysNamed,
+  };
 }
 
 /** Lower case, without accents or apostrophes. */

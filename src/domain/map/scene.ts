@@ -26,6 +26,8 @@ export interface SceneMarker extends LevelPoint {
   isClosed?: boolean;
   /** Drawn large, and never reduced to a dot. */
   isSelected?: boolean;
+  /** The name shows at every zoom, and replaces an area label with the same text. */
+  isAlwaysNamed?: boolean;
 }
 
 export interface ScenePosition extends LatLng {
@@ -44,13 +46,12 @@ export interface BaseLayer {
   connectors: SceneMarker[];
 }
 
-/** Everything that a renderer draws, on one level. */
+/** What a renderer draws on one level, besides the position. */
 export interface MapScene {
   base: BaseLayer;
   routeLines: SceneLine[];
   /** Most important first. */
   markers: SceneMarker[];
-  position: ScenePosition | null;
 }
 
 export function getLineWidth(line: SceneLine, metersPerPoint: number): number {

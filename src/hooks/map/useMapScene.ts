@@ -3,7 +3,6 @@ import { buildBaseLayer } from '@/domain/map/baseLayer';
 import { buildRouteLines } from '@/domain/map/routeLines';
 import type { MapScene, SceneMarker } from '@/domain/map/scene';
 import type { LevelPoint } from '@/domain/routing';
-import { usePosition } from './usePosition';
 import { useVenue } from './useVenue';
 
 interface MapSceneOptions {
@@ -15,7 +14,6 @@ interface MapSceneOptions {
 
 export function useMapScene({ level, markers, routePoints = [] }: MapSceneOptions): MapScene {
   const { venue, closedPathIds } = useVenue();
-  const { position } = usePosition();
   const highlightedPoiId = markers.find((marker) => marker.isSelected)?.id ?? null;
   const base = useMemo(
     () => buildBaseLayer(venue, { level, closedPathIds, highlightedPoiId }),
@@ -24,7 +22,9 @@ export function useMapScene({ level, markers, routePoints = [] }: MapSceneOption
   return {
     base,
     routeLines: buildRouteLines(routePoints, level),
-    markers: markers.filter((marker) => marker.level === level || marker.isSelected),
-    position,
+    markers: useMemo(
+      () => markers.filter((marker) => marker.level === level || marker.isSelected),
+      [level, markers],
+    ),
   };
 }

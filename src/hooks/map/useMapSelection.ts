@@ -8,7 +8,7 @@ import type { MapView } from './useMapView';
 import { useMySeat } from './useMySeat';
 import { useRoutingGraph } from './useRoutingGraph';
 import { useVenue } from './useVenue';
-import { useWalkingOrigin } from './useWalkingOrigin';
+import { useOriginSelector } from './useWalkingOrigin';
 
 export type MapFilter = Exclude<PoiType, 'gate' | 'seat_section'> | 'seat' | 'car';
 
@@ -36,7 +36,6 @@ interface MapSelection {
 export function useMapSelection(view: MapView): MapSelection {
   const { venue, pois } = useVenue();
   const graph = useRoutingGraph();
-  const { knownOrigin } = useWalkingOrigin();
   const seat = useMySeat();
   const { pin } = useCarPin();
   const [chosenFilters, setFilters] = useState<MapFilter[]>([
@@ -46,6 +45,8 @@ export function useMapSelection(view: MapView): MapSelection {
     'car',
   ]);
   const [selection, select] = useState<Selection | null>(null);
+  const needsOrigin = selection?.kind === 'origin' || selection?.kind === 'nearest';
+  const knownOrigin = useOriginSelector((state) => (needsOrigin ? state.knownOrigin : null));
 
   const selectedId = selection?.kind === 'marker' ? selection.id : undefined;
   const ownMarkers = {

@@ -8,9 +8,9 @@ import {
 import type { Destination } from '@/domain/routing';
 import { useIsScreenVisible } from '@/hooks/useAppStatus';
 import { useAdapters } from '@/hooks/useDependencies';
-import { usePosition } from './usePosition';
+import { useCurrentLevel, usePosition } from './usePosition';
 import { useRoutingGraph } from './useRoutingGraph';
-import { useWalkingOrigin } from './useWalkingOrigin';
+import { usePickOrigin, useWalkingOrigin } from './useWalkingOrigin';
 
 interface NavigationControls {
   /** Null until there is a start point. */
@@ -23,8 +23,10 @@ export function useNavigation(destination: Destination): NavigationControls {
   const { display } = useAdapters();
   const isVisible = useIsScreenVisible();
   const graph = useRoutingGraph();
-  const { position, confirmLevel } = usePosition();
-  const { knownOrigin, pickOrigin } = useWalkingOrigin();
+  const { position } = usePosition();
+  const { confirmLevel } = useCurrentLevel();
+  const { knownOrigin } = useWalkingOrigin();
+  const pickOrigin = usePickOrigin();
   const [storedNavigation, setNavigation] = useState<Navigation | null>(null);
 
   const navigation = advanceNavigation(storedNavigation, {

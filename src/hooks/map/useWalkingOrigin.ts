@@ -1,12 +1,12 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { isEventToday } from '@/domain/events';
 import { chooseOrigin, getMetersAway, type WalkingOrigin } from '@/domain/map/origin';
-import type { LevelPoint } from '@/domain/routing';
+import type { LevelPoint, PositionFix } from '@/domain/routing';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useNow } from '@/hooks/useNow';
 import { useMySeat } from './useMySeat';
-import { usePosition } from './usePosition';
+import { useCurrentLevel, usePosition, usePositionSelector } from './usePosition';
 import { useVenueMap } from './useVenue';
 
 interface WalkingOriginState {
@@ -15,36 +15,56 @@ interface WalkingOriginState {
   knownOrigin: WalkingOrigin | null;
   /** The distance to the venue when the visitor is far from it, else null. */
   metersAway: number | null;
-  pickOrigin: (point: LevelPoint) => void;
 }
 
-/** Where walks start: the position at the venue, else a picked point, else today's seat. */
+/**
+ * Where walks start: the position at the venue, else a picked point, else today's seat.
+ * Re-renders the caller on each fix.
+ */
 export function useWalkingOrigin(): WalkingOriginState {
+  const resolveOrigin = useOriginResolver();
+  const { position } = usePosition();
+  return useMemo(() => resolveOrigin(position), [position, resolveOrigin]);
+}
+
+/** Re-renders the caller only when the result of `select` changes, by shallow comparison. */
+export function useOriginSelector<Value>(select: (state: WalkingOriginState) => Value): Value {
+  const resolveOrigin = useOriginResolver();
+  return usePositionSelector((position) => select(resolveOrigin(position)));
+}
+
+export function usePickOrigin(): (point: LevelPoint) => void {
+  const { positionStore } = useDependencies().stores;
+  const { confirmLevel } = useCurrentLevel();
+  return ({ lat, lng, level }) => {
+    positionStore.setState({ pickedPoint: { lat, lng, level } });
+    confirmLevel(level);
+  };
+}
+
+function useOriginResolver(): (position: PositionFix | null) => WalkingOriginState {
   const { positionStore } = useDependencies().stores;
   const venue = useVenueMap();
-  const { position, confirmLevel } = usePosition();
   const pickedPoint = useStore(positionStore, (state) => state.pickedPoint);
   const mySeat = useMySeat();
   const nowMs = useNow();
   const seat = mySeat && isEventToday(mySeat.ticket.event, nowMs) ? mySeat.poi : null;
-  const origin = useMemo(
-    () => chooseOrigin(venue, { position, pickedPoint, seat }),
-    [pickedPoint, position, seat, venue],
+  const resolveOrigin = useCallback(
+    (position: PositionFix | null) => {
+      const origin = chooseOrigin(venue, { position, pickedPoint, seat });
+      const knownOrigin = origin?.source === 'seat' ? null : origin;
+      return { origin, knownOrigin, metersAway: getMetersAway(venue, position) };
+    },
+    [pickedPoint, seat, venue],
   );
 
   // Otherwise the next poor fix would move the origin back to a point that was left long ago.
-  const isPickSuperseded = pickedPoint !== null && origin?.source === 'position';
+  const isPickSuperseded = usePositionSelector(
+    (position) => pickedPoint !== null && resolveOrigin(position).origin?.source === 'position',
+  );
   useEffect(() => {
     if (isPickSuperseded) positionStore.setState({ pickedPoint: null });
   }, [isPickSuperseded, positionStore]);
 
-  return {
-    origin,
-    knownOrigin: origin?.source === 'seat' ? null : origin,
-    metersAway: useMemo(() => getMetersAway(venue, position), [position, venue]),
-    pickOrigin: ({ lat, lng, level }) => {
-      positionStore.setState({ pickedPoint: { lat, lng, level } });
-      confirmLevel(level);
-    },
-  };
+  return resolveOrigin;
 }

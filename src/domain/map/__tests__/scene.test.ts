@@ -11,7 +11,7 @@ function createBaseLayer(options = {}) {
 }
 
 function createScene(markers) {
-  return { base: createBaseLayer(), markers, routeLines: [], position: null };
+  return { base: createBaseLayer(), markers, hasRoute: false };
 }
 
 function createPoint(metersEast, level = 1) {
@@ -53,6 +53,14 @@ describe('annotation layout', () => {
 
     expect(getMarkerSizes(markers, 1)).toEqual(['regular', 'dot']);
     expect(getMarkerSizes(markers, 0.5)).toEqual(['regular', 'regular']);
+  });
+
+  it('replaces an area label with the name of an isAlwaysNamed marker', () => {
+    const marker = createMarker('lot', 0, { name: 'Lot A', isAlwaysNamed: true });
+
+    const { labels } = layoutAnnotations(createScene([marker]), 2);
+
+    expect(labels.filter(({ text }) => text === 'Lot A')).toMatchObject([{ id: 'lot:name' }]);
   });
 
   it('gives the selected marker precedence', () => {
