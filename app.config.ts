@@ -57,7 +57,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Homestretch uses your location to guide you to your seat, the nearest restroom and your car.',
+          'Homestretch uses your location to guide you to your seat, the nearest restroom and your car, and to tell staff where you are when you send a report.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -78,6 +78,8 @@ const config: ExpoConfig = {
         recordAudioAndroid: false,
       },
     ],
+    // The app is in English only. By default, Android mirrors it on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
     ['expo-router', { sitemap: false }],
     [
