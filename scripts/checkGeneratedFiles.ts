@@ -5,7 +5,6 @@ import { readdirSync, readFileSync } from 'node:fs';
 const GENERATED_FILES = [
   'server/openapi.json',
   'server/back-office/src/api/api.generated.ts',
-  'src/constants/licenses.generated.json',
   'src/types/api.generated.ts',
 ];
 
@@ -16,7 +15,6 @@ function readGeneratedFiles(): Map<string, string> {
 
 const contentsBefore = readGeneratedFiles();
 execSync('npm run generate:api');
-execSync('npm run generate:licenses');
 execSync('npm run generate:migration --prefix server');
 
 for (const [path, content] of readGeneratedFiles()) {

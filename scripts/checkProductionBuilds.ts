@@ -1,22 +1,14 @@
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
-import path from 'node:path';
-import { APP_EXPORT_DIRECTORY, exportProductionApp } from './exportProductionApp';
+import { readFileSync, rmSync } from 'node:fs';
+import { collectLicenses, LICENSES_PATH } from './collectLicenses';
+import { APP_EXPORT_DIRECTORY, exportProductionSourceMaps } from './exportProductionApp';
+import { listBuildSources } from './listBuildSources';
 
 const SERVER_BUILD_DIRECTORY = 'server/dist';
 
-function listFiles(directory: string, extension: string): string[] {
-  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter((name) => name.endsWith(extension))
-    .map((name) => path.join(directory, name));
-}
-
-/** A source map lists every module that went into its build. */
 function assertNoDevSources(buildDirectory: string): void {
-  const sources: string[] = listFiles(buildDirectory, '.map').flatMap(
-    (mapPath) => JSON.parse(readFileSync(mapPath, 'utf8')).sources,
-  );
+  const sources = listBuildSources(buildDirectory);
   const projectSources = sources.filter((source) => !source.includes('node_modules'));
   assert(projectSources.length > 0, `${buildDirectory} has no source maps to check`);
 
@@ -25,9 +17,12 @@ function assertNoDevSources(buildDirectory: string): void {
   console.log(`${buildDirectory}: ${projectSources.length} sources, none from dev/ or test/`);
 }
 
-// The Hermes compiler has no build for Linux on Arm, and the source maps do not need it.
-exportProductionApp(['--no-bytecode', '--source-maps']);
+exportProductionSourceMaps();
 assertNoDevSources(APP_EXPORT_DIRECTORY);
+assert(
+  readFileSync(LICENSES_PATH, 'utf8') === collectLicenses(),
+  `${LICENSES_PATH} does not match the bundled packages: run npm ci && npm run generate:licenses`,
+);
 
 rmSync(SERVER_BUILD_DIRECTORY, { recursive: true, force: true });
 execSync('npm run build --prefix server');

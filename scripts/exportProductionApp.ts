@@ -18,3 +18,8 @@ export function exportProductionApp(extraArguments: string[] = []): void {
     { env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env, EXPO_OFFLINE: '1' } },
   );
 }
+
+/** The Hermes compiler has no build for Linux on Arm, and the source maps do not need it. */
+export function exportProductionSourceMaps(): void {
+  exportProductionApp(['--no-bytecode', '--source-maps']);
+}

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { ButtonIconProps } from '@/components/ui/Button';
 
-// The trademarks that each provider requires on its sign-in button.
+// The trademarks that each provider requires on its sign-in button. Apple's outline is from Simple
+// Icons 16.42 (CC0 1.0), and Google's is the G of its own sign-in button.
 
 export function AppleLogo({ size, color }: ButtonIconProps): ReactElement {
   return (
