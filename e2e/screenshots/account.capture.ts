@@ -1,6 +1,6 @@
 import { createEmailAddress } from '../support/Backend';
 import { test } from '../support/fixtures';
-import { captureQueryStates, captureScreen } from './capture';
+import { captureQueryStates, captureScreen, LONG_EVENT_NAME } from './capture';
 
 test('guest profile', async ({ phone }) => {
   await phone.open('/profile');
@@ -11,6 +11,10 @@ test('guest profile', async ({ phone }) => {
   await captureScreen(phone, 'licenses');
   await phone.getText('Fluent Emoji').click();
   await captureScreen(phone, 'license');
+
+  await phone.open('/profile/purchases');
+  await phone.getButton('Sign in').waitFor();
+  await captureScreen(phone, 'purchases-signed-out');
 
   await phone.open('/sign-in?error=failed');
   await phone.getButton('Continue with Google').scrollIntoViewIfNeeded();
@@ -48,6 +52,32 @@ test('profile', async ({ phone }) => {
   await phone.getButton('Delete forever').click();
   await phone.getButton('View my tickets').waitFor();
   await captureScreen(phone, 'delete-account-refused');
+  await phone.getButton('Close').click();
+  await phone.goOffline();
+  await captureScreen(phone, 'delete-account-offline');
+});
+
+test('purchase with a large refund', async ({ phone, backend }) => {
+  const email = createEmailAddress();
+  await backend.buyTickets(email, 'Twilight Stakes');
+  const { data } = await (await backend.signIn(email)).get('/account/purchases');
+  const refundedPurchase = {
+    ...data.items[0],
+    id: 'refunded',
+    description: `${LONG_EVENT_NAME}: 8 × Turf Club 301`,
+    state: 'refunded',
+    refundReason: 'The event was cancelled.',
+    taxCents: 599_976,
+    totalCents: 10_599_576,
+  };
+  await phone.overrideResponse('/account/purchases', {
+    ...data,
+    items: [refundedPurchase, ...data.items],
+  });
+  await phone.signIn(email);
+  await phone.open('/profile/purchases');
+  await phone.getText('Refunded').waitFor();
+  await captureScreen(phone, 'purchases-refunded');
 });
 
 test('new account', async ({ phone }) => {

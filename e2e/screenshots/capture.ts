@@ -4,6 +4,8 @@ import type { Phone } from '../support/Phone';
 
 export const SERVER_ERROR = { title: 'Error', status: 500, code: 'server_error', detail: '' };
 
+export const LONG_EVENT_NAME = 'The 153rd Larkspur Breeders’ Invitational Championship Weekend';
+
 // These rules concern a web page's document structure, which a phone app does not have.
 const WEB_ONLY_RULES = ['document-title', 'scrollable-region-focusable', 'aria-hidden-focus'];
 

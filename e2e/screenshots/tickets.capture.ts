@@ -1,6 +1,11 @@
 import { createEmailAddress } from '../support/Backend';
-import { test } from '../support/fixtures';
-import { captureQueryStates, captureScreen, SERVER_ERROR } from './capture';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+import { captureQueryStates, captureScreen, LONG_EVENT_NAME, SERVER_ERROR } from './capture';
+
+async function expectWholeCodeVisible({ page }: Phone): Promise<void> {
+  await expect(page.getByRole('img', { name: 'Entry code' })).toBeInViewport({ ratio: 1 });
+}
 
 test('sign in', async ({ phone }) => {
   const emailInput = phone.page.getByRole('textbox', { name: 'Email' });
@@ -20,6 +25,15 @@ test('sign in', async ({ phone }) => {
   await phone.page.getByLabel('6-digit code').fill('123456');
   await phone.getText(/not right/).waitFor();
   await captureScreen(phone, 'sign-in-wrong-code');
+
+  await phone.open('/sign-in?reason=expired&email=dana@example.com');
+  await emailInput.waitFor();
+  await captureScreen(phone, 'sign-in-expired');
+
+  await phone.goOffline();
+  await phone.getButton('Email me a code').click();
+  await phone.getText(/can’t reach the track/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'sign-in-offline');
 });
 
 test('events and checkout', async ({ phone }) => {
@@ -51,6 +65,9 @@ test('my tickets', async ({ phone }) => {
   await phone.open('/tickets');
   await phone.getButton('Sign in').waitFor();
   await captureScreen(phone, 'tickets-signed-out');
+  await phone.open('/tickets/unknown');
+  await phone.getText('Sign in to see this ticket').waitFor();
+  await captureScreen(phone, 'ticket-signed-out');
 
   await phone.signIn('dana@example.com');
   await phone.page.getByRole('tab', { name: 'Tickets' }).click();
@@ -63,14 +80,26 @@ test('my tickets', async ({ phone }) => {
     .click();
   await phone.page.getByRole('img', { name: 'Entry code' }).waitFor();
   await captureScreen(phone, 'ticket');
+  await expectWholeCodeVisible(phone);
 
+  await phone.getButton('Back').click();
   await phone.goOffline();
-  await phone.open('/tickets');
-  await phone.getText(/You’re offline/).waitFor();
+  await phone.getText(/You’re offline/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'tickets-offline');
 });
 
+test('event states', async ({ phone }) => {
+  await phone.open('/events/malformed');
+  await phone.getButton('Go to Home').waitFor();
+  await captureScreen(phone, 'event-not-found');
+  await captureQueryStates(phone, { name: 'event', route: '/events/1', apiPath: '/events/1' });
+});
+
 test('events states', async ({ phone }) => {
+  await phone.overrideResponse('/events', { items: [] });
+  await phone.open('/events');
+  await phone.getText('No events scheduled').waitFor();
+  await captureScreen(phone, 'events-empty');
   await captureQueryStates(phone, { name: 'events', route: '/events', apiPath: '/events' });
 });
 
@@ -85,10 +114,10 @@ test('my tickets states', async ({ phone }) => {
 test('ticket variants', async ({ phone, backend }) => {
   const email = createEmailAddress();
   const [ticket] = await backend.buyTickets(email, 'Twilight Stakes', 1, 'Infield');
-  const name = 'The 153rd Larkspur Breeders’ Invitational Championship Weekend';
   const past = '2026-05-02T17:00:00-04:00';
   const variants = {
-    'long-name': { event: { ...ticket.event, name } },
+    'long-name': { event: { ...ticket.event, name: LONG_EVENT_NAME } },
+    'no-code': { id: 'unsynced', entrySecret: null },
     admitted: { state: 'used', admittedAt: ticket.event.gatesOpenAt },
     refunded: { state: 'void' },
     ended: { event: { ...ticket.event, gatesOpenAt: past, startsAt: past, endsAt: past } },
@@ -96,14 +125,20 @@ test('ticket variants', async ({ phone, backend }) => {
   await phone.signIn(email);
   await phone.page.addInitScript(() => localStorage.removeItem('queryCache'));
   for (const [variantName, values] of Object.entries(variants)) {
-    await phone.overrideResponse('/tickets', { items: [{ ...ticket, ...values }] });
-    await phone.open(`/tickets/${ticket.id}`);
+    const variant = { ...ticket, ...values };
+    await phone.overrideResponse('/tickets', { items: [variant] });
+    await phone.open(`/tickets/${variant.id}`);
     await phone.getText('Standing').waitFor();
     await captureScreen(phone, `ticket-${variantName}`);
+    if (variantName === 'long-name') await expectWholeCodeVisible(phone);
   }
   await phone.open('/tickets');
   await phone.getText('Past').waitFor();
   await captureScreen(phone, 'tickets-past');
+
+  await phone.open('/tickets/unknown');
+  await phone.getText('This ticket isn’t in your account').waitFor();
+  await captureScreen(phone, 'ticket-not-found');
 });
 
 test('buy variants', async ({ phone, backend }) => {
@@ -112,6 +147,16 @@ test('buy variants', async ({ phone, backend }) => {
   await phone.open(`/events/${(await backend.findEvent('Season Finale')).id}`);
   await phone.getText(/not on sale/).waitFor();
   await captureScreen(phone, 'buy-not-on-sale');
+
+  await phone.overrideResponse(`/events/${event.id}`, {
+    ...event,
+    name: LONG_EVENT_NAME,
+    ticketTypes: event.ticketTypes.map((ticketType) => ({ ...ticketType, remaining: 0 })),
+  });
+  await phone.page.addInitScript(() => localStorage.removeItem('queryCache'));
+  await phone.open(`/events/${event.id}`);
+  await phone.getText('This event is sold out').waitFor();
+  await captureScreen(phone, 'buy-sold-out');
 
   const [standing, seated] = event.ticketTypes;
   const ticketTypes = [

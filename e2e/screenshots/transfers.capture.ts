@@ -88,6 +88,21 @@ test('receive a transfer', async ({ backend, phone }) => {
   await captureScreen(phone, 'accept-success');
 });
 
+test('closed transfers of the sender', async ({ backend, phone }) => {
+  const { transfer, senderEmail } = await sendTransfer(backend, createEmailAddress());
+  await phone.signIn(senderEmail);
+  for (const state of ['accepted', 'expired']) {
+    await phone.overrideResponse(`/transfers/${transfer.id}`, { ...transfer, state });
+    await phone.open(`/transfers/${transfer.id}`);
+    await phone.getText(`Transfer ${state}`).waitFor();
+    await captureScreen(phone, `transfer-${state}`);
+  }
+
+  await phone.open('/tickets/transfer?ticketId=unknown');
+  await phone.getText('This ticket can’t be sent').waitFor();
+  await captureScreen(phone, 'transfer-refused');
+});
+
 test('inbox and scanner', async ({ phone }) => {
   await phone.open('/inbox');
   await phone.getButton('Sign in').waitFor();

@@ -15,7 +15,7 @@ export function isEventToday(event: EventSummary, nowMs: number): boolean {
 
 /** Today · Gates open 10:30 am */
 export function formatEventSchedule(event: EventSummary, nowMs: number): string {
-  return `${formatDay(event.gatesOpenAt, nowMs)} · Gates open ${formatTime(event.gatesOpenAt)}`;
+  return `${formatDay(event.gatesOpenAt, nowMs)} · Gates\u00a0open\u00a0${formatTime(event.gatesOpenAt)}`;
 }
 
 /** Undefined when the event is sold out. */

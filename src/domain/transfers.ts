@@ -3,7 +3,7 @@ import { HOUR_MS } from '@/constants/time';
 import type { EventSummary } from '@/types/events';
 import type { Ticket } from '@/types/tickets';
 import type { Transfer } from '@/types/transfers';
-import { emailSchema } from './email';
+import { emailSchema, formatEmail } from './email';
 import { countCharacters, formatCount } from './text';
 import { getTicketStatus, type TicketStatus } from './tickets';
 import { formatDate, getVenueNow, TIME_PATTERN } from './venueTime';
@@ -63,9 +63,9 @@ export function formatTransferTime(timestamp: string): string {
   return formatDate(timestamp, DATE_TIME_PATTERN);
 }
 
-/** 2 tickets from Dana Whitfield */
+/** 2 tickets from Dana Whitfield. A sender without a name appears by email address. */
 export function formatInvitation({ senderName, tickets }: Transfer): string {
-  return `${formatCount(tickets.length, 'ticket')} from ${senderName}`;
+  return `${formatCount(tickets.length, 'ticket')} from ${formatEmail(senderName)}`;
 }
 
 /** Applies the expiry, which can pass while the phone is offline. */

@@ -6,6 +6,7 @@ import { ProviderButtons } from '@/components/account/ProviderButtons';
 import { SignInHeading } from '@/components/account/SignInHeading';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { formatEmail } from '@/domain/email';
 import type { SentCode } from '@/hooks/account/useEmailSignIn';
 import { useSocialSignIn } from '@/hooks/account/useSocialSignIn';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -34,7 +35,7 @@ export default function SignInScreen(): ReactElement {
         <SignInHeading
           illustration="envelope"
           title="Check your email"
-          message={`We sent a ${sentCode.codeLength}-digit code to ${email}.`}
+          message={`We sent a ${sentCode.codeLength}-digit code to ${formatEmail(email)}.`}
         />
         <CodeForm
           key={sentCode.challengeId}

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { EventDetail } from '@/components/events/EventDetail';
 import { QueryPlaceholder } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
@@ -17,7 +18,12 @@ export default function EventScreen(): ReactElement {
       <Screen title="Event">
         <QueryPlaceholder
           query={eventQuery}
-          skeleton={<CardListSkeleton count={1} picture="top" />}
+          skeleton={
+            <View className="gap-2.5">
+              <CardListSkeleton count={1} picture="top" />
+              <CardListSkeleton count={3} />
+            </View>
+          }
         />
       </Screen>
     );

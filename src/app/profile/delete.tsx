@@ -12,6 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SignedOutState } from '@/components/ui/SignedOutState';
+import { formatEmail } from '@/domain/email';
 import { useDeleteAccountMutation } from '@/hooks/account/useAccount';
 import { useUser } from '@/hooks/account/useSession';
 import { useIsOnline } from '@/hooks/useAppStatus';
@@ -90,7 +91,7 @@ export default function DeleteAccountScreen(): ReactElement {
       <Dialog
         isVisible={isConfirming}
         title="Delete your account?"
-        message={`${user.email} will be erased and signed out on every phone.`}
+        message={`${formatEmail(user.email)} will be erased and signed out on every phone.`}
         action={{
           label: 'Delete forever',
           variant: 'danger',

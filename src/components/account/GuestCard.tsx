@@ -10,14 +10,14 @@ export function GuestCard(): ReactElement {
   const router = useRouter();
   return (
     <Card isFeatured className="gap-4 p-4">
-      <View className="flex-row items-center gap-3.5">
+      <View className="items-center gap-1">
         <Illustration name="ticket" size={56} />
-        <View className="flex-1 gap-0.5">
-          <AppText variant="title">You’re a guest</AppText>
-          <AppText color="secondary">
-            Sign in to keep tickets, order food and get help from staff.
-          </AppText>
-        </View>
+        <AppText variant="title" className="text-center">
+          You’re a guest
+        </AppText>
+        <AppText color="secondary" className="text-center">
+          Sign in to keep tickets, order food and get help from staff.
+        </AppText>
       </View>
       <Button label="Sign in" onPress={() => router.push('/sign-in')} />
     </Card>

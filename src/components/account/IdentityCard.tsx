@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/tokens';
+import { formatEmail } from '@/domain/email';
 import type { User } from '@/types/account';
 import { NameDialog } from './NameDialog';
 
@@ -15,7 +16,7 @@ export function IdentityCard({ user: { displayName, email } }: { user: User }): 
 
   return (
     <>
-      <Card isFeatured className="flex-row items-center gap-3.5 py-4 pl-4 pr-3">
+      <Card isFeatured className="items-center gap-2 p-4">
         <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-brand">
           {initial ? (
             <AppText variant="instruction" color="inverse" maxFontSizeMultiplier={1.4}>
@@ -25,15 +26,21 @@ export function IdentityCard({ user: { displayName, email } }: { user: User }): 
             <UserIcon size={24} color={colors.inverse} />
           )}
         </View>
-        <View className="flex-1 gap-0.5">
-          <AppText variant="title" color={displayName ? 'primary' : 'tertiary'}>
+        <View className="w-full gap-0.5">
+          <AppText
+            variant="title"
+            color={displayName ? 'primary' : 'tertiary'}
+            className="text-center"
+          >
             {displayName || 'No name yet'}
           </AppText>
-          <AppText variant="label" color="secondary">
-            {email}
+          <AppText variant="label" color="secondary" className="text-center">
+            {formatEmail(email)}
           </AppText>
         </View>
-        <IconButton icon={Pencil} label="Edit name" onPress={() => setIsEditing(true)} />
+        <View className="absolute right-2 top-2">
+          <IconButton icon={Pencil} label="Edit name" onPress={() => setIsEditing(true)} />
+        </View>
       </Card>
       {isEditing && <NameDialog currentName={displayName} onClose={() => setIsEditing(false)} />}
     </>

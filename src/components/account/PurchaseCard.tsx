@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatMoney } from '@/domain/money';
 import { formatDate } from '@/domain/venueTime';
 import type { Purchase } from '@/types/api';
@@ -17,14 +18,14 @@ export function PurchaseCard({ purchase }: { purchase: Purchase }): ReactElement
           <Illustration name={kind === 'food' ? 'hotDog' : 'ticket'} size={30} />
         </View>
         <View className="flex-1 items-start gap-1">
-          <View className="w-full flex-row items-center gap-3">
-            <AppText variant="label" color="tertiary" className="flex-1">
+          <WrappingRow className="w-full">
+            <AppText variant="label" color="tertiary">
               {formatDate(createdAt, 'MMM D, YYYY')}
             </AppText>
             <AppText variant="headline" isTabular>
               {formatMoney(totalCents)}
             </AppText>
-          </View>
+          </WrappingRow>
           <AppText variant="bodyStrong">{description}</AppText>
           {taxCents > 0 && (
             <AppText variant="label" color="tertiary">

@@ -58,7 +58,7 @@ export function CheckoutActions({ event, selection }: CheckoutActionsProps): Rea
           onPress={checkOut}
           isLoading={checkout.isPending}
           disabledReason={getDisabledReason()}
-          className="grow basis-32"
+          className="max-w-full grow"
         />
       </View>
       <SplitSeatsDialog checkout={checkout} />

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { SelectableRow } from '@/components/ui/SelectableRow';
+import { WrappingRow } from '@/components/ui/WrappingRow';
+import { colors } from '@/constants/tokens';
 import { isAvailable } from '@/domain/events';
 import { formatShortMoney } from '@/domain/money';
 import { joinFacts } from '@/domain/text';
@@ -32,24 +34,31 @@ export function TicketTypeRow({
 
   return (
     <SelectableRow {...rowProps} isDisabled={!isBuyable}>
-      <View className="flex-1 items-start">
-        <AppText variant="bodyStrong">{name}</AppText>
-        <AppText variant="label" color={isLowStock ? 'warning' : 'secondary'}>
-          {joinFacts(description, isBuyable && stockText)}
-        </AppText>
-        {isAccessible && (
-          <View className="mt-1.5 max-w-full">
-            <Badge tone="brand" icon={Accessibility} label="Wheelchair and companion" />
-          </View>
+      <WrappingRow className="flex-1 gap-y-1">
+        <View className="grow basis-3/5 items-start">
+          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="label" color={isLowStock ? 'warning' : 'secondary'}>
+            {joinFacts(description, isBuyable && stockText)}
+          </AppText>
+          {isAccessible && (
+            <View className="mt-1 max-w-full flex-row items-center gap-1">
+              <View>
+                <Accessibility size={16} color={colors.brandPressed} />
+              </View>
+              <AppText variant="label" color="brandPressed" className="shrink">
+                Wheelchair and companion
+              </AppText>
+            </View>
+          )}
+        </View>
+        {isAvailable(ticketType) ? (
+          <AppText variant="headline" isTabular>
+            {formatShortMoney(priceCents)}
+          </AppText>
+        ) : (
+          <Badge tone="danger" label="Sold out" />
         )}
-      </View>
-      {isAvailable(ticketType) ? (
-        <AppText variant="headline" isTabular>
-          {formatShortMoney(priceCents)}
-        </AppText>
-      ) : (
-        <Badge tone="danger" label="Sold out" />
-      )}
+      </WrappingRow>
     </SelectableRow>
   );
 }

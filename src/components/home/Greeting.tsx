@@ -9,6 +9,8 @@ import { useUser } from '@/hooks/account/useSession';
 import { useNow } from '@/hooks/useNow';
 import { useVenueSettingsQuery } from '@/hooks/useVenueSettingsQuery';
 
+export const MIN_GREETING_HEIGHT = 58;
+
 export function Greeting(): ReactElement {
   const router = useRouter();
   const firstName = useUser()?.displayName.split(' ')[0];
@@ -16,7 +18,7 @@ export function Greeting(): ReactElement {
   const hour = new Date(useNow()).getHours();
 
   return (
-    <View className="min-h-[58px] flex-row items-center gap-3 pt-1">
+    <View style={{ minHeight: MIN_GREETING_HEIGHT }} className="flex-row items-center gap-3 pt-1">
       <Pressable
         role="button"
         aria-label="Profile"

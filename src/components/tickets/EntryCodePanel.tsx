@@ -15,7 +15,13 @@ const MAX_CODE_SIZE = 220;
 // On a short phone the whole code must fit above the action bar without scrolling.
 const CODE_SHARE_OF_HEIGHT = 0.29;
 
-export function EntryCodePanel({ ticketId }: { ticketId: string }): ReactElement {
+interface EntryCodePanelProps {
+  ticketId: string;
+  /** Receives the distance from the top of the parent to the foot of the code. */
+  onCodeLayout: (bottom: number) => void;
+}
+
+export function EntryCodePanel({ ticketId, onCodeLayout }: EntryCodePanelProps): ReactElement {
   const codeQuery = useEntryCode(ticketId);
   const refreshTickets = useRefreshTickets();
   const size = Math.min(
@@ -25,12 +31,17 @@ export function EntryCodePanel({ ticketId }: { ticketId: string }): ReactElement
 
   if (codeQuery.isError) {
     return (
-      <EmptyState
-        illustration="key"
-        title="The code isn’t on this phone yet"
-        message="Connect once to load it. Gate staff can also find your ticket by email."
-        action={{ label: 'Retry', onPress: () => refreshTickets().then(() => codeQuery.refetch()) }}
-      />
+      <View className="px-4">
+        <EmptyState
+          illustration="key"
+          title="The code isn’t on this phone yet"
+          message="Connect once to load it. Gate staff can also find your ticket by email."
+          action={{
+            label: 'Retry',
+            onPress: () => refreshTickets().then(() => codeQuery.refetch()),
+          }}
+        />
+      </View>
     );
   }
   return (
@@ -41,12 +52,16 @@ export function EntryCodePanel({ ticketId }: { ticketId: string }): ReactElement
         role={codeQuery.isSuccess ? 'img' : undefined}
         aria-label={codeQuery.isSuccess ? 'Entry code' : undefined}
         style={{ width: size, height: size }}
-        className="mb-4 mt-2"
+        onLayout={({ nativeEvent: { layout } }) => onCodeLayout(layout.y + layout.height)}
+        className="mb-6 mt-4 self-center"
       >
         {codeQuery.isSuccess && <QRCode value={codeQuery.data} size={size} ecl="M" />}
       </View>
-      <CodeCountdown width={size} />
-      <Badge tone="success" icon={Check} label="Works without signal" />
+      <View className="items-center gap-3 px-4 pb-[18px]">
+        {' '}
+        <CodeCountdown width={size} />
+        <Badge tone="success" icon={Check} label="Works without signal" />
+      </View>
     </>
   );
 }
@@ -54,7 +69,7 @@ export function EntryCodePanel({ ticketId }: { ticketId: string }): ReactElement
 function CodeCountdown({ width }: { width: number }): ReactElement {
   const remainingMs = getWindowRemainingMs(useNow(SECOND_MS));
   return (
-    <View className="mb-1 items-center gap-2">
+    <View className="items-center gap-2">
       <View style={{ width }} className="h-1 overflow-hidden rounded-full bg-tintBorder">
         <View
           style={{ width: (width * remainingMs) / ENTRY_CODE_WINDOW_MS }}

@@ -20,9 +20,14 @@ interface TicketCardProps {
   ticket: Ticket;
   /** Only the pages that a swipe can reveal compute a code. */
   isNearViewport: boolean;
+  onCodeLayout: (bottom: number) => void;
 }
 
-export function TicketCard({ ticket, isNearViewport }: TicketCardProps): ReactElement {
+export function TicketCard({
+  ticket,
+  isNearViewport,
+  onCodeLayout,
+}: TicketCardProps): ReactElement {
   const status = getTicketStatus(ticket, useNow());
   const { section, row, seat } = ticket;
   const seatStats =
@@ -38,10 +43,14 @@ export function TicketCard({ ticket, isNearViewport }: TicketCardProps): ReactEl
       <TicketHeader ticket={ticket} />
       <StatRow stats={[{ label: 'Section', value: section }, ...seatStats]} />
       <Perforation />
-      <View className="grow items-center justify-center gap-2 px-4 pb-[18px] pt-1">
-        {status !== 'active' && <InactiveTicketPanel ticket={ticket} status={status} />}
-        {status === 'active' && isNearViewport && <EntryCodePanel ticketId={ticket.id} />}
-      </View>
+      {status !== 'active' && (
+        <View className="grow justify-center px-4 pb-[18px] pt-2">
+          <InactiveTicketPanel ticket={ticket} status={status} />
+        </View>
+      )}
+      {status === 'active' && isNearViewport && (
+        <EntryCodePanel ticketId={ticket.id} onCodeLayout={onCodeLayout} />
+      )}
     </Card>
   );
 }
@@ -61,7 +70,7 @@ function TicketHeader({ ticket }: { ticket: Ticket }): ReactElement {
         {event.name}
       </AppText>
       <AppText variant="label" color="inverse">
-        {joinFacts(formatDate(event.gatesOpenAt), `Gates ${formatTime(event.gatesOpenAt)}`)}
+        {joinFacts(formatDate(event.gatesOpenAt), `Gates\u00a0${formatTime(event.gatesOpenAt)}`)}
       </AppText>
       <AppText variant="label" color="inverse">
         {joinFacts(`Enter at ${gateName}`, isAccessible && 'Wheelchair and companion seat')}
@@ -72,7 +81,7 @@ function TicketHeader({ ticket }: { ticket: Ticket }): ReactElement {
 
 function Perforation(): ReactElement {
   return (
-    <View className="-mx-3 flex-row items-center gap-1.5">
+    <View className="-mx-3 -my-2 flex-row items-center gap-1.5">
       <View className="h-6 w-6 rounded-full bg-canvas" />
       <View className="flex-1">
         <Svg width="100%" height={2}>

@@ -8,9 +8,15 @@ interface TicketPagerProps {
   tickets: Ticket[];
   pageIndex: number;
   onPageChange: (pageIndex: number) => void;
+  onCodeLayout: (bottom: number) => void;
 }
 
-export function TicketPager({ tickets, pageIndex, onPageChange }: TicketPagerProps): ReactElement {
+export function TicketPager({
+  tickets,
+  pageIndex,
+  onPageChange,
+  onCodeLayout,
+}: TicketPagerProps): ReactElement {
   const pageWidth = useWindowDimensions().width;
   const scrollView = useRef<ScrollView>(null);
 
@@ -38,7 +44,11 @@ export function TicketPager({ tickets, pageIndex, onPageChange }: TicketPagerPro
             style={{ width: pageWidth }}
             className="px-5 pb-3"
           >
-            <TicketCard ticket={ticket} isNearViewport={Math.abs(index - pageIndex) <= 1} />
+            <TicketCard
+              ticket={ticket}
+              isNearViewport={Math.abs(index - pageIndex) <= 1}
+              onCodeLayout={onCodeLayout}
+            />
           </View>
         ))}
       </ScrollView>

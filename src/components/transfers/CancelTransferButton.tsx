@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { formatEmail } from '@/domain/email';
 import { formatCount } from '@/domain/text';
 import { useCancelTransferMutation } from '@/hooks/transfers/useTransferMutations';
 import { useIsOnline } from '@/hooks/useAppStatus';
@@ -41,7 +42,7 @@ export function CancelTransferButton({
       <Dialog
         isVisible={isConfirming}
         title="Cancel this transfer?"
-        message={`You get ${formatCount(transfer.tickets.length, 'ticket')} back, and the link sent to ${transfer.toEmail} stops working.`}
+        message={`You get ${formatCount(transfer.tickets.length, 'ticket')} back, and the link sent to ${formatEmail(transfer.toEmail)} stops working.`}
         action={{
           label: 'Yes, cancel it',
           variant: 'danger',

@@ -4,6 +4,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SuccessHeading } from '@/components/ui/SuccessHeading';
+import { formatEmail } from '@/domain/email';
 import type { Transfer } from '@/types/transfers';
 import { TransferFacts } from './TransferFacts';
 
@@ -28,7 +29,7 @@ export function ClosedTransfer({ transfer, state }: ClosedTransferProps): ReactE
         {viewerRole === 'sender' ? (
           <SuccessHeading
             title="Transfer accepted"
-            message={`${toEmail} is all set for race day.`}
+            message={`${formatEmail(toEmail)} is all set for race day.`}
           />
         ) : (
           <SuccessHeading
@@ -46,7 +47,7 @@ export function ClosedTransfer({ transfer, state }: ClosedTransferProps): ReactE
       <EmptyState
         illustration={state === 'expired' ? 'hourglass' : 'ticket'}
         title={`Transfer ${state}`}
-        message={`Nothing went to ${toEmail}, and their link no longer works.`}
+        message={`Nothing went to ${formatEmail(toEmail)}, and their link no longer works.`}
         action={action}
       />
     </Screen>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
+import { formatEmail } from '@/domain/email';
 import { formatCount } from '@/domain/text';
 import type { TransferFormValues } from '@/domain/transfers';
 
@@ -30,7 +31,7 @@ export function ConfirmTransferDialog({
     >
       <View className="rounded-input bg-tint px-2 py-3">
         <AppText variant="headline" color="brandPressed" className="text-center">
-          {values.toEmail}
+          {formatEmail(values.toEmail)}
         </AppText>
       </View>
       <AppText color="secondary" className="text-center">

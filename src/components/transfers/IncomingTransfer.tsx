@@ -4,6 +4,7 @@ import { ArtworkScreen } from '@/components/ui/ArtworkScreen';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { PageHeading } from '@/components/ui/PageHeading';
+import { formatEmail } from '@/domain/email';
 import { formatInvitation, formatTransferTime } from '@/domain/transfers';
 import { useUser } from '@/hooks/account/useSession';
 import { useAcceptTransferMutation } from '@/hooks/transfers/useTransferMutations';
@@ -64,10 +65,13 @@ function SignInActions({ transfer }: { transfer: Transfer }): ReactElement {
       {user ? (
         <Notice
           tone="warning"
-          message={`This was sent to ${transfer.toEmail}, but you’re signed in as ${user.email}.`}
+          message={`This was sent to ${formatEmail(transfer.toEmail)}, but you’re signed in as ${formatEmail(user.email)}.`}
         />
       ) : (
-        <Notice tone="brand" message={`Use the address it was sent to: ${transfer.toEmail}`} />
+        <Notice
+          tone="brand"
+          message={`Use the address it was sent to: ${formatEmail(transfer.toEmail)}`}
+        />
       )}
       <Button
         label={user ? 'Switch account' : 'Sign in to accept'}

@@ -1,10 +1,12 @@
 import { useRouter } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
+import { colors } from '@/constants/tokens';
+import { joinFacts } from '@/domain/text';
 import { formatInvitation } from '@/domain/transfers';
 import { usePendingTransfers } from '@/hooks/transfers/useTransferQueries';
 
@@ -21,10 +23,10 @@ export function IncomingTransferCard(): ReactNode {
       <View className="flex-1">
         <AppText variant="bodyStrong">{formatInvitation(transfer)}</AppText>
         <AppText variant="label" color="secondary">
-          {transfer.event.name}
+          {joinFacts(transfer.event.name, 'Ready to accept')}
         </AppText>
       </View>
-      <Badge tone="brand" label="View" />
+      <ChevronRight size={18} color={colors.tertiary} />
     </Card>
   ));
 }

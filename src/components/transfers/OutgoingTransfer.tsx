@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { formatEmail } from '@/domain/email';
 import { formatTransferTime } from '@/domain/transfers';
 import { useAdapters } from '@/hooks/useDependencies';
 import { useToast } from '@/hooks/useToast';
@@ -46,11 +47,11 @@ export function OutgoingTransfer({ transfer, banner }: OutgoingTransferProps): R
       }
     >
       {banner}
-      <Card isFeatured className="gap-4 p-5">
+      <Card isFeatured className="gap-4 px-4 py-5">
         <View className="items-center gap-1.5">
           <Badge tone="warning" label="Transfer pending" />
           <AppText role="heading" variant="headline" className="max-w-full text-center">
-            {transfer.toEmail}
+            {formatEmail(transfer.toEmail)}
           </AppText>
           <AppText variant="label" color="secondary" className="text-center">
             Their emailed link works until {formatTransferTime(transfer.expiresAt)}.

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
+import { formatEmail } from '@/domain/email';
 import { formatTransferTime } from '@/domain/transfers';
 import { useTicketTransfer } from '@/hooks/transfers/useTransferQueries';
 import type { Ticket } from '@/types/tickets';
@@ -14,14 +15,14 @@ export function PendingTransferPanel({ ticket }: { ticket: Ticket }): ReactEleme
   const transfer = useTicketTransfer(ticket.id);
   const { transferExpiresAt } = ticket;
   return (
-    <View className="w-full items-center gap-1.5 px-2 pt-2">
+    <View className="w-full items-center gap-1.5 pt-2">
       <Illustration name="envelope" size={64} />
       <AppText role="heading" variant="title" className="text-center">
         Transfer pending
       </AppText>
       {transfer && (
         <AppText variant="bodyStrong" className="max-w-full text-center">
-          To {transfer.toEmail}
+          To {formatEmail(transfer.toEmail)}
         </AppText>
       )}
       {transferExpiresAt ? (
@@ -35,7 +36,7 @@ export function PendingTransferPanel({ ticket }: { ticket: Ticket }): ReactEleme
           variant="tint"
           label="Show link and QR code"
           onPress={() => router.push(`/transfers/${transfer.id}`)}
-          className="mt-2"
+          className="mt-2 max-w-full"
         />
       )}
     </View>

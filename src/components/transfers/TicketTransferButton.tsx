@@ -12,11 +12,13 @@ export function TicketTransferButton({ ticket }: { ticket: Ticket }): ReactEleme
   const refusal = getTransferRefusal(ticket, useNow());
   const transfer = useTicketTransfer(ticket.id);
 
-  if (refusal) return transfer ? <CancelTransferButton transfer={transfer} /> : null;
+  if (refusal)
+    return transfer ? <CancelTransferButton transfer={transfer} className="grow" /> : null;
   return (
     <Button
       variant="outline"
       label="Transfer"
+      className="grow"
       onPress={() =>
         router.push({ pathname: '/tickets/transfer', params: { ticketId: ticket.id } })
       }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { formatEmail } from '@/domain/email';
 import { formatCount, joinFacts } from '@/domain/text';
 import { formatTransferTime } from '@/domain/transfers';
 import { usePendingTransfers, useTransfersQuery } from '@/hooks/transfers/useTransferQueries';
@@ -25,7 +26,7 @@ export function TransferSection(): ReactElement {
             <ListRow
               key={id}
               icon={state === 'pending' ? Clock : CircleCheck}
-              title={`${formatCount(tickets.length, 'ticket')} to ${toEmail}`}
+              title={`${formatCount(tickets.length, 'ticket')} to ${formatEmail(toEmail)}`}
               subtitle={joinFacts(
                 event.name,
                 state === 'pending'

@@ -14,6 +14,8 @@ interface ScreenProps extends ScreenHeaderProps {
   onRefresh?: () => Promise<unknown>;
   /** False when the content scrolls by itself, as a FlashList does. The gutter stays. */
   isScrollable?: boolean;
+  /** See ScrollContent. */
+  revealedOffset?: number;
 }
 
 export function Screen({
@@ -22,6 +24,7 @@ export function Screen({
   toolbar,
   onRefresh,
   isScrollable = true,
+  revealedOffset,
   ...headerProps
 }: ScreenProps): ReactElement {
   const { top } = useSafeAreaInsets();
@@ -32,7 +35,11 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         {toolbar}
         {isScrollable ? (
-          <ScrollContent onRefresh={onRefresh} hasBottomInset={!actions && !headerProps.isTab}>
+          <ScrollContent
+            onRefresh={onRefresh}
+            revealedOffset={revealedOffset}
+            hasBottomInset={!actions && !headerProps.isTab}
+          >
             <View className="grow gap-2.5 px-5 pt-1">{children}</View>
           </ScrollContent>
         ) : (

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, SCROLL_BOTTOM_PADDING } from '@/constants/tokens';
@@ -9,6 +9,8 @@ interface ScrollContentProps extends Pick<ScrollViewProps, 'onScroll'> {
   onRefresh?: () => Promise<unknown>;
   /** False when a tab bar or an action bar below already clears the home indicator. */
   hasBottomInset: boolean;
+  /** A distance from the top of the content. The view scrolls to it if it lies below the fold. */
+  revealedOffset?: number;
 }
 
 export function ScrollContent({
@@ -16,12 +18,19 @@ export function ScrollContent({
   onRefresh,
   onScroll,
   hasBottomInset,
+  revealedOffset = 0,
 }: ScrollContentProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   useRevealFocusedInput(scrollViewRef, scrollOffsetRef);
+
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const overflowHeight = Math.max(0, revealedOffset - viewportHeight);
+  useEffect(() => {
+    if (overflowHeight > 0) scrollViewRef.current?.scrollTo({ y: overflowHeight, animated: false });
+  }, [overflowHeight]);
 
   function refresh(): void {
     setIsRefreshing(true);
@@ -36,6 +45,7 @@ export function ScrollContent({
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
         onScroll?.(event);
       }}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       scrollEventThrottle={32}
       contentContainerStyle={{
         flexGrow: 1,
