@@ -23,6 +23,9 @@ Image.prefetch = async () => true;
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The automatic cleanup yields to the event loop first, so a response could update a finished test.
-afterEach(cleanupAsync);
+// After restartApp, cleanupAsync also yields between the two trees, where act covers a timer's tick.
+afterEach(async () => {
+  await act(cleanupAsync);
+});
 
 configure({ asyncUtilTimeout: 20_000 });
