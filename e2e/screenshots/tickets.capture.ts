@@ -84,7 +84,10 @@ test('my tickets', async ({ phone }) => {
 
   await phone.getButton('Back').click();
   await phone.goOffline();
-  await phone.getText(/You’re offline/).scrollIntoViewIfNeeded();
+  await phone
+    .getText(/You’re offline/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen(phone, 'tickets-offline');
 });
 

@@ -46,7 +46,7 @@ export function ArtworkScreen({
         className={`absolute inset-x-0 top-0 z-10 flex-row items-center gap-2 px-4 ${isPastArtwork ? 'bg-canvas' : ''}`}
       >
         <BackButton isFloating={!isPastArtwork} />
-        <AppText variant="title" numberOfLines={1} aria-hidden className="flex-1">
+        <AppText variant="title" numberOfLines={1} aria-hidden className="flex-1 py-1">
           {isPastArtwork ? title : ''}
         </AppText>
         {headerRight}
