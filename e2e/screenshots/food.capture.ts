@@ -3,6 +3,8 @@ import { test } from '../support/fixtures';
 import { getGrillMenu, GRILL_ID, KITCHEN_EMAIL, placeOrder } from '../support/food';
 import { captureQueryStates, captureScreen } from './capture';
 
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
 test('stands, menu and cart', async ({ backend, phone }) => {
   await phone.signIn('dana@example.com');
   await phone.open('/food');
@@ -55,12 +57,50 @@ test('stands, menu and cart', async ({ backend, phone }) => {
   await phone.open(`/food/stands/${GRILL_ID}`);
   await phone.getText('Closed').waitFor();
   await captureScreen(phone, 'food-menu-closed');
+
+  await phone.goOffline();
+  await captureScreen(phone, 'food-menu-offline');
+  await phone.open('/food');
+  await phone.getText('Julep Bar').waitFor();
+  await captureScreen(phone, 'food-stands-offline');
+
+  await phone.goOnline();
+  await phone.overrideResponse(menuPath, { ...menu, items: [] });
+  await phone.open(`/food/stands/${GRILL_ID}`);
+  await phone.getText('No menu yet').waitFor();
+  await captureScreen(phone, 'food-menu-empty');
+});
+
+test('long food content', async ({ backend, phone }) => {
+  const { stand, items, ...menu } = await getGrillMenu(backend.guestApi);
+  const name = 'Commemorative champagne and oyster platter for twelve';
+  await phone.overrideResponse(`/stands/${GRILL_ID}/menu`, {
+    ...menu,
+    stand: { ...stand, name: 'Thoroughbred Clubhouse Champagne Terrace', waitMinutes: 120 },
+    items: [
+      { ...items[0], name, priceCents: 500_000, ageRestricted: true },
+      { ...items[1], available: false },
+      ...items.slice(2),
+    ],
+  });
+  await phone.open(`/food/stands/${GRILL_ID}`);
+  for (let count = 0; count < 6; count++) await phone.getButton(`Add one ${name}`).click();
+  await captureScreen(phone, 'food-menu-long');
+
+  await phone.getButton(/^View cart/).click();
+  await phone.getText('Subtotal').waitFor();
+  await captureScreen(phone, 'food-cart-long');
+  await phone.getText('Total').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'food-cart-long-total');
 });
 
 test('food orders', async ({ backend, phone }) => {
   await phone.open('/food/orders');
   await phone.getButton('Sign in').waitFor();
   await captureScreen(phone, 'food-orders-signed-out');
+  await phone.open(`/food/orders/${UNKNOWN_ID}`);
+  await phone.getButton('Sign in').waitFor();
+  await captureScreen(phone, 'food-order-signed-out');
 
   const email = createEmailAddress();
   await phone.signIn(email);
@@ -71,6 +111,8 @@ test('food orders', async ({ backend, phone }) => {
   const visitorApi = await backend.signIn(email);
   const cancelledOrder = await placeOrder(visitorApi, 'Smash burger');
   await phone.open(`/food/orders/${cancelledOrder.id}`);
+  await phone.getButton('Not now').waitFor();
+  await captureScreen(phone, 'food-order-primer');
   await phone.getButton('Not now').click();
   await captureScreen(phone, 'food-order-placed');
 
@@ -101,6 +143,15 @@ test('food orders', async ({ backend, phone }) => {
   await phone.goOffline();
   await phone.getText(/You’re offline/).waitFor();
   await captureScreen(phone, 'food-order-offline');
+
+  await kitchenApi.post(movePath, { fromState: 'ready', toState: 'collected' });
+  await phone.goOnline();
+  await phone.getButton('Order again').waitFor();
+  await captureScreen(phone, 'food-order-collected');
+
+  await phone.open(`/food/orders/${UNKNOWN_ID}`);
+  await phone.getButton('Go to Home').waitFor();
+  await captureScreen(phone, 'food-order-missing');
 });
 
 test('food payment refunded', async ({ backend, phone }) => {
@@ -126,4 +177,40 @@ test('stands without data', async ({ phone }) => {
   await captureScreen(phone, 'food-stands-empty');
 
   await captureQueryStates(phone, { name: 'food-stands', route: '/food', apiPath: '/stands' });
+});
+
+test('menu states', async ({ phone }) => {
+  await captureQueryStates(phone, {
+    name: 'food-menu',
+    route: `/food/stands/${GRILL_ID}`,
+    apiPath: `/stands/${GRILL_ID}/menu`,
+  });
+});
+
+test('cart states', async ({ phone }) => {
+  await phone.open(`/food/stands/${GRILL_ID}`);
+  await phone.getButton('Add one Chili dog').click();
+  await captureQueryStates(phone, {
+    name: 'food-cart',
+    route: '/food/cart',
+    apiPath: `/stands/${GRILL_ID}/menu`,
+  });
+});
+
+test('orders states', async ({ phone }) => {
+  await phone.signIn(createEmailAddress());
+  await captureQueryStates(phone, {
+    name: 'food-orders',
+    route: '/food/orders',
+    apiPath: '/orders',
+  });
+});
+
+test('order states', async ({ phone }) => {
+  await phone.signIn(createEmailAddress());
+  await captureQueryStates(phone, {
+    name: 'food-order',
+    route: `/food/orders/${UNKNOWN_ID}`,
+    apiPath: `/orders/${UNKNOWN_ID}`,
+  });
 });

@@ -30,6 +30,21 @@ test('news empty', async ({ phone }) => {
   await phone.open('/news');
   await phone.getText('No news yet').waitFor();
   await captureScreen(phone, 'news-empty');
+
+  await phone.page.getByRole('radio', { name: 'Videos' }).click();
+  await phone.getButton('Show all news').waitFor();
+  await captureScreen(phone, 'news-no-results');
+});
+
+test('long news content', async ({ phone, backend }) => {
+  const { data: page } = await backend.guestApi.get('/news');
+  const title =
+    'Commonwealth Thoroughbred Championship Invitational draws a record international field of twenty-two';
+  const items = page.items.map((article: object) => ({ ...article, title }));
+  await phone.overrideResponse('/news', { items, nextCursor: null });
+  await phone.open('/news');
+  await phone.getText(title).last().waitFor();
+  await captureScreen(phone, 'news-long');
 });
 
 test('article', async ({ phone }) => {
@@ -44,6 +59,11 @@ test('article', async ({ phone }) => {
   await phone.getText('More stories').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'article-end');
 
+  await phone.goOffline();
+  await phone.getText(/You’re offline/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'article-offline');
+
+  await phone.goOnline();
   await phone.open(UNKNOWN_ARTICLE_PATH);
   await phone.getText('This story is no longer available').waitFor();
   await captureScreen(phone, 'article-withdrawn');

@@ -60,6 +60,9 @@ test('queued and answered requests', async ({ phone, backend }) => {
   await captureScreen(phone, 'requests-waiting');
   await phone.getText('Waiting to send').click();
   await captureScreen(phone, 'request-waiting');
+  await phone.getButton('Delete').click();
+  await captureScreen(phone, 'request-delete');
+  await phone.getButton('Keep it').click();
 
   const refusal = { title: 'Bad Request', status: 400, code: 'invalid_image', detail: '' };
   await phone.page.route(`${backend.addresses.apiUrl}/requests`, (route) =>
@@ -87,6 +90,37 @@ test('queued and answered requests', async ({ phone, backend }) => {
   await phone.open('/requests/unknown');
   await phone.getText(/can’t find that request/).waitFor();
   await captureScreen(phone, 'request-missing');
+});
+
+test('long request content', async ({ phone, backend }) => {
+  const email = createEmailAddress();
+  const { data: request } = await (
+    await backend.signIn(email)
+  ).postForm('/requests', {
+    category: 'accessibility',
+    locationText: 'Between the Thoroughbred Clubhouse Champagne Terrace and the elevators, Level 3',
+    description:
+      'The elevator is out of service and the ramp is blocked by a delivery cart. '.repeat(3),
+  });
+  const replies = [{ text: 'The cart is moved, and the elevator runs.', at: request.createdAt }];
+  const items = [{ ...request, replies, status: 'resolved', resolvedAt: request.createdAt }];
+  await phone.overrideResponse('/requests', { items, nextCursor: 'cursor-1' });
+  await phone.signIn(email);
+  await phone.open('/requests');
+  await phone.getButton('Show older requests').waitFor();
+  await captureScreen(phone, 'requests-long');
+  await phone.getText('Resolved').click();
+  await phone.getText('Messages').waitFor();
+  await captureScreen(phone, 'request-resolved-long');
+});
+
+test('request states', async ({ phone }) => {
+  await phone.signIn(createEmailAddress());
+  await captureQueryStates(phone, {
+    name: 'request',
+    route: '/requests/unknown',
+    apiPath: '/requests',
+  });
 });
 
 test('requests states', async ({ phone }) => {
