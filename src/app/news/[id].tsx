@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { CardListSkeleton } from '@/components/ui/Skeleton';
 import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { useArticleQuery } from '@/hooks/news/useNewsQueries';
-import { getErrorKind } from '@/services/apiError';
+import { isNotFoundError } from '@/services/apiError';
 
 export default function ArticleScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -20,7 +20,7 @@ export default function ArticleScreen(): ReactElement {
   const article = articleQuery.data;
 
   // Checked before the cached copy, because staff can withdraw an article.
-  if (getErrorKind(articleQuery.error) === 'refused') {
+  if (isNotFoundError(articleQuery.error)) {
     return (
       <Screen title="News">
         <EmptyState

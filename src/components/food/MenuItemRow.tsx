@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Stepper } from '@/components/ui/Stepper';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { colors } from '@/constants/tokens';
 import {
   type CartQuote,
@@ -34,10 +35,10 @@ export function MenuItemRow({
   const quantity = getQuantity(quote, item);
   const notes = [item.description, formatAllergens(item.allergens)].filter(Boolean).join('\n');
   return (
-    <View className="flex-row items-center gap-3 py-3">
+    <View className="flex-row items-start gap-3 py-3">
       <FoodPicture path={item.imageUrl} isDimmed={!item.available} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
-        <View accessible className="grow basis-32">
+      <WrappingRow className="min-h-14 flex-1 gap-y-1.5">
+        <View accessible className="grow basis-1/2">
           <AppText variant="bodyStrong" color={item.available ? 'primary' : 'tertiary'}>
             {item.name}
           </AppText>
@@ -62,14 +63,16 @@ export function MenuItemRow({
         </View>
         {!item.available && <Badge label="Sold out" tone="neutral" />}
         {item.available && onChangeQuantity && (
-          <QuantityControl
-            itemName={item.name}
-            value={quantity}
-            max={getMaxQuantity(quote, item)}
-            onChange={(newQuantity) => onChangeQuantity(item, newQuantity)}
-          />
+          <View className="ml-auto">
+            <QuantityControl
+              itemName={item.name}
+              value={quantity}
+              max={getMaxQuantity(quote, item)}
+              onChange={(newQuantity) => onChangeQuantity(item, newQuantity)}
+            />
+          </View>
         )}
-      </View>
+      </WrappingRow>
     </View>
   );
 }

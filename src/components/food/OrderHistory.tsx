@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { getOrderStatus } from '@/domain/food/orders';
 import { formatMoney } from '@/domain/money';
 import { joinFacts } from '@/domain/text';
@@ -35,17 +36,17 @@ function OrderCard({ order, nowMs }: { order: FoodOrder; nowMs: number }): React
   const { label, tone } = getOrderStatus(order);
   return (
     <Card
-      className="flex-row items-center gap-3 px-4 py-3"
+      className="flex-row items-start gap-3 px-4 py-3"
       onPress={() => router.push(`/food/orders/${id}`)}
     >
       <FoodPicture path={lines[0]?.imageUrl ?? null} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-1 gap-1">
+        <WrappingRow className="gap-y-1">
           <AppText variant="bodyStrong" className="shrink">
             {stand.name}
           </AppText>
           <Badge label={label} tone={tone} />
-        </View>
+        </WrappingRow>
         <AppText variant="label" color="secondary">
           {lines.map(({ quantity, name }) => `${quantity} × ${name}`).join(', ')}
         </AppText>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import type { ReturnEstimate } from '@/domain/food/stands';
 import { getWalkingMinutes, type Walk } from '@/domain/routing';
 import { joinFacts } from '@/domain/text';
@@ -30,24 +31,20 @@ export function StandCard({ stand, walk, estimate }: StandCardProps): ReactEleme
       <View className="flex-row items-center gap-3 px-4 py-3">
         <FoodPicture path={stand.imageUrl} isDimmed={!stand.open} />
         <View className="flex-1">
-          <View className="flex-row items-start gap-2">
-            <AppText
-              variant="headline"
-              color={stand.open ? 'primary' : 'secondary'}
-              className="flex-1"
-            >
-              {stand.name}
-            </AppText>
-            <StandBadge stand={stand} />
-          </View>
+          <AppText variant="headline" color={stand.open ? 'primary' : 'secondary'}>
+            {stand.name}
+          </AppText>
           {times ? (
             <AppText variant="label" color="secondary" isTabular>
               {times}
             </AppText>
           ) : null}
-          <AppText variant="caption" color="tertiary" isTabular>
-            {joinFacts(`Level ${stand.level}`, walk && formatDistance(walk.meters))}
-          </AppText>
+          <WrappingRow className="gap-y-1">
+            <AppText variant="caption" color="tertiary" isTabular>
+              {joinFacts(`Level ${stand.level}`, walk && formatDistance(walk.meters))}
+            </AppText>
+            <StandBadge stand={stand} />
+          </WrappingRow>
         </View>
       </View>
       {estimate && <ReturnEstimateStrip estimate={estimate} isInList />}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TextLink } from '@/components/ui/TextLink';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { colors } from '@/constants/tokens';
 import { useLocationPermission } from '@/hooks/map/useLocationPermission';
 import { useWalkingOrigin } from '@/hooks/map/useWalkingOrigin';
@@ -28,10 +29,12 @@ export function WalkingOriginRow(): ReactElement {
   return (
     <View className="-my-2 min-h-11 flex-row items-center gap-2">
       <Footprints size={16} color={colors.secondary} />
-      <AppText variant="label" color="secondary" className="flex-1">
-        {origin ? ORIGIN_TEXTS[origin.source] : 'Sort by distance'}
-      </AppText>
-      {origin?.source !== 'position' && <TextLink {...action} />}
+      <WrappingRow className="flex-1">
+        <AppText variant="label" color="secondary" className="max-w-full">
+          {origin ? ORIGIN_TEXTS[origin.source] : 'Sort by distance'}
+        </AppText>
+        {origin?.source !== 'position' && <TextLink {...action} />}
+      </WrappingRow>
     </View>
   );
 }

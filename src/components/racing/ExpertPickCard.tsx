@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatOrdinal } from '@/domain/racing/raceText';
 import type { ExpertPick, RaceEntry } from '@/types/racing';
 import { HorseName } from './HorseName';
@@ -22,21 +23,27 @@ export function ExpertPickCard({ pick, entries }: ExpertPickCardProps): ReactEle
         variant="overline"
         color="accentText"
       >{`Expert picks · ${pick.analyst}`}</AppText>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="gap-1.5">
         {selections.map((entry, index) => (
           <View
             key={entry.id}
             accessible
             role="group"
             aria-label={`${formatOrdinal(index + 1)} choice: number ${entry.programNumber}, ${entry.horseName}${entry.scratched ? ', scratched' : ''}`}
-            className="grow basis-24 flex-row items-center gap-1.5"
+            className="flex-row items-center gap-2.5"
           >
             <SaddleCloth
               programNumber={entry.programNumber}
               isScratched={entry.scratched}
               size={26}
             />
-            <HorseName entry={entry} variant="labelStrong" className="shrink" />
+            <WrappingRow className="flex-1">
+              <HorseName entry={entry} variant="bodyStrong" className="max-w-full" />
+              <AppText
+                variant="caption"
+                color="accentText"
+              >{`${formatOrdinal(index + 1)} choice`}</AppText>
+            </WrappingRow>
           </View>
         ))}
       </View>

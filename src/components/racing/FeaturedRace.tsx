@@ -71,7 +71,7 @@ export function FeaturedRace({ race }: { race: Race }): ReactElement {
           )}
         </AppText>
         <AppText variant="labelStrong" color="brand">
-          {race.picks.length > 0 ? 'Entries and picks' : 'Entries'}
+          Entries
         </AppText>
         <ChevronRight size={16} color={colors.brand} />
       </View>

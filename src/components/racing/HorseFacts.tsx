@@ -8,7 +8,7 @@ import type { Horse } from '@/types/racing';
 export function HorseFacts({ horse }: { horse: Horse }): ReactElement {
   const stats = [
     { label: 'Age', value: String(horse.age ?? '') },
-    { label: 'Points', value: String(horse.points) },
+    { label: 'Points', value: horse.points.toLocaleString('en-US') },
     { label: 'Rank', value: horse.rank ? formatOrdinal(horse.rank) : '' },
   ];
   const facts = [

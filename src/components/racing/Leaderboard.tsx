@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatCount, joinFacts } from '@/domain/text';
 import type { HorseSummary } from '@/types/racing';
 
@@ -72,13 +73,15 @@ function ContenderRow({ horse }: { horse: HorseSummary }): ReactElement {
         {horse.rank}
       </AppText>
       <RemoteImage path={horse.photoUrl} style={{ width: 60, height: 44, borderRadius: 10 }} />
-      <View className="flex-1">
-        <AppText variant="bodyStrong">{horse.name}</AppText>
-        <AppText variant="caption" color="tertiary">
-          {joinFacts(horse.jockey, horse.trainer)}
-        </AppText>
-      </View>
-      <Points points={horse.points} variant="headline" />
+      <WrappingRow className="flex-1">
+        <View className="grow basis-[65%]">
+          <AppText variant="bodyStrong">{horse.name}</AppText>
+          <AppText variant="caption" color="tertiary">
+            {joinFacts(horse.jockey, horse.trainer)}
+          </AppText>
+        </View>
+        <Points points={horse.points} variant="headline" />
+      </WrappingRow>
     </Pressable>
   );
 }
@@ -91,9 +94,9 @@ function Points({
   variant: 'display' | 'headline';
 }): ReactElement {
   return (
-    <View className="items-end">
+    <View className="ml-auto items-end">
       <AppText variant={variant} isTabular>
-        {points}
+        {points.toLocaleString('en-US')}{' '}
       </AppText>
       <AppText variant="caption" color="tertiary">
         {points === 1 ? 'point' : 'points'}

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { getFinishers } from '@/domain/racing/entries';
 import { getRaceName } from '@/domain/racing/raceText';
 import { joinFacts } from '@/domain/text';
@@ -34,35 +35,37 @@ export function RaceRow({ race }: { race: Race }): ReactElement {
           {race.number}
         </AppText>
       </View>
-      <View className="flex-1 gap-0.5">
-        <AppText variant="bodyStrong">{getRaceName(race)}</AppText>
-        {winners.map(({ id, programNumber, horseName }) => (
-          <View key={id} className="flex-row items-center gap-1.5">
-            <SaddleCloth programNumber={programNumber} size={20} />
-            <AppText
-              variant="label"
-              color="secondary"
-              className="shrink"
-            >{`${horseName} won`}</AppText>
-          </View>
-        ))}
-        {winners.length === 0 && (
-          <AppText variant="label" color="tertiary">
-            {joinFacts(race.distance, race.surface)}
+      <WrappingRow className="flex-1 gap-y-1">
+        <View className="grow basis-[55%] gap-0.5">
+          <AppText variant="bodyStrong">{getRaceName(race)}</AppText>
+          {winners.map(({ id, programNumber, horseName }) => (
+            <View key={id} className="flex-row items-center gap-1.5">
+              <SaddleCloth programNumber={programNumber} size={20} />
+              <AppText
+                variant="label"
+                color="secondary"
+                className="shrink"
+              >{`${horseName} won`}</AppText>
+            </View>
+          ))}
+          {winners.length === 0 && (
+            <AppText variant="label" color="tertiary">
+              {joinFacts(race.distance, race.surface)}
+            </AppText>
+          )}
+        </View>
+        {race.status === 'off' || race.status === 'cancelled' ? (
+          <RaceStatusBadge race={race} />
+        ) : (
+          <AppText
+            variant={isUpcoming ? 'bodyStrong' : 'body'}
+            color={isUpcoming ? 'primary' : 'tertiary'}
+            isTabular
+          >
+            {formatTime(race.postTime)}
           </AppText>
         )}
-      </View>
-      {race.status === 'off' || race.status === 'cancelled' ? (
-        <RaceStatusBadge race={race} />
-      ) : (
-        <AppText
-          variant={isUpcoming ? 'bodyStrong' : 'label'}
-          color={isUpcoming ? 'primary' : 'tertiary'}
-          isTabular
-        >
-          {formatTime(race.postTime)}
-        </AppText>
-      )}
+      </WrappingRow>
     </Pressable>
   );
 }

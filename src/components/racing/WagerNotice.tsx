@@ -2,7 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Illustration } from '@/components/ui/Illustration';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,6 +14,9 @@ import { useCallPhoneNumber } from '@/hooks/useCallPhoneNumber';
 import type { VenueSettings } from '@/types/api';
 import type { Race } from '@/types/racing';
 
+// On a shorter window, the illustration would push the helpline below the action bar.
+const MIN_ILLUSTRATED_HEIGHT = 700;
+
 interface WagerNoticeProps {
   race: Race;
   settings: VenueSettings;
@@ -21,15 +24,18 @@ interface WagerNoticeProps {
 
 export function WagerNotice({ race, settings }: WagerNoticeProps): ReactElement {
   const nowMs = useNow();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   const callPhoneNumber = useCallPhoneNumber();
   const { wagerPartnerName, wagerMinimumAge, gamblingHelplinePhone } = settings;
 
   return (
     <>
       <View className="items-center gap-1 pb-3 pt-2">
-        <View className="mb-2 h-24 w-24 items-center justify-center rounded-full bg-tintBorder/70">
-          <Illustration name="horseRacing" size={60} />
-        </View>
+        {hasIllustration && (
+          <View className="mb-2 h-24 w-24 items-center justify-center rounded-full bg-tintBorder/70">
+            <Illustration name="horseRacing" size={60} />
+          </View>
+        )}
         <AppText
           role="heading"
           variant="display"

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { SECOND_MS, STALE_TIME_MS } from '@/constants/time';
 import { findRequest, mergeRequests, type RequestEntry, toSentEntry } from '@/domain/requests';
-import { getErrorKind } from '@/services/apiError';
+import { isNotFoundError } from '@/services/apiError';
 import { getRequest, listRequests } from '@/services/requests.service';
 import type { ServiceRequest } from '@/types/requests';
 import { useAccountQuery, useAccountQueryKey } from '../account/useAccountQuery';
@@ -57,7 +57,7 @@ export function useRequest(id: string): RequestQuery {
   });
 
   if (isOnLaterPage) {
-    const isMissing = getErrorKind(detailQuery.error) === 'refused';
+    const isMissing = isNotFoundError(detailQuery.error);
     const entry = detailQuery.data && toSentEntry(detailQuery.data);
     return isMissing ? { ...listQuery, data: null } : { ...detailQuery, data: entry };
   }
