@@ -37,42 +37,45 @@ export function MenuItemRow({
   return (
     <View className="flex-row items-start gap-3 py-3">
       <FoodPicture path={item.imageUrl} isDimmed={!item.available} />
-      <WrappingRow className="min-h-14 flex-1 gap-y-1.5">
-        <View accessible className="grow basis-1/2">
-          <AppText variant="bodyStrong" color={item.available ? 'primary' : 'tertiary'}>
-            {item.name}
-          </AppText>
-          <AppText variant="label" color="secondary" isTabular>
-            {formatMoney(item.priceCents)}
-          </AppText>
-          {item.ageRestricted && (
-            <AppText variant="caption" color="warning">
-              {minimumAge}+, ID at pickup
+      <View className="flex-1">
+        {' '}
+        <AppText variant="bodyStrong" color={item.available ? 'primary' : 'tertiary'}>
+          {item.name}
+        </AppText>
+        <WrappingRow className="gap-y-1.5">
+          <View accessible className="grow basis-1/2 self-start">
+            <AppText variant="label" color="secondary" isTabular>
+              {formatMoney(item.priceCents)}
             </AppText>
-          )}
-          {notes ? (
-            <AppText variant="caption" color="tertiary">
-              {notes}
-            </AppText>
-          ) : null}
-          {quantity === MAX_UNITS_PER_ITEM && (
-            <AppText variant="caption" color="warning">
-              Limit of {MAX_UNITS_PER_ITEM} per order
-            </AppText>
-          )}
-        </View>
-        {!item.available && <Badge label="Sold out" tone="neutral" />}
-        {item.available && onChangeQuantity && (
-          <View className="ml-auto">
-            <QuantityControl
-              itemName={item.name}
-              value={quantity}
-              max={getMaxQuantity(quote, item)}
-              onChange={(newQuantity) => onChangeQuantity(item, newQuantity)}
-            />
+            {item.ageRestricted && (
+              <AppText variant="caption" color="warning">
+                {minimumAge}+, ID at pickup
+              </AppText>
+            )}
+            {notes ? (
+              <AppText variant="caption" color="tertiary">
+                {notes}
+              </AppText>
+            ) : null}
+            {quantity === MAX_UNITS_PER_ITEM && (
+              <AppText variant="caption" color="warning">
+                Limit of {MAX_UNITS_PER_ITEM} per order
+              </AppText>
+            )}
           </View>
-        )}
-      </WrappingRow>
+          {!item.available && <Badge label="Sold out" tone="neutral" />}
+          {item.available && onChangeQuantity && (
+            <View className="ml-auto">
+              <QuantityControl
+                itemName={item.name}
+                value={quantity}
+                max={getMaxQuantity(quote, item)}
+                onChange={(newQuantity) => onChangeQuantity(item, newQuantity)}
+              />
+            </View>
+          )}
+        </WrappingRow>
+      </View>
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function OrderActions({ order }: { order: FoodOrder }): ReactElement {
         label="Route to stand"
         icon={Navigation}
         onPress={() => router.push({ pathname: '/map/route', params: { poiId: stand.id } })}
-        className="grow basis-40"
+        className="grow-[4]"
       />
     </View>
   );
@@ -36,7 +36,12 @@ function CancelOrderButton({ order }: { order: FoodOrder }): ReactElement {
   const closeDialog = (): void => setIsDialogVisible(false);
   return (
     <>
-      <Button variant="outline" label="Cancel" onPress={() => setIsDialogVisible(true)} />
+      <Button
+        variant="outline"
+        label="Cancel"
+        className="grow"
+        onPress={() => setIsDialogVisible(true)}
+      />
       <Dialog
         isVisible={isDialogVisible}
         title="Cancel this order?"

@@ -48,7 +48,7 @@ function OrderCard({ order, nowMs }: { order: FoodOrder; nowMs: number }): React
           <Badge label={label} tone={tone} />
         </WrappingRow>
         <AppText variant="label" color="secondary">
-          {lines.map(({ quantity, name }) => `${quantity} × ${name}`).join(', ')}
+          {lines.map(({ quantity, name }) => `${quantity}\u00A0×\u00A0${name}`).join(', ')}
         </AppText>
         <AppText variant="caption" color="tertiary" isTabular>
           {joinFacts(formatDay(placedAt, nowMs), formatTime(placedAt), formatMoney(totalCents))}

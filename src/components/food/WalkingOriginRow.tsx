@@ -27,7 +27,7 @@ export function WalkingOriginRow(): ReactElement {
           onPress: () => router.push('/map/pick'),
         };
   return (
-    <View className="-my-2 min-h-11 flex-row items-center gap-2">
+    <View className="-my-1 min-h-11 flex-row items-center gap-2">
       <Footprints size={16} color={colors.secondary} />
       <WrappingRow className="flex-1">
         <AppText variant="label" color="secondary" className="max-w-full">

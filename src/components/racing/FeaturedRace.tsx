@@ -48,7 +48,7 @@ export function FeaturedRace({ race }: { race: Race }): ReactElement {
           style={SILHOUETTE_STYLE}
         />
         <AppText variant="overline" color="inverse">{`Next up · Race ${race.number}`}</AppText>
-        <AppText variant="instruction" color="inverse">
+        <AppText variant="title" color="inverse">
           {getRaceName(race)}
         </AppText>
         <AppText variant="label" color="inverse">

@@ -6,6 +6,9 @@ import type { Reminder } from '@/hooks/racing/useReminder';
 import { ReminderButton } from './ReminderButton';
 import { ReminderStatus } from './ReminderStatus';
 
+// At 200% text, a word of this length is wider than the screen in the display variant.
+const LONG_WORD_PATTERN = /\S{12}/;
+
 interface ReminderHeadingProps {
   title: string;
   subtitle: string | undefined;
@@ -24,7 +27,7 @@ export function ReminderHeading({
   return (
     <>
       <View className="mb-1 gap-0.5">
-        <AppText role="heading" variant="display">
+        <AppText role="heading" variant={LONG_WORD_PATTERN.test(title) ? 'title' : 'display'}>
           {title}
         </AppText>
         <WrappingRow>

@@ -64,7 +64,7 @@ export function LocationField({ form, isAutoFilled, onTyped }: LocationFieldProp
     <View className="gap-1">
       <TextField
         label="Location"
-        placeholder="Section, gate or nearest stand"
+        placeholder="Section, gate or stand"
         returnKeyType="done"
         value={field.value}
         errorMessage={fieldState.error?.message}

@@ -20,12 +20,12 @@ export function QueuedRequestActions({ request }: { request: QueuedRequest }): R
   }
 
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       <Button
         variant="outline"
         label="Delete"
         onPress={() => setIsConfirming(true)}
-        className={isEditable ? '' : 'flex-1'}
+        className="grow"
       />
       {isEditable && (
         <Button
@@ -33,7 +33,7 @@ export function QueuedRequestActions({ request }: { request: QueuedRequest }): R
           onPress={() =>
             router.push({ pathname: '/requests/new', params: { edit: request.idempotencyKey } })
           }
-          className="flex-1"
+          className="grow-[4]"
         />
       )}
       <Dialog
