@@ -69,7 +69,7 @@ describe('position update', () => {
       'Turn left at Grandstand ATM',
       'Follow Main Concourse',
       '3 min',
-      '215 m to Section 112',
+      '215 m to Section\u00a0112',
       'End',
     ]);
   });

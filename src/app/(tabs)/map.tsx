@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AccessibleOnlyRow } from '@/components/map/AccessibleOnlyRow';
 import { CurrentLevelButton } from '@/components/map/CurrentLevelButton';
+import { ExploreLinks } from '@/components/map/ExploreLinks';
 import { ExploreSummary } from '@/components/map/ExploreSummary';
 import { FilterChips } from '@/components/map/FilterChips';
 import { LevelSelector } from '@/components/map/LevelSelector';
@@ -31,6 +32,8 @@ export default function MapScreen(): ReactElement {
     level: view.level,
     markers: [...getOriginMarkers(pickedOrigin), ...markers],
   });
+  // The prompt already says what is wrong with the position, and needs the room.
+  const isPrompting = selection?.kind === 'origin' || selection?.kind === 'nearest';
   const [isSearching, setIsSearching] = useState(false);
   useHardwareBack(selection ? () => select(null) : undefined);
 
@@ -58,7 +61,7 @@ export default function MapScreen(): ReactElement {
                 <CurrentLevelButton onChange={view.showLevel} />
                 <LevelSelector level={view.level} onChange={view.showLevel} />
               </View>
-              <MapNotice />
+              {!isPrompting && <MapNotice />}
             </View>
           </>
         }
@@ -76,6 +79,7 @@ export default function MapScreen(): ReactElement {
             />
           )
         }
+        preview={!selection && <ExploreLinks />}
       >
         {(!selection || selection.kind === 'marker') && (
           <>

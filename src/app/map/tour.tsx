@@ -49,18 +49,13 @@ export default function TourScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title="Tour"
-      toolbar={
-        <Card className="mx-5 mb-2 gap-2 px-4 py-3">
-          <AppText variant="label" color="secondary" isTabular>
-            {visitedCount} of {formatCount(stops.length, 'landmark')} visited
-          </AppText>
-          <ProgressSegments segmentCount={stops.length} filledCount={visitedCount} />
-        </Card>
-      }
-      actions={renderAction()}
-    >
+    <Screen title="Tour" actions={renderAction()}>
+      <Card className="gap-2 px-4 py-3">
+        <AppText variant="label" color="secondary" isTabular>
+          {visitedCount} of {formatCount(stops.length, 'landmark')} visited
+        </AppText>
+        <ProgressSegments segmentCount={stops.length} filledCount={visitedCount} />
+      </Card>
       {stops.map((stop) => (
         <TourStopCard
           key={stop.poiId}

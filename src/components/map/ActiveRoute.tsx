@@ -48,9 +48,15 @@ export function ActiveRoute({
     [pickedPoint, target.marker],
   );
   const routePoints = getRemainingPoints(route, progress.metersFromStart);
-  const scene = useMapScene({ level, markers, routePoints });
-  // Starts at the last turn instead of the position, because each new zoom redraws the whole map.
-  const overviewPoints = route.points.slice(route.steps[guidance.stepIndex - 1]?.pointIndex ?? 0);
+  // The camera fits this instead of routePoints, because each new zoom redraws the whole map.
+  const legStartIndex = route.steps[guidance.stepIndex - 1]?.pointIndex ?? 0;
+  const routeLeg = useMemo(() => route.points.slice(legStartIndex), [legStartIndex, route]);
+  const scene = useMapScene({
+    level,
+    markers,
+    routePoints,
+    routeLeg: guidance.hasArrived ? undefined : routeLeg,
+  });
   // Recenter alternates between following the visitor and showing the whole route.
   const [recenterCount, setRecenterCount] = useState(0);
   const recenter = useCallback(() => setRecenterCount((count) => count + 1), []);
@@ -81,7 +87,7 @@ export function ActiveRoute({
   return (
     <MapLayout
       scene={scene}
-      focus={focusOnPoints(isFollowing ? [pickedPoint ?? origin] : overviewPoints)}
+      focus={focusOnPoints(isFollowing ? [pickedPoint ?? origin] : routeLeg)}
       focusKey={recenterCount}
       onRecenter={recenter}
       subjectKey={`${target.marker.id} ${guidance.hasArrived}`}

@@ -24,7 +24,7 @@ export function CarPinCard({ pin, isSynced }: { pin: CarPin; isSynced: boolean }
     <Card isFeatured className="">
       <MapPreview markers={[toCarMarker(venue, pin, true)]} focus={focusOnPoints([pin])} />
       <WrappingRow className="gap-y-1 p-4">
-        <View className="grow basis-1/2">
+        <View className="grow basis-2/3">
           <AppText role="heading" variant="title">
             {describeCarLocation(venue, pin)}
           </AppText>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { SelectableRow } from '@/components/ui/SelectableRow';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { colors, shadows } from '@/constants/tokens';
 import { resolveLevel } from '@/domain/map/levels';
 import { isAccuracyPoor } from '@/domain/routing';
@@ -71,18 +72,16 @@ export const CurrentLevelButton = memo(function CurrentLevelButton({
                 setIsOpen(false);
               }}
             >
-              <AppText
-                variant="bodyStrong"
-                color={isOutside ? 'tertiary' : 'primary'}
-                className="flex-1"
-              >
-                Level {option}
-              </AppText>
-              {isOutside && (
-                <AppText variant="label" color="tertiary">
-                  Not where you are
+              <WrappingRow className="flex-1">
+                <AppText variant="bodyStrong" color={isOutside ? 'tertiary' : 'primary'}>
+                  Level {option}
                 </AppText>
-              )}
+                {isOutside && (
+                  <AppText variant="label" color="tertiary">
+                    Not where you are
+                  </AppText>
+                )}
+              </WrappingRow>
             </SelectableRow>
           );
         })}

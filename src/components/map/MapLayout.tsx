@@ -8,8 +8,8 @@ import { VenueMap, type VenueMapProps } from './VenueMap';
 
 // Above this share of the screen, the summary is cut off until the sheet is pulled up.
 const MAX_SUMMARY_FRACTION = 0.7;
-// The preview shows only while the collapsed sheet stays within this share.
-const MAX_PREVIEW_FRACTION = 0.45;
+// The collapsed sheet includes the preview only when this much of the map stays visible.
+const MIN_MAP_HEIGHT = 150;
 // Fades the labels and markers that lie behind the status bar and the header.
 const SCRIM_COLORS = [
   MAP_COLORS.background,
@@ -50,7 +50,7 @@ export function MapLayout({
   const bottomInset = isTab ? 0 : safeArea.bottom;
   const minHeight = SHEET_HANDLE_HEIGHT + summaryHeight + bottomInset;
   const collapsedHeight =
-    preview && minHeight + previewHeight <= height * MAX_PREVIEW_FRACTION
+    preview && height - headerHeight - minHeight - previewHeight >= MIN_MAP_HEIGHT
       ? minHeight + previewHeight
       : Math.min(minHeight, height * MAX_SUMMARY_FRACTION);
 

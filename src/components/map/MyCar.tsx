@@ -69,6 +69,8 @@ export function MyCar(): ReactElement {
           placeholder="Row 14, by the light pole"
           value={details.note}
           maxLength={MAX_CAR_NOTE_LENGTH}
+          multiline
+          submitBehavior="blurAndSubmit"
           returnKeyType="done"
           onChangeText={(note) => changeDetails({ note })}
         />

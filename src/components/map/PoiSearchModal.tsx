@@ -59,7 +59,7 @@ export function PoiSearchModal({ onSelect, onClose }: PoiSearchModalProps): Reac
       <Screen title="Places" isScrollable={false} onBack={onClose}>
         <TextField
           label="Search"
-          placeholder="Section 114, tacos, family restroom"
+          placeholder="Section, food, ATM"
           value={searchText}
           onChangeText={setSearchText}
           maxLength={100}

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/constants/tokens';
+import { insertNonBreakingSpaces } from '@/domain/map/instructionText';
 import type { RouteStep } from '@/domain/routing';
 import { useFormatDistance } from '@/hooks/map/useFormatDistance';
 import { MANEUVER_ICONS } from './icons';
@@ -21,7 +22,7 @@ export const RouteStepRow = memo(function RouteStepRow({
         <Icon size={18} color={colors.brand} />
       </View>
       <View className="flex-1">
-        <AppText>{step.instruction}</AppText>
+        <AppText>{insertNonBreakingSpaces(step.instruction)}</AppText>
         {step.detail ? (
           <AppText variant="label" color="tertiary">
             {step.detail}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { formatWalkingTime } from '@/domain/map/formatDistance';
+import { insertNonBreakingSpaces } from '@/domain/map/instructionText';
 import { isAvailable } from '@/domain/map/pois';
 import type { Guidance } from '@/domain/routing';
 import { useFormatDistance } from '@/hooks/map/useFormatDistance';
@@ -46,7 +47,7 @@ export function RouteSummary({
           </AppText>
           {!hasArrived && (
             <AppText variant="label" color="secondary" isTabular>
-              {formatDistance(remaining.meters)} to {destination.name}
+              {formatDistance(remaining.meters)} to {insertNonBreakingSpaces(destination.name)}
             </AppText>
           )}
           {note ? (
@@ -63,10 +64,7 @@ export function RouteSummary({
         />
       </View>
       {poi && !isAvailable(poi) && (
-        <Notice
-          tone="warning"
-          message={`${poi.name} is ${poi.open ? 'full' : 'closed'} right now.`}
-        />
+        <Notice tone="warning" message={`It’s ${poi.open ? 'full' : 'closed'} right now.`} />
       )}
       {levelToConfirm !== null && (
         <Button label={`I’m on Level ${levelToConfirm}`} icon={Check} onPress={onCompleteStep} />

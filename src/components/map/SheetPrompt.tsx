@@ -17,18 +17,20 @@ export function SheetPrompt({ title, message, onClose, children }: SheetPromptPr
   useAnnouncement(`${title}. ${message}`);
   return (
     <View className="gap-2 pb-7">
-      <View className="mb-1 flex-row gap-2">
-        <View className="flex-1 gap-1">
-          <AppText role="heading" variant="title">
+      <View className="mb-1 gap-1">
+        <View className="flex-row gap-2">
+          <AppText role="heading" variant="title" className="flex-1">
             {title}
           </AppText>
-          <AppText color="secondary">{message}</AppText>
+          {onClose && (
+            <View className="-my-2.5 -mr-1 self-start">
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </View>
+          )}
         </View>
-        {onClose && (
-          <View className="-mr-1 -mt-2">
-            <IconButton icon={X} label="Close" onPress={onClose} />
-          </View>
-        )}
+        <AppText color="secondary" className={onClose ? 'mt-1' : ''}>
+          {message}
+        </AppText>
       </View>
       {children}
     </View>

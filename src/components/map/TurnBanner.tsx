@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { colors, shadows } from '@/constants/tokens';
+import { insertNonBreakingSpaces } from '@/domain/map/instructionText';
 import type { Guidance } from '@/domain/routing';
 import { useFormatDistance } from '@/hooks/map/useFormatDistance';
 import { useAdapters } from '@/hooks/useDependencies';
@@ -9,11 +10,6 @@ import { MANEUVER_ICONS } from './icons';
 
 // Closer than this, GPS cannot tell a distance from none.
 const MIN_SHOWN_METERS = 5;
-
-/** Stops a line from breaking inside "Level 3". */
-function insertNonBreakingSpaces(text: string): string {
-  return text.replace(/ (?=\d)/g, '\u00a0');
-}
 
 export function TurnBanner({ guidance }: { guidance: Guidance }): ReactElement {
   const { haptics } = useAdapters();

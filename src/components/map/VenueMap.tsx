@@ -69,11 +69,10 @@ function MeasuredMap({
     [lat, lng, metersPerPoint],
   );
   const camera = moved?.focusKey === focusKey ? moved.camera : fittedCamera;
-  const { base, markers } = scene;
-  const hasRoute = scene.routeLines.length > 0;
+  const { base, markers, routeLeg } = scene;
   const annotations = useMemo(
-    () => layoutAnnotations({ base, markers, hasRoute }, camera.metersPerPoint),
-    [base, camera.metersPerPoint, hasRoute, markers],
+    () => layoutAnnotations({ base, markers, routeLeg }, camera.metersPerPoint),
+    [base, camera.metersPerPoint, markers, routeLeg],
   );
   const moveCamera = useCallback(
     (newCamera: MapCamera) => setMoved({ focusKey, camera: newCamera }),

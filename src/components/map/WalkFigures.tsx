@@ -13,7 +13,8 @@ interface WalkFiguresProps {
 export function WalkFigures({ walk, variant = 'bodyStrong' }: WalkFiguresProps): ReactElement {
   const formatDistance = useFormatDistance();
   return (
-    <View className="items-end">
+    // The large figures can wrap to the start of a line, and the small ones end a list row.
+    <View className={variant === 'instruction' ? 'items-start' : 'items-end'}>
       <AppText variant={variant} isTabular>
         {formatWalkingTime(walk)}
       </AppText>

@@ -1,5 +1,11 @@
 import { MARKER_DIAMETERS } from '@/constants/mapStyle';
-import { getDistanceMeters, toPlanarPoint, type LatLng } from '@/domain/routing';
+import {
+  getDistanceMeters,
+  interpolatePoint,
+  toPlanarPoint,
+  type LatLng,
+  type LevelPoint,
+} from '@/domain/routing';
 import type { VenueLabel } from '@/types/map';
 
 import type { MapScene, SceneMarker } from './scene';
@@ -16,6 +22,7 @@ const MARKER_NAME_FONT_SIZE = 11;
 // Text cannot be measured before it is drawn. This is above Google Sans's average.
 const CHARACTER_WIDTH_PER_FONT_SIZE = 0.62;
 const LINE_HEIGHT_PER_FONT_SIZE = 1.4;
+const ROUTE_FOOTPRINT_POINTS = 8;
 const TOUCH_RADIUS_POINTS = 24;
 
 export interface MarkerAnnotation extends SceneMarker {
@@ -42,7 +49,7 @@ type Footprint = LatLng & Pick<LabelAnnotation, 'width' | 'height' | 'offsetY'>;
 
 /** Chooses what fits at this zoom without overlap. Earlier `markers` take precedence. */
 export function layoutAnnotations(
-  { base, markers, hasRoute }: Pick<MapScene, 'base' | 'markers'> & { hasRoute: boolean },
+  { base, markers, routeLeg }: Omit<MapScene, 'routeLines'>,
   metersPerPoint: number,
 ): Annotations {
   const footprints: Footprint[] = [];
@@ -68,9 +75,14 @@ export function layoutAnnotations(
     .filter((marker) => !icons.some((icon) => icon.id === marker.id))
     .map((marker) => withSize(marker, 'dot'))
     .filter(reserveMarker);
-  // Names would lie across the route, whose banner names what matters.
+  footprints.push(...getRouteFootprints(routeLeg, base.level, metersPerPoint));
+  // On a route, the banner names what matters.
+  const hasRoute = routeLeg.length > 0;
   const hasNames = !hasRoute && metersPerPoint <= MAX_MARKER_NAME_METERS_PER_POINT;
-  const namedIcons = icons.filter((icon) => icon.isAlwaysNamed);
+  const namedIcons = icons
+    .filter((icon) => icon.isAlwaysNamed && !hasRoute)
+    // A long name must not take the room of several short ones.
+    .sort((first, second) => first.name.length - second.name.length);
   const labels = [
     ...namedIcons.map(getNameLabel),
     ...getAreaLabels(base.labels, metersPerPoint).filter(
@@ -91,6 +103,26 @@ export function findMarkerAt(
   return markers
     .filter((marker) => getDistanceMeters(marker, point) <= TOUCH_RADIUS_POINTS * metersPerPoint)
     .sort((first, second) => getDistanceMeters(first, point) - getDistanceMeters(second, point))[0];
+}
+
+/** Squares that cover the route where it is on `level`. */
+function getRouteFootprints(
+  points: readonly LevelPoint[],
+  level: number,
+  metersPerPoint: number,
+): Footprint[] {
+  const size = { width: ROUTE_FOOTPRINT_POINTS, height: ROUTE_FOOTPRINT_POINTS, offsetY: 0 };
+  return points.flatMap((end, index) => {
+    const start = points[index - 1];
+    if (start?.level !== level || end.level !== level) return [];
+    const count = Math.ceil(
+      getDistanceMeters(start, end) / metersPerPoint / ROUTE_FOOTPRINT_POINTS,
+    );
+    return Array.from({ length: count }, (_, step) => ({
+      ...interpolatePoint(start, end, step / count),
+      ...size,
+    }));
+  });
 }
 
 function withSize(marker: SceneMarker, size: MarkerAnnotation['size']): MarkerAnnotation {

@@ -50,6 +50,8 @@ export interface BaseLayer {
 export interface MapScene {
   base: BaseLayer;
   routeLines: SceneLine[];
+  /** The route from the last turn on, which labels keep clear of. A fix does not change it. */
+  routeLeg: LevelPoint[];
   /** Most important first. */
   markers: SceneMarker[];
 }

@@ -5,14 +5,22 @@ import type { MapScene, SceneMarker } from '@/domain/map/scene';
 import type { LevelPoint } from '@/domain/routing';
 import { useVenue } from './useVenue';
 
+const NO_POINTS: LevelPoint[] = [];
+
 interface MapSceneOptions {
   level: number;
   /** Most important first. Of those on other levels, only a selected one is drawn. */
   markers: SceneMarker[];
   routePoints?: LevelPoint[];
+  routeLeg?: LevelPoint[];
 }
 
-export function useMapScene({ level, markers, routePoints = [] }: MapSceneOptions): MapScene {
+export function useMapScene({
+  level,
+  markers,
+  routePoints = NO_POINTS,
+  routeLeg = NO_POINTS,
+}: MapSceneOptions): MapScene {
   const { venue, closedPathIds } = useVenue();
   const highlightedPoiId = markers.find((marker) => marker.isSelected)?.id ?? null;
   const base = useMemo(
@@ -22,6 +30,7 @@ export function useMapScene({ level, markers, routePoints = [] }: MapSceneOption
   return {
     base,
     routeLines: buildRouteLines(routePoints, level),
+    routeLeg,
     markers: useMemo(
       () => markers.filter((marker) => marker.level === level || marker.isSelected),
       [level, markers],

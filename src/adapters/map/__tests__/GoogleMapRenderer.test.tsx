@@ -35,7 +35,7 @@ function renderMap() {
     highlightedPoiId: null,
   });
   const props = {
-    scene: { base, routeLines: [], markers: [] },
+    scene: { base, routeLines: [], routeLeg: [], markers: [] },
     position: null,
     annotations: { markers: [], labels: [] },
     camera: { center: { lat: 38.165, lng: -84.62 }, metersPerPoint: 1 },

@@ -11,7 +11,7 @@ function createBaseLayer(options = {}) {
 }
 
 function createScene(markers) {
-  return { base: createBaseLayer(), markers, hasRoute: false };
+  return { base: createBaseLayer(), markers, routeLeg: [] };
 }
 
 function createPoint(metersEast, level = 1) {
@@ -61,6 +61,18 @@ describe('annotation layout', () => {
     const { labels } = layoutAnnotations(createScene([marker]), 2);
 
     expect(labels.filter(({ text }) => text === 'Lot A')).toMatchObject([{ id: 'lot:name' }]);
+  });
+
+  it('omits a label that the route crosses', () => {
+    const infield = venue.labels.filter(({ text }) => text === 'Infield');
+    const routeLeg = infield.flatMap((label) =>
+      [-100, 100].map((y) => ({ ...toLatLng(label, { x: 0, y }), level: 1 })),
+    );
+
+    const { labels } = layoutAnnotations({ ...createScene([]), routeLeg }, 1);
+
+    expect(labels.map(({ text }) => text)).toContain('Paddock');
+    expect(labels.map(({ text }) => text)).not.toContain('Infield');
   });
 
   it('gives the selected marker precedence', () => {
