@@ -31,8 +31,18 @@ export async function createTemporaryDatabase(
   return {
     name,
     url: getDatabaseUrl(name),
-    drop: () => runMaintenanceStatement(`drop database ${name} with (force)`),
+    drop: () => dropDatabase(name),
   };
+}
+
+/** DROP DATABASE WITH (FORCE) fails for an ordinary role while autovacuum runs in the database. */
+async function dropDatabase(name: string): Promise<void> {
+  await runMaintenanceStatement(`alter database ${name} allow_connections false`);
+  await runMaintenanceStatement(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = '${name}' and usename = current_user
+  `);
+  await runMaintenanceStatement(`drop database ${name}`);
 }
 
 function getDatabaseUrl(name: string): string {
