@@ -7,7 +7,7 @@ import { Database, type Transaction } from '../database/database.js';
 import { ConflictProblem, ProblemException } from '../http/problem.js';
 import { PaymentGateway } from '../purchases/payment-gateway.js';
 import type { Price } from '../purchases/pricing.js';
-import { PurchasesRepository } from '../purchases/purchases.repository.js';
+import { type CheckoutValues, PurchasesRepository } from '../purchases/purchases.repository.js';
 import type { Purchase, PurchaseKind } from '../purchases/purchases.table.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { FulfilmentRegistry } from './fulfilment-registry.js';
@@ -16,14 +16,15 @@ import { SettlementService } from './settlement.service.js';
 const CHECKOUT_DURATION_MS = 10 * MINUTE_MS;
 const MAX_FAILED_CHECKOUTS_PER_HOUR = 30;
 
-interface CheckoutRequest {
+interface CheckoutRequest<Goods> {
   userId: string;
   idempotencyKey: string;
   kind: PurchaseKind;
-  /** Validates and prices the goods. Throws a ConflictProblem when they cannot be sold. */
-  createQuote: (transaction: Transaction) => Promise<Price & { description: string }>;
+  findGoods: (transaction: Transaction) => Promise<Goods>;
+  /** Validates and prices the goods. Throws a ProblemException when they cannot be sold. */
+  createQuote: (goods: Goods) => Price & { description: string };
   /** Reserves the goods for the new purchase. Throwing rolls the purchase back. */
-  reserveGoods: (transaction: Transaction, purchase: Purchase) => Promise<void>;
+  reserveGoods: (transaction: Transaction, purchase: CheckoutValues) => Promise<void>;
 }
 
 @Injectable()
@@ -39,7 +40,7 @@ export class CheckoutService {
   ) {}
 
   /** Creates a pending purchase and its payment, or resumes the one with this idempotency key. */
-  async startCheckout(request: CheckoutRequest): Promise<Purchase> {
+  async startCheckout<Goods>(request: CheckoutRequest<Goods>): Promise<Purchase> {
     this.gateway.assertConfigured();
     const purchase = await this.database.transaction((transaction) =>
       this.findOrCreatePurchase(transaction, request),
@@ -83,14 +84,15 @@ export class CheckoutService {
     });
   }
 
-  private async findOrCreatePurchase(
+  private async findOrCreatePurchase<Goods>(
     transaction: Transaction,
-    { userId, idempotencyKey, kind, createQuote, reserveGoods }: CheckoutRequest,
+    { userId, idempotencyKey, kind, findGoods, createQuote, reserveGoods }: CheckoutRequest<Goods>,
   ): Promise<Purchase> {
     const anHourAgo = addMilliseconds(this.clock.getTime(), -HOUR_MS);
-    const [user, history] = await Promise.all([
+    const [user, history, goods] = await Promise.all([
       this.users.lockUser(transaction, userId),
       this.purchases.findCheckoutHistory(transaction, userId, idempotencyKey, anHourAgo),
+      findGoods(transaction),
     ]);
     if (!user) throw new UnauthorizedProblem();
     // PostgreSQL returns a UUID in lower case.
@@ -100,26 +102,28 @@ export class CheckoutService {
     if (existing && existing.kind !== kind) {
       throw new ConflictProblem('idempotency_key_reused', 'Start the checkout again.');
     }
-    if (existing) return existing;
+    if (existing) return this.purchases.lockPurchase(transaction, existing.id);
 
     assertWithinRateLimit(history.filter(({ state }) => state === 'failed').length);
-    const quote = await createQuote(transaction);
+    const quote = createQuote(goods);
     // An account has one open checkout per kind, so it cannot hold more than one order's goods.
     if (history.some(({ state }) => state === 'pending')) {
       await this.cancelPendingPurchases(transaction, userId, kind);
     }
     const now = this.clock.getTime();
-    const purchase = await this.purchases.insertPurchase(transaction, {
+    const values: CheckoutValues = {
       ...quote,
+      id: randomUUID(),
       userId,
       idempotencyKey,
       kind,
       createdAt: now,
       expiresAt: addMilliseconds(now, CHECKOUT_DURATION_MS),
-    });
-    await Promise.all([
-      this.settlement.scheduleReconciliation(transaction, purchase.id),
-      reserveGoods(transaction, purchase),
+    };
+    const [purchase] = await Promise.all([
+      this.purchases.insertPurchase(transaction, values),
+      this.settlement.scheduleReconciliation(transaction, values.id),
+      reserveGoods(transaction, values),
     ]);
     return purchase;
   }

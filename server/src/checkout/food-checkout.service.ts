@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import type { Transaction } from '../database/database.js';
 import { MenuItemsRepository } from '../food/menu-items.repository.js';
 import { OrdersRepository } from '../food/orders.repository.js';
 import type { OrderLine } from '../food/orders.table.js';
 import { type Stand, StandsRepository } from '../food/stands.repository.js';
+import type { MenuItem } from '../food/stands.table.js';
 import { ConflictProblem, NotFoundProblem } from '../http/problem.js';
 import { calculatePrice } from '../purchases/pricing.js';
 import { toPurchaseResponse } from '../purchases/purchases.mapper.js';
@@ -44,9 +44,14 @@ export class FoodCheckoutService {
       userId,
       idempotencyKey,
       kind: 'food',
-      createQuote: async (transaction) => {
-        const stand = await this.getOpenStand(transaction, standPoiId);
-        lines = await this.createOrderLines(transaction, request);
+      findGoods: (transaction) =>
+        Promise.all([
+          this.stands.findStand(transaction, standPoiId),
+          this.menuItems.findStandItems(transaction, standPoiId),
+        ]),
+      createQuote: ([stand, items]) => {
+        assertOpen(stand);
+        lines = createOrderLines(items, request.lines);
         const price = calculatePrice(calculateSubtotal(lines), taxRateBasisPoints);
         if (price.totalCents !== expectedTotalCents) throw new MenuChangedProblem();
         if (!isAgeConfirmed && lines.some(({ ageRestricted }) => ageRestricted)) {
@@ -61,35 +66,29 @@ export class FoodCheckoutService {
     });
     return { purchase: toPurchaseResponse(purchase, timeZone) };
   }
+}
 
-  private async getOpenStand(transaction: Transaction, standPoiId: string): Promise<Stand> {
-    const stand = await this.stands.findStand(transaction, standPoiId);
-    if (!stand) throw new NotFoundProblem('Stand');
-    if (!stand.open) throw new ConflictProblem('stand_closed', `${stand.name} is closed.`);
-    return stand;
-  }
+function assertOpen(stand: Stand | undefined): asserts stand {
+  if (!stand) throw new NotFoundProblem('Stand');
+  if (!stand.open) throw new ConflictProblem('stand_closed', `${stand.name} is closed.`);
+}
 
-  /** One line per item, in menu order. Throws when an item is not on sale at the price seen. */
-  private async createOrderLines(
-    transaction: Transaction,
-    { standPoiId, lines: cartLines }: FoodCheckoutRequest,
-  ): Promise<OrderLine[]> {
-    const items = await this.menuItems.findStandItems(transaction, standPoiId);
-    for (const { menuItemId, unitPriceCents } of cartLines) {
-      const item = items.find(({ id }) => id === menuItemId);
-      if (!item?.available || item.priceCents !== unitPriceCents) throw new MenuChangedProblem();
-    }
-    return items
-      .map(({ id, name, imageId, priceCents, ageRestricted }) => ({
-        menuItemId: id,
-        name,
-        imageId,
-        quantity: countUnits(cartLines, id),
-        unitPriceCents: priceCents,
-        ageRestricted,
-      }))
-      .filter(({ quantity }) => quantity > 0);
+/** One line per item, in menu order. Throws when an item is not on sale at the price seen. */
+function createOrderLines(items: MenuItem[], cartLines: FoodCheckoutRequest['lines']): OrderLine[] {
+  for (const { menuItemId, unitPriceCents } of cartLines) {
+    const item = items.find(({ id }) => id === menuItemId);
+    if (!item?.available || item.priceCents !== unitPriceCents) throw new MenuChangedProblem();
   }
+  return items
+    .map(({ id, name, imageId, priceCents, ageRestricted }) => ({
+      menuItemId: id,
+      name,
+      imageId,
+      quantity: countUnits(cartLines, id),
+      unitPriceCents: priceCents,
+      ageRestricted,
+    }))
+    .filter(({ quantity }) => quantity > 0);
 }
 
 function calculateSubtotal(lines: OrderLine[]): number {

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../config/clock.js';
-import { Database, type Transaction } from '../database/database.js';
+import { Database } from '../database/database.js';
 import { isOnSale } from '../events/events.mapper.js';
 import { EventsRepository, type Offer } from '../events/events.repository.js';
 import { areSeatsAdjacent, type SeatPosition } from '../events/seat-layout.js';
@@ -36,8 +36,10 @@ export class TicketCheckoutService {
       userId,
       idempotencyKey,
       kind: 'ticket',
-      createQuote: async (transaction) => {
-        const { event, ticketType } = await this.getOfferOnSale(transaction, ticketTypeId);
+      findGoods: (transaction) => this.events.findOffer(transaction, ticketTypeId),
+      createQuote: (offer) => {
+        assertOnSale(offer, this.clock.getTime());
+        const { event, ticketType } = offer;
         return {
           ...calculatePrice(ticketType.priceCents * quantity, taxRateBasisPoints),
           description: `${event.name}: ${quantity} × ${ticketType.name}`,
@@ -58,14 +60,12 @@ export class TicketCheckoutService {
       isSeatedTogether: seats.every(({ row }) => row === null) || areSeatsAdjacent(seats),
     };
   }
+}
 
-  private async getOfferOnSale(transaction: Transaction, ticketTypeId: string): Promise<Offer> {
-    const offer = await this.events.findOffer(transaction, ticketTypeId);
-    if (!offer) throw new NotFoundProblem('Ticket type');
-    if (!isOnSale(offer.event, this.clock.getTime())) {
-      throw new ConflictProblem('not_on_sale', 'Tickets for this event are not on sale.');
-    }
-    return offer;
+function assertOnSale(offer: Offer | undefined, now: Date): asserts offer {
+  if (!offer) throw new NotFoundProblem('Ticket type');
+  if (!isOnSale(offer.event, now)) {
+    throw new ConflictProblem('not_on_sale', 'Tickets for this event are not on sale.');
   }
 }
 

@@ -1,6 +1,7 @@
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
 import { type Environment, InjectEnvironment } from '../config/environment.js';
+import { CoalescingSocket } from './coalescing-socket.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 60_000;
@@ -19,6 +20,7 @@ export class ConnectionPool extends pg.Pool implements OnApplicationShutdown {
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       // Sends a statement without waiting for the previous one. See prepareStatement.
       pipeline: true,
+      stream: () => new CoalescingSocket(),
     });
     // Without listeners on the pool and on each client, a dropped connection ends the process.
     const logger = new Logger(ConnectionPool.name);

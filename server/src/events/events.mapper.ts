@@ -30,6 +30,6 @@ export function toEventResponse(
   };
 }
 
-export function isOnSale(event: Event, now: Date): boolean {
+export function isOnSale(event: Pick<Event, 'onSale' | 'endsAt'>, now: Date): boolean {
   return event.onSale && event.endsAt > now;
 }

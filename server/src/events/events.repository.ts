@@ -12,15 +12,18 @@ export interface AvailableTicketType extends TicketType {
 
 /** A ticket type with the event it admits to. */
 export interface Offer {
-  event: Event;
-  ticketType: TicketType;
+  event: Pick<Event, 'name' | 'onSale' | 'endsAt'>;
+  ticketType: Pick<TicketType, 'name' | 'priceCents'>;
 }
 
 const hasTicketTypeId = eq(ticketTypes.id, bindParameter('ticketTypeId'));
 
 const findOffer = prepareStatement('find_offer', (transaction) =>
   transaction
-    .select({ event: events, ticketType: ticketTypes })
+    .select({
+      event: { name: events.name, onSale: events.onSale, endsAt: events.endsAt },
+      ticketType: { name: ticketTypes.name, priceCents: ticketTypes.priceCents },
+    })
     .from(ticketTypes)
     .innerJoin(events, eq(events.id, ticketTypes.eventId))
     .where(hasTicketTypeId),

@@ -15,6 +15,8 @@ import { WORKER_GROUPS, type WorkerGroup } from './job-handler.decorator.js';
 import { JobRegistry } from './job-registry.js';
 
 const RESTART_DELAY_MS = SECOND_MS;
+const LOCAL_QUEUE_TTL_MS = SECOND_MS;
+const REFETCH_DELAY_MS = 50;
 const LOCK_CHECKS_PER_TIMEOUT = 4;
 
 @Injectable()
@@ -60,8 +62,19 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
       taskList: this.registry.getTaskList(group),
       parsedCronItems: parseCrontab(this.registry.getCrontab(group)),
       noHandleSignals: true,
-      // Unbatched, a failure to store an outcome is an unhandled rejection, which ends the process.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      preset: {
+        worker: {
+          // Unbatched, a failure to store an outcome is an unhandled rejection, which ends the process.
+          completeJobBatchDelay: 0,
+          failJobBatchDelay: 0,
+          // Without refetchDelay, each new job makes every group query the queue, even if not yet due.
+          localQueue: {
+            size: this.environment.JOB_CONCURRENCY + 1,
+            ttl: LOCAL_QUEUE_TTL_MS,
+            refetchDelay: { durationMs: REFETCH_DELAY_MS, maxAbortThreshold: Infinity },
+          },
+        },
+      },
       logger: new WorkerLogger(() => (level, message) => {
         if (level === 'error' || level === 'warning') this.logger.warn(message);
       }),

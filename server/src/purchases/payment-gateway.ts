@@ -1,5 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
-import { request } from 'undici';
+import { Agent, request } from 'undici';
 import { z } from 'zod';
 import { redactError } from '../common/redact-error.js';
 import { type Environment, InjectEnvironment } from '../config/environment.js';
@@ -29,6 +29,7 @@ class GatewayUnavailableProblem extends ProblemException {
 @Injectable()
 export class PaymentGateway {
   private readonly logger = new Logger(PaymentGateway.name);
+  private readonly dispatcher = new Agent();
 
   constructor(@InjectEnvironment() private readonly environment: Environment) {}
 
@@ -79,6 +80,7 @@ export class PaymentGateway {
     try {
       // undici's request takes a fraction of the CPU time of fetch.
       const response = await request(`${PAYMENT_GATEWAY_URL}/payments/${path}`, {
+        dispatcher: this.dispatcher,
         method,
         headers: {
           Authorization: `Bearer ${PAYMENT_GATEWAY_API_KEY}`,

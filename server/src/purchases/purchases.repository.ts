@@ -9,8 +9,9 @@ import {
   purchases,
 } from './purchases.table.js';
 
-type CheckoutValues = Pick<
+export type CheckoutValues = Pick<
   Purchase,
+  | 'id'
   | 'userId'
   | 'idempotencyKey'
   | 'kind'
@@ -38,7 +39,7 @@ export class PurchasesRepository {
     userId: string,
     idempotencyKey: string,
     failedSince: Date,
-  ): Promise<Purchase[]> {
+  ): Promise<Pick<Purchase, 'id' | 'idempotencyKey' | 'kind' | 'state'>[]> {
     return statements.findCheckoutHistory(transaction, { userId, idempotencyKey, failedSince });
   }
 

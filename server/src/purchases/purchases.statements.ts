@@ -9,6 +9,7 @@ export const insertPurchase = prepareStatement('insert_purchase', (transaction) 
   transaction
     .insert(purchases)
     .values({
+      id: bindParameter('id'),
       userId: bindParameter('userId'),
       idempotencyKey: bindParameter('idempotencyKey'),
       kind: bindParameter('kind'),
@@ -31,7 +32,12 @@ export const lockPurchase = prepareStatement('lock_purchase', (transaction) =>
 
 export const findCheckoutHistory = prepareStatement('find_checkout_history', (transaction) =>
   transaction
-    .select()
+    .select({
+      id: purchases.id,
+      idempotencyKey: purchases.idempotencyKey,
+      kind: purchases.kind,
+      state: purchases.state,
+    })
     .from(purchases)
     .where(
       and(

@@ -23,9 +23,11 @@ export class TicketFulfilment implements Fulfilment {
   /** Returns the seats held, best first. Below `quantity`, the caller rolls the transaction back. */
   async reserveSeats(transaction: Transaction, request: HoldRequest): Promise<SeatPosition[]> {
     // One round trip, so that the lock is not held while each result travels to the server and back.
+    // The lock comes first: waiters that already hold the reservation's foreign key lock on the
+    // ticket type do not queue, and all wake at each commit.
     const [, , heldSeats] = await Promise.all([
-      this.tickets.insertReservation(transaction, request),
       this.events.lockTicketType(transaction, request.ticketTypeId),
+      this.tickets.insertReservation(transaction, request),
       this.holdSeats(transaction, request),
     ]);
     return heldSeats.sort((left, right) => left.sortOrder - right.sortOrder);
