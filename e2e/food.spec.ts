@@ -4,6 +4,8 @@ import { expect, test } from './support/fixtures';
 import { GRILL_ID, KITCHEN_EMAIL, placeOrder } from './support/food';
 import type { Phone } from './support/Phone';
 
+const CHIME_FREQUENCIES_HZ = [784, 988, 1175];
+
 async function openKitchen(backOffice: BackOffice) {
   await backOffice.signIn(KITCHEN_EMAIL);
   await backOffice.open('/orders');
@@ -81,6 +83,24 @@ test('the kitchen finds an order by code and undoes its hand-over', async ({
   await card.getByRole('button', { name: 'Undo' }).click();
 
   await expect(card.getByRole('button', { name: 'Hand over' })).toBeVisible();
+});
+
+test('the kitchen chimes once, for an order placed while the board is open', async ({
+  backend,
+  backOffice,
+}) => {
+  const getPlayedFrequencies = await backOffice.recordSounds();
+  const visitorApi = await backend.signIn(createEmailAddress());
+  await placeOrder(visitorApi, 'Sweet tea');
+  await openKitchen(backOffice);
+
+  const { pickupCode } = await placeOrder(visitorApi, 'Chili dog');
+  const card = getOrderCard(backOffice, pickupCode);
+  await card.getByRole('button', { name: 'Start' }).click();
+  await card.getByRole('button', { name: 'Undo' }).click();
+  await card.getByRole('button', { name: 'Start' }).waitFor();
+
+  expect(await getPlayedFrequencies()).toEqual(CHIME_FREQUENCIES_HZ);
 });
 
 test('a failed ID check refunds the order in the app', async ({ backend, backOffice, phone }) => {

@@ -54,6 +54,20 @@ export class BackOffice {
     await this.page.keyboard.type(`${code}\n`);
   }
 
+  /** Call before the first navigation. The result lists the frequency in Hz of each note played. */
+  async recordSounds(): Promise<() => Promise<number[]>> {
+    await this.page.addInitScript(() => {
+      const frequencies: number[] = [];
+      Object.assign(window, { playedFrequencies: frequencies });
+      const { start } = OscillatorNode.prototype;
+      OscillatorNode.prototype.start = function (startTime) {
+        frequencies.push(this.frequency.value);
+        start.call(this, startTime);
+      };
+    });
+    return () => this.page.evaluate<number[]>('playedFrequencies');
+  }
+
   get scanResult(): Locator {
     return this.page.getByRole('status', { name: 'Scan result' });
   }
