@@ -54,7 +54,7 @@ export class StaffPurchasesRepository {
   }
 }
 
-/** A whole email address or purchase id uses an index. Other text reads until the page is full. */
+/** A whole email address or UUID is compared for equality, which is far cheaper than a pattern. */
 function createSearchFilter(search: string): SQL | undefined {
   const { data: email } = emailSchema.safeParse(search);
   if (email) return eq(users.email, email);

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { and, asc, eq, getTableColumns, gt, inArray, sql } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, gt, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
 import { bindParameter, prepareStatement } from '../database/prepared-statement.js';
 import { purchases } from '../purchases/purchases.table.js';
 import { type Event, events, type TicketType, ticketTypes } from './events.table.js';
-import { seats } from './seats.table.js';
+import { type Seat, seats } from './seats.table.js';
 
 export interface AvailableTicketType extends TicketType {
   remaining: number;
@@ -52,26 +52,14 @@ export class EventsRepository {
     return event;
   }
 
-  /** Seats held by `viewerId` count as remaining, because their next checkout releases them. */
   findAvailableTicketTypes(
     transaction: Transaction,
     eventIds: string[],
     now: Date,
-    viewerId?: string,
   ): Promise<AvailableTicketType[]> {
-    const isHeldByOther = viewerId
-      ? sql`${seats.purchaseId} not in (
-          select ${purchases.id} from ${purchases} where ${purchases.userId} = ${viewerId}
-        )`
-      : undefined;
     const heldCount = transaction.$count(
       seats,
-      and(
-        eq(seats.ticketTypeId, ticketTypes.id),
-        eq(seats.state, 'held'),
-        gt(seats.heldUntil, now),
-        isHeldByOther,
-      ),
+      and(eq(seats.ticketTypeId, ticketTypes.id), isHeldAt(now)),
     );
     const remaining = sql`${ticketTypes.capacity} - ${ticketTypes.soldCount} - ${heldCount}`;
     return transaction
@@ -79,6 +67,18 @@ export class EventsRepository {
       .from(ticketTypes)
       .where(inArray(ticketTypes.eventId, eventIds))
       .orderBy(asc(ticketTypes.priceCents), asc(ticketTypes.isAccessible), asc(ticketTypes.name));
+  }
+
+  findUserHeldSeats(
+    transaction: Transaction,
+    userId: string,
+    now: Date,
+  ): Promise<Pick<Seat, 'ticketTypeId'>[]> {
+    return transaction
+      .select({ ticketTypeId: seats.ticketTypeId })
+      .from(seats)
+      .innerJoin(purchases, eq(purchases.id, seats.purchaseId))
+      .where(and(eq(purchases.userId, userId), isHeldAt(now)));
   }
 
   async findOffer(transaction: Transaction, ticketTypeId: string): Promise<Offer | undefined> {
@@ -90,4 +90,8 @@ export class EventsRepository {
   async lockTicketType(transaction: Transaction, ticketTypeId: string): Promise<void> {
     await lockTicketType(transaction, { ticketTypeId });
   }
+}
+
+function isHeldAt(now: Date): SQL | undefined {
+  return and(eq(seats.state, 'held'), gt(seats.heldUntil, now));
 }

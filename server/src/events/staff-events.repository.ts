@@ -24,9 +24,12 @@ const COUNTED_EVENT_COLUMNS = {
     sql`(select coalesce(sum(sold_count), 0) from ticket_types where event_id = events.id)`.mapWith(
       Number,
     ),
+  // Counted per ticket type, because a join is planned as a scan of all tickets for each event.
   admittedCount: sql`(
-    select count(*) from tickets join ticket_types on ticket_types.id = ticket_type_id
-    where event_id = events.id and tickets.state = 'used'
+    select coalesce(sum((
+      select count(*) from tickets where ticket_type_id = ticket_types.id and state = 'used'
+    )), 0)
+    from ticket_types where event_id = events.id
   )`.mapWith(Number),
 };
 

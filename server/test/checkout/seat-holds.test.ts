@@ -47,6 +47,21 @@ describe('seat holds', () => {
     expect(await getRemainingCount(ticketType, buyer.api)).toBe(5);
   });
 
+  it('gives concurrent viewers their own remaining count', async () => {
+    const ticketType = await createTicketType({ rowSeatCounts: [9] });
+    const [firstBuyer, secondBuyer] = [await createVisitor(), await createVisitor()];
+    await startCheckout(firstBuyer, ticketType, 2);
+    await startCheckout(secondBuyer, ticketType, 3);
+
+    const counts = await Promise.all([
+      getRemainingCount(ticketType, firstBuyer.api),
+      getRemainingCount(ticketType, secondBuyer.api),
+      getRemainingCount(ticketType),
+    ]);
+
+    expect(counts).toEqual([6, 7, 4]);
+  });
+
   it('releases a hold at once when the buyer cancels', async () => {
     const ticketType = await createTicketType({ rowSeatCounts: [5] });
     const buyer = await createVisitor();
