@@ -89,6 +89,31 @@ test('shows a refused seat row change and keeps the typed value', async ({
   await expect(rowNameInput).toHaveValue('AA');
 });
 
+test('offers no save for a ticket type until its rows have loaded', async ({
+  backOffice,
+  backend,
+}) => {
+  await backOffice.signIn('admin@example.com');
+  await backOffice.open(`/events/${(await backend.findEvent(TODAY_EVENT_NAME)).id}/show`);
+  await backOffice.page.route('**/staff/ticket-types/*', () => {});
+
+  await backOffice.getText('Grandstand 114').click();
+
+  await expect(backOffice.page.getByRole('heading', { name: 'Loading' })).toBeVisible();
+  await expect(backOffice.getButton('Save')).toBeHidden();
+});
+
+test('pages through purchases, which have no total', async ({ backOffice }) => {
+  const rows = backOffice.page.getByRole('row').filter({ hasText: '$' });
+  await backOffice.signIn('admin@example.com');
+  await backOffice.open('/purchases?perPage=2');
+  await expect(rows).toHaveCount(2);
+
+  await backOffice.getButton('Go to next page').click();
+
+  await expect(backOffice.getText(/^3-4 of/)).toBeVisible();
+});
+
 test('renders markup in visitor input as text', async ({ backOffice, backend }) => {
   const { page } = backOffice;
   const email = createEmailAddress();
