@@ -114,6 +114,17 @@ test('pages through purchases, which have no total', async ({ backOffice }) => {
   await expect(backOffice.getText(/^3-4 of/)).toBeVisible();
 });
 
+test('counts the rows of a last page of purchases', async ({ backOffice, backend }) => {
+  const email = createEmailAddress();
+  await backend.buyTickets(email, TODAY_EVENT_NAME);
+  await backOffice.signIn('admin@example.com');
+  await backOffice.open('/purchases');
+
+  await backOffice.page.getByPlaceholder('Email, event or reference').fill(email);
+
+  await expect(backOffice.getText('1-1 of 1')).toBeVisible();
+});
+
 test('renders markup in visitor input as text', async ({ backOffice, backend }) => {
   const { page } = backOffice;
   const email = createEmailAddress();

@@ -31,8 +31,12 @@ async function getList(resource: string, params: GetListParams): Promise<GetList
   const query = new URLSearchParams({ ...params.pagination, ...params.filter });
   const list = await readJson<ListResponse>(`/staff/${resource}?${query}`);
   if ('total' in list) return { data: list.items, total: list.total };
-  const hasPreviousPage = (params.pagination?.page ?? 1) > 1;
-  return { data: list.items, pageInfo: { hasNextPage: list.hasNextPage, hasPreviousPage } };
+  const { page = 1, perPage = 0 } = params.pagination ?? {};
+  // Without a total, react-admin labels the last page as if it were full.
+  if (!list.hasNextPage) {
+    return { data: list.items, total: (page - 1) * perPage + list.items.length };
+  }
+  return { data: list.items, pageInfo: { hasNextPage: true, hasPreviousPage: page > 1 } };
 }
 
 function rejectBulkChange(): Promise<never> {

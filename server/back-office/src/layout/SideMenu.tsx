@@ -24,6 +24,12 @@ const linkStyle = {
   '&.active': { bgcolor: colors.tint, color: 'primary.main', fontWeight: 600 },
 };
 
+// A tablet hides scrollbars. The first layer scrolls with the links, and covers the shadow at the end.
+const scrollShadowStyle = {
+  background: `linear-gradient(transparent, white 40%) bottom / 100% 64px no-repeat local,
+    linear-gradient(transparent, rgb(15 23 42 / 14%)) bottom / 100% 24px no-repeat scroll`,
+};
+
 export function SideMenu({ onNavigate }: { onNavigate: () => void }): ReactElement {
   const groups = useMenuGroups();
   const member = useStaffMember();
@@ -44,7 +50,7 @@ export function SideMenu({ onNavigate }: { onNavigate: () => void }): ReactEleme
         component="nav"
         aria-label="Sections"
         spacing={1.5}
-        sx={{ flex: 1, overflowY: 'auto', px: 1.5, py: 1 }}
+        sx={{ flex: 1, overflowY: 'auto', px: 1.5, py: 1, ...scrollShadowStyle }}
       >
         {groups.map(({ name, entries }) => (
           <div key={name}>

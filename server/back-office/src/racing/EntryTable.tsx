@@ -37,11 +37,13 @@ export function EntryTable({ race }: { race: Schemas['Race'] }): ReactElement {
             </Stack>
           )}
         />
-        <Column<Entry>
-          label="Action"
-          align="right"
-          render={(entry) => !entry.finishPosition && <ScratchButton entry={entry} />}
-        />
+        {race.entries.some(({ finishPosition }) => !finishPosition) && (
+          <Column<Entry>
+            label="Action"
+            align="right"
+            render={(entry) => !entry.finishPosition && <ScratchButton entry={entry} />}
+          />
+        )}
       </RecordTable>
     </RaceSection>
   );

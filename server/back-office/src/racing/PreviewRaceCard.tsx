@@ -49,8 +49,10 @@ export function PreviewRaceCard({ race }: { race: PreviewRace }): ReactElement {
               <TableRow key={entry.horseName}>
                 <TableCell>{entry.programNumber}</TableCell>
                 <TableCell>
-                  {entry.horseName}
-                  {entry.alsoEligible && ', also eligible'}
+                  <TitleCell
+                    title={entry.horseName}
+                    detail={entry.alsoEligible ? 'Also eligible' : null}
+                  />
                 </TableCell>
                 <TableCell>{entry.jockey}</TableCell>
                 <TableCell>{entry.trainer}</TableCell>
