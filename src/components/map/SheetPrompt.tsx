@@ -23,7 +23,7 @@ export function SheetPrompt({ title, message, onClose, children }: SheetPromptPr
             {title}
           </AppText>
           {onClose && (
-            <View className="-my-2.5 -mr-1 self-start">
+            <View className="-mb-2.5 -mr-1 -mt-1 self-start">
               <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
           )}
