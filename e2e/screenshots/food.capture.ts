@@ -17,7 +17,7 @@ test('stands, menu and cart', async ({ backend, phone }) => {
   await phone.getText('Paddock Grill').last().click();
   for (const name of ['Chili dog', 'Mint julep', 'Chili dog'])
     await phone.getButton(`Add one ${name}`).click();
-  await phone.getText('Wait').scrollIntoViewIfNeeded();
+  await phone.getText('Wait').evaluate((label) => label.scrollIntoView({ block: 'end' }));
   await captureScreen(phone, 'food-menu');
 
   await phone.open('/food/stands/stand-sweet-shop');

@@ -6,12 +6,12 @@ import { api, renderApp } from '../testPhone';
 
 // Neither screen polls, so only the pull can cause a second request.
 
-function getRefreshControl() {
-  return screen.UNSAFE_getAllByType(RefreshControl).at(-1)!;
+function getRefreshControlProps() {
+  return screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props;
 }
 
 function pullToRefresh() {
-  act(() => getRefreshControl().props.onRefresh());
+  act(() => getRefreshControlProps().onRefresh());
 }
 
 async function openHorse() {
@@ -47,9 +47,9 @@ describe('pull to refresh', () => {
 
     pullToRefresh();
 
-    expect(getRefreshControl().props.refreshing).toBe(true);
+    expect(getRefreshControlProps().refreshing).toBe(true);
     releaseResponses();
-    await waitFor(() => expect(getRefreshControl().props.refreshing).toBe(false));
+    await waitFor(() => expect(getRefreshControlProps().refreshing).toBe(false));
   });
 
   it('keeps the content when the refetch fails', async () => {

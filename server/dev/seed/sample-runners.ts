@@ -41,7 +41,10 @@ export function getRunnerProfile(
 export function getPicturePath(name: string): string {
   const contenderNumber = CONTENDERS.findIndex((horse) => horse.name === name) + 1;
   if (contenderNumber > 0) return `horses/${String(contenderNumber).padStart(2, '0')}.webp`;
-  const asciiName = name.normalize('NFD').toLowerCase().replace(/[^a-z ]/g, '');
+  const asciiName = name
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z ]/g, '');
   return `runners/${asciiName.replaceAll(' ', '-')}.webp`;
 }
 

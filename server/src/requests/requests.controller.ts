@@ -50,7 +50,10 @@ export class RequestsController {
   @Get()
   @Access('visitor')
   @RespondsWith(serviceRequestPageSchema)
-  listRequests(@CurrentUser() user: User, @Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<ServiceRequestResponse>> {
+  listRequests(
+    @CurrentUser() user: User,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<ServiceRequestResponse>> {
     return this.requests.listRequests(user.id, query);
   }
 

@@ -51,7 +51,10 @@ export const serviceRequestSchema = z
   })
   .meta({ id: 'ServiceRequest' });
 
-export const serviceRequestPageSchema = createPageSchema(serviceRequestSchema, 'ServiceRequestPage');
+export const serviceRequestPageSchema = createPageSchema(
+  serviceRequestSchema,
+  'ServiceRequestPage',
+);
 
 export const staffRequestSchema = serviceRequestSchema
   .omit({ idempotencyKey: true })

@@ -68,9 +68,16 @@ export class RequestsRepository {
   }
 
   /** Newest first, limit + 1 rows. */
-  findOwnedRequests(transaction: Transaction, userId: string, { cursor, limit }: PageQuery): Promise<RequestDetails[]> {
+  findOwnedRequests(
+    transaction: Transaction,
+    userId: string,
+    { cursor, limit }: PageQuery,
+  ): Promise<RequestDetails[]> {
     return this.findDetails(transaction, {
-      condition: and(eq(serviceRequests.userId, userId), isAfterCursor(serviceRequests.createdAt, serviceRequests.id, cursor)),
+      condition: and(
+        eq(serviceRequests.userId, userId),
+        isAfterCursor(serviceRequests.createdAt, serviceRequests.id, cursor),
+      ),
       order: [desc(serviceRequests.createdAt), desc(serviceRequests.id)],
       limit: limit + 1,
     });

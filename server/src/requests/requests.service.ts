@@ -11,10 +11,7 @@ import { MediaService } from '../media/media.service.js';
 import type { UploadedContent } from '../media/upload.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { VenueSettingsService } from '../venue-settings/venue-settings.service.js';
-import type {
-  ServiceRequestInput,
-  ServiceRequestResponse,
-} from './requests.dto.js';
+import type { ServiceRequestInput, ServiceRequestResponse } from './requests.dto.js';
 import { toRequestResponse } from './requests.mapper.js';
 import { type RequestDetails, RequestsRepository } from './requests.repository.js';
 
@@ -62,7 +59,10 @@ export class RequestsService {
   async listRequests(userId: string, query: PageQuery): Promise<Page<ServiceRequestResponse>> {
     const { timeZone } = await this.venueSettings.getSettings();
     const rows = await this.requests.findOwnedRequests(this.database, userId, query);
-    const page = createPage(rows, query.limit, ({ request }) => ({ time: request.createdAt, id: request.id }));
+    const page = createPage(rows, query.limit, ({ request }) => ({
+      time: request.createdAt,
+      id: request.id,
+    }));
     return { ...page, items: page.items.map((details) => toRequestResponse(details, timeZone)) };
   }
 

@@ -102,7 +102,11 @@ describe('GET /requests', () => {
     const { body: firstPage } = await visitor.api.get('/requests?limit=2');
     const { body: lastPage } = await visitor.api.get(`/requests?cursor=${firstPage.nextCursor}`);
 
-    expect([firstPage.items.length, lastPage.items.length, lastPage.nextCursor]).toEqual([2, 1, null]);
+    expect([firstPage.items.length, lastPage.items.length, lastPage.nextCursor]).toEqual([
+      2,
+      1,
+      null,
+    ]);
     expect([...firstPage.items, ...lastPage.items]).toEqual(expect.arrayContaining(requests));
   });
 
