@@ -9,7 +9,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Greeting, MIN_GREETING_HEIGHT } from './Greeting';
 
 /** How far the gradient reaches below the greeting, behind the first card. */
-const HERO_OVERLAP = 82;
+const HERO_OVERLAP = 104;
 
 export function HomeLayout({ children }: { children: ReactNode }): ReactElement {
   const { top } = useSafeAreaInsets();
