@@ -38,7 +38,6 @@ export function MenuItemRow({
     <View className="flex-row items-start gap-3 py-3">
       <FoodPicture path={item.imageUrl} isDimmed={!item.available} />
       <View className="flex-1">
-        {' '}
         <AppText variant="bodyStrong" color={item.available ? 'primary' : 'tertiary'}>
           {item.name}
         </AppText>

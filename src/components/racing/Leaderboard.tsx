@@ -96,7 +96,7 @@ function Points({
   return (
     <View className="ml-auto items-end">
       <AppText variant={variant} isTabular>
-        {points.toLocaleString('en-US')}{' '}
+        {points.toLocaleString('en-US')}
       </AppText>
       <AppText variant="caption" color="tertiary">
         {points === 1 ? 'point' : 'points'}
