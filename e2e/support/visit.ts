@@ -70,7 +70,7 @@ export async function passGate(phone: Phone, backend: Backend, eventId: string):
 /** Starts on a ticket. */
 export async function walkToSeat(phone: Phone, backend: Backend): Promise<void> {
   await phone.getButton('Directions to seat').click();
-  await expect(phone.getText(/ to Section 114$/).first()).toBeVisible();
+  await expect(phone.getText(/ to Section\s114$/).first()).toBeVisible();
   await setPosition(phone, await findPoi(backend, 'section-114'));
   await expect(phone.page.getByTestId('turn-banner')).toContainText(/You’ve arrived.*Row \w/);
   await phone.getButton('End').click();
