@@ -39,6 +39,14 @@ const LUCIDE_BARREL = {
 
 const ZOD_V4 = { name: 'zod', message: 'Import zod/v3: version 4 adds 0.6 MB of bytecode.' };
 
+// A browser draws such text, so no test in the preview fails on it.
+const TEXT_OUTSIDE_TEXT_COMPONENT = {
+  selector:
+    'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], ' +
+    'JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'React Native draws text, even one space, only inside a Text component.',
+};
+
 function restrictImports(layerName, forbiddenLayers) {
   const patterns = [
     { group: ['**/dev/**', '**/test/**'], message: 'Production code cannot use dev/ or test/.' },
@@ -83,6 +91,10 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['src/**'], ignores: ['**/__tests__/**'], rules: restrictImports('src', []) },
   ...layerConfigs,
+  {
+    files: ['src/**/*.tsx', 'dev/**/*.tsx'],
+    rules: { 'no-restricted-syntax': ['error', TEXT_OUTSIDE_TEXT_COMPONENT] },
+  },
   {
     files: ['src/**', 'dev/**'],
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },

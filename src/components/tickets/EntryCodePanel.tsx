@@ -58,7 +58,6 @@ export function EntryCodePanel({ ticketId, onCodeLayout }: EntryCodePanelProps):
         {codeQuery.isSuccess && <QRCode value={codeQuery.data} size={size} ecl="M" />}
       </View>
       <View className="items-center gap-3 px-4 pb-[18px]">
-        {' '}
         <CodeCountdown width={size} />
         <Badge tone="success" icon={Check} label="Works without signal" />
       </View>

@@ -34,7 +34,7 @@ export function ScreenHeader({
           {title}
         </AppText>
         {headerRight}
-      </WrappingRow>{' '}
+      </WrappingRow>
     </View>
   );
 }
