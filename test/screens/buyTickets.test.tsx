@@ -42,6 +42,15 @@ describe('Buy', () => {
     expect(screen.getByRole('button', { name: 'Add one ticket' })).toBeDisabled();
   });
 
+  it('shows the section of a ticket type whose name omits it', async () => {
+    const ticketTypes = [createTicketType({ name: 'Finish line', section: '114' })];
+    api.respond('GET /events/{id}', createEvent({ ticketTypes }));
+
+    await openEvent();
+
+    expect(screen.getByText(/^Section 114/)).toBeVisible();
+  });
+
   it('does not preselect wheelchair and companion seats', async () => {
     const ticketTypes = [createTicketType({ isAccessible: true })];
     api.respond('GET /events/{id}', createEvent({ ticketTypes }));

@@ -46,6 +46,13 @@ describe('Race day', () => {
 
     expect(await screen.findByText('8:30 pm')).toBeVisible();
   });
+
+  it('shows the post time of a cancelled race', async () => {
+    serveCard(createRace({ status: 'cancelled', postTime: '2027-05-01T20:30:00-04:00' }));
+    await renderApp('/races');
+
+    expect(await screen.findByText(/^8:30\spm/)).toBeVisible();
+  });
 });
 
 describe('Race detail', () => {

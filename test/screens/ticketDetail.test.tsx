@@ -85,7 +85,7 @@ describe('Ticket detail', () => {
   it.each(['used', 'void'])('shows no code for a %s ticket', async (state) => {
     await startWithTicket('/tickets/ticket-1', createTicket({ state, entrySecret: null }));
 
-    expect(screen.getByText('Twilight Stakes')).toBeVisible();
+    expect(await screen.findByText('Twilight Stakes')).toBeVisible();
     expect(screen.queryByText(/New code in/)).toBeNull();
   });
 });

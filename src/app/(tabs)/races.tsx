@@ -27,6 +27,7 @@ export default function RaceDayScreen(): ReactElement {
           />
         )
       }
+      contentKey={selectedDate}
       onRefresh={() => Promise.all([refetchCalendar(), cardQuery.refetch()])}
     >
       <QueryBoundary query={cardQuery} skeleton={<RaceListSkeleton />}>

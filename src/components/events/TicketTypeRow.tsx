@@ -9,6 +9,7 @@ import { colors } from '@/constants/tokens';
 import { isAvailable } from '@/domain/events';
 import { formatShortMoney } from '@/domain/money';
 import { joinFacts } from '@/domain/text';
+import { formatSection } from '@/domain/tickets';
 import type { TicketType } from '@/types/events';
 
 const LOW_STOCK_COUNT = 10;
@@ -25,7 +26,7 @@ export function TicketTypeRow({
   isOnSale,
   ...rowProps
 }: TicketTypeRowProps): ReactElement {
-  const { name, description, isAccessible, priceCents, remaining } = ticketType;
+  const { name, section, description, isAccessible, priceCents, remaining } = ticketType;
   const isBuyable = isOnSale && isAvailable(ticketType);
   const isLowStock = isBuyable && remaining <= LOW_STOCK_COUNT;
   const stockText = isLowStock
@@ -38,7 +39,11 @@ export function TicketTypeRow({
         <View className="grow basis-3/5 items-start">
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="label" color={isLowStock ? 'warning' : 'secondary'}>
-            {joinFacts(description, isBuyable && stockText)}
+            {joinFacts(
+              !name.includes(section) && formatSection(section),
+              description,
+              isBuyable && stockText,
+            )}
           </AppText>
           {isAccessible && (
             <View className="mt-1 max-w-full flex-row items-center gap-1">

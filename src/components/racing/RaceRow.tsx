@@ -15,6 +15,7 @@ export function RaceRow({ race }: { race: Race }): ReactElement {
   const router = useRouter();
   const winners = getFinishers(race).filter(({ finishPosition }) => finishPosition === 1);
   const isUpcoming = race.status === 'upcoming';
+  const hasStatusBadge = race.status === 'off' || race.status === 'cancelled';
   return (
     <Pressable
       role="button"
@@ -50,11 +51,11 @@ export function RaceRow({ race }: { race: Race }): ReactElement {
           ))}
           {winners.length === 0 && (
             <AppText variant="label" color="tertiary">
-              {joinFacts(race.distance, race.surface)}
+              {joinFacts(hasStatusBadge && formatTime(race.postTime), race.distance, race.surface)}
             </AppText>
           )}
         </View>
-        {race.status === 'off' || race.status === 'cancelled' ? (
+        {hasStatusBadge ? (
           <RaceStatusBadge race={race} />
         ) : (
           <AppText

@@ -16,6 +16,8 @@ interface ScreenProps extends ScreenHeaderProps {
   isScrollable?: boolean;
   /** See ScrollContent. */
   revealedOffset?: number;
+  /** The content returns to its top when this changes. */
+  contentKey?: string;
 }
 
 export function Screen({
@@ -25,6 +27,7 @@ export function Screen({
   onRefresh,
   isScrollable = true,
   revealedOffset,
+  contentKey,
   ...headerProps
 }: ScreenProps): ReactElement {
   const { top } = useSafeAreaInsets();
@@ -36,6 +39,7 @@ export function Screen({
         {toolbar}
         {isScrollable ? (
           <ScrollContent
+            key={contentKey}
             onRefresh={onRefresh}
             revealedOffset={revealedOffset}
             hasBottomInset={!actions && !headerProps.isTab}
