@@ -12,6 +12,7 @@ import { FoodCheckoutController } from './food-checkout.controller.js';
 import { FoodCheckoutService } from './food-checkout.service.js';
 import { FulfilmentRegistry } from './fulfilment-registry.js';
 import { OrderCancellationService } from './order-cancellation.service.js';
+import { PendingPurchasesService } from './pending-purchases.service.js';
 import { PurchasesController } from './purchases.controller.js';
 import { ReceiptMailService } from './receipt-mail.service.js';
 import { RefundNotifier } from './refund-notifier.js';
@@ -46,6 +47,7 @@ import { VisitorPurchasesService } from './visitor-purchases.service.js';
     FoodCheckoutService,
     FulfilmentRegistry,
     OrderCancellationService,
+    PendingPurchasesService,
     ReceiptMailService,
     RefundNotifier,
     RefundsService,

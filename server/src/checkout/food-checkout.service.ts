@@ -44,6 +44,7 @@ export class FoodCheckoutService {
       userId,
       idempotencyKey,
       kind: 'food',
+      goodsId: standPoiId,
       findGoods: (transaction) =>
         Promise.all([
           this.stands.findStand(transaction, standPoiId),

@@ -31,11 +31,12 @@ export class TicketCheckoutService {
     { ticketTypeId, quantity }: TicketCheckoutRequest,
   ): Promise<TicketCheckoutResponse> {
     const { taxRateBasisPoints, timeZone } = await this.venueSettings.getSettings();
-    let heldSeats: SeatPosition[] | undefined;
+    const seatsByPurchaseId = new Map<string, SeatPosition[]>();
     const purchase = await this.checkout.startCheckout({
       userId,
       idempotencyKey,
       kind: 'ticket',
+      goodsId: ticketTypeId,
       findGoods: (transaction) => this.events.findOffer(transaction, ticketTypeId),
       createQuote: (offer) => {
         assertOnSale(offer, this.clock.getTime());
@@ -47,13 +48,16 @@ export class TicketCheckoutService {
       },
       reserveGoods: async (transaction, { id: purchaseId, expiresAt: heldUntil }) => {
         const request = { ticketTypeId, purchaseId, quantity, heldUntil };
-        heldSeats = await this.fulfilment.reserveSeats(transaction, request);
+        const heldSeats = await this.fulfilment.reserveSeats(transaction, request);
         if (heldSeats.length < quantity) throw createShortageProblem(heldSeats.length);
+        seatsByPurchaseId.set(purchaseId, heldSeats);
       },
     });
 
     // A repeated request holds nothing new.
-    const seats = heldSeats ?? (await this.seats.findPurchaseSeats(this.database, purchase.id));
+    const seats =
+      seatsByPurchaseId.get(purchase.id) ??
+      (await this.seats.findPurchaseSeats(this.database, purchase.id));
     return {
       purchase: toPurchaseResponse(purchase, timeZone),
       seats,

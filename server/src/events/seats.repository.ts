@@ -62,14 +62,20 @@ export class SeatsRepository {
     await statements.releaseExpiredHolds(transaction, { ticketTypeId, now });
   }
 
-  /** Returns the seats sold: none when the purchase no longer holds any. */
+  /** The purchase must hold exactly `quantity` seats. Returns them. */
   async sellHeldSeats(
     transaction: Transaction,
-    ticketTypeId: string,
-    purchaseId: string,
+    { ticketTypeId, purchaseId, quantity }: Omit<HoldRequest, 'heldUntil'>,
   ): Promise<Seat[]> {
-    const soldSeats = await statements.sellHeldSeats(transaction, { purchaseId });
-    await statements.addToSoldCount(transaction, { ticketTypeId, seatCount: soldSeats.length });
+    const [soldSeats] = await Promise.all([
+      statements.sellHeldSeats(transaction, { purchaseId }),
+      statements.addToSoldCount(transaction, { ticketTypeId, seatCount: quantity }),
+    ]);
+    if (soldSeats.length !== quantity) {
+      throw new Error(
+        `Expected ${quantity} held seats for ${purchaseId}, found ${soldSeats.length}`,
+      );
+    }
     return soldSeats;
   }
 

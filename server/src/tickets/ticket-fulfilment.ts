@@ -91,7 +91,7 @@ export class TicketFulfilment implements Fulfilment {
         return [];
       }
     }
-    return this.seats.sellHeldSeats(transaction, ticketTypeId, purchaseId);
+    return this.seats.sellHeldSeats(transaction, reservation);
   }
 
   private async holdSeats(transaction: Transaction, request: HoldRequest): Promise<SeatPosition[]> {

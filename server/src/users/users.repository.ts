@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../database/database.js';
 import { bindParameter, prepareStatement } from '../database/prepared-statement.js';
 import { type User, users } from './users.table.js';
@@ -9,6 +9,15 @@ const lockUser = prepareStatement('lock_user', (transaction) =>
     .select()
     .from(users)
     .where(eq(users.id, bindParameter('userId')))
+    .for('no key update'),
+);
+
+const lockUsers = prepareStatement('lock_users', (transaction) =>
+  transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(sql`${users.id} = any(${bindParameter('userIds')})`)
+    .orderBy(users.id)
     .for('no key update'),
 );
 
@@ -44,5 +53,10 @@ export class UsersRepository {
   async lockUser(transaction: Transaction, userId: string): Promise<User | undefined> {
     const [user] = await lockUser(transaction, { userId });
     return user;
+  }
+
+  /** Takes the lock of lockUser in id order, and returns the ids of the users that exist. */
+  async lockUsers(transaction: Transaction, userIds: string[]): Promise<string[]> {
+    return (await lockUsers(transaction, { userIds })).map(({ id }) => id);
   }
 }

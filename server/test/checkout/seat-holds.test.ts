@@ -20,6 +20,19 @@ describe('seat holds', () => {
     expect(seatNames.sort()).toEqual(['A1', 'A2', 'A3', 'A4', 'A5']);
   });
 
+  it('holds seats for a buyer beside a concurrent party that is too large', async () => {
+    const ticketType = await createTicketType({ rowSeatCounts: [3] });
+    const [largeParty, buyer] = [await createVisitor(), await createVisitor()];
+
+    const responses = await Promise.all([
+      startCheckout(largeParty, ticketType, 4),
+      startCheckout(buyer, ticketType, 2),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([409, 201]);
+    expect(await getRemainingCount(ticketType)).toBe(1);
+  });
+
   it('seats a party in the first row that has an adjacent block', async () => {
     const ticketType = await createTicketType({ rowSeatCounts: [4, 4] });
     await createTickets(2, { ticketType });
