@@ -15,8 +15,12 @@ import { WORKER_GROUPS, type WorkerGroup } from './job-handler.decorator.js';
 import { JobRegistry } from './job-registry.js';
 
 const RESTART_DELAY_MS = SECOND_MS;
-const LOCAL_QUEUE_TTL_MS = SECOND_MS;
 const REFETCH_DELAY_MS = 50;
+// A job that is enqueued during the refetch delay waits for the next new job or the next poll.
+const POLL_INTERVAL_MS = 500;
+// A batch is not in priority order, and a job that outlasts the TTL goes back to the database. With
+// a TTL below a job's duration, a sign-in code would be returned until all receipts were sent.
+const LOCAL_QUEUE_TTLS_PER_LOCK_TIMEOUT = 4;
 const LOCK_CHECKS_PER_TIMEOUT = 4;
 
 @Injectable()
@@ -61,6 +65,7 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
       concurrency: this.environment.JOB_CONCURRENCY,
       taskList: this.registry.getTaskList(group),
       parsedCronItems: parseCrontab(this.registry.getCrontab(group)),
+      pollInterval: POLL_INTERVAL_MS,
       noHandleSignals: true,
       preset: {
         worker: {
@@ -70,7 +75,7 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
           // Without refetchDelay, each new job makes every group query the queue, even if not yet due.
           localQueue: {
             size: this.environment.JOB_CONCURRENCY + 1,
-            ttl: LOCAL_QUEUE_TTL_MS,
+            ttl: this.environment.JOB_LOCK_TIMEOUT_MS / LOCAL_QUEUE_TTLS_PER_LOCK_TIMEOUT,
             refetchDelay: { durationMs: REFETCH_DELAY_MS, maxAbortThreshold: Infinity },
           },
         },

@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { ConnectionPool } from '../../src/database/connection-pool.js';
 import { Mailer } from '../../src/mail/mailer.js';
 import { createPendingCheckout } from '../factories/checkouts.js';
 import { createTicket } from '../factories/tickets.js';
@@ -7,6 +9,9 @@ import { runJobs } from '../support/jobs.js';
 import { app, startReplica } from '../support/test-server.js';
 
 const WAIT_OPTIONS = { timeout: 40_000 };
+const SLOW_SMTP_RESPONSE_MS = 1500;
+
+afterEach(() => vi.restoreAllMocks());
 
 function requestCode() {
   return guestApi.post('/auth/code').send({ email: createEmailAddress() }).expect(200);
@@ -21,6 +26,23 @@ it('sends a sign-in code ahead of an earlier receipt', async () => {
 
   const headings = sendMail.mock.calls.map(([message]) => message.heading);
   expect(headings).toEqual(['Your sign-in code', 'Thanks for your purchase']);
+});
+
+it('sends a sign-in code in the first batch while SMTP is slow and receipts wait', async () => {
+  const sendMail = vi
+    .spyOn(Mailer.prototype, 'sendMail')
+    .mockImplementation(() => delay(SLOW_SMTP_RESPONSE_MS));
+  await Promise.all([createTicket(), createTicket(), createTicket()]);
+  await requestCode();
+  // Once PostgreSQL knows that the table is small, it returns a batch in storage order.
+  await app.get(ConnectionPool).query('analyze graphile_worker._private_jobs');
+
+  const replica = await startReplica({ JOB_CONCURRENCY: '1' });
+  await vi.waitUntil(() => sendMail.mock.calls.length >= 4, WAIT_OPTIONS);
+  await replica.close();
+
+  const headings = sendMail.mock.calls.map(([message]) => message.heading);
+  expect(headings.slice(0, 2)).toContain('Your sign-in code');
 });
 
 it('reconciles a payment while every mail worker waits for SMTP', async () => {
