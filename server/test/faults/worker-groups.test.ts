@@ -45,6 +45,27 @@ it('sends a sign-in code in the first batch while SMTP is slow and receipts wait
   expect(headings.slice(0, 2)).toContain('Your sign-in code');
 });
 
+it('returns a fetched job that has not started to the database at shutdown', async () => {
+  const pool = app.get(ConnectionPool);
+  const countLockedJobs = async () =>
+    (await pool.query('select from graphile_worker.jobs where locked_at is not null')).rowCount;
+  let sendSmtpResponse = () => {};
+  const smtpResponse = new Promise<void>((resolve) => (sendSmtpResponse = resolve));
+  const sendMail = vi.spyOn(Mailer.prototype, 'sendMail').mockReturnValue(smtpResponse);
+  await Promise.all([requestCode(), requestCode()]);
+  const replica = await startReplica({ JOB_CONCURRENCY: '1' });
+  await vi.waitUntil(() => sendMail.mock.calls.length > 0, WAIT_OPTIONS);
+  expect(await countLockedJobs()).toBe(2);
+
+  const closing = replica.close();
+  await vi.waitUntil(async () => (await countLockedJobs()) === 1, { timeout: 10_000 });
+  sendSmtpResponse();
+  await closing;
+  await runJobs();
+
+  expect(sendMail).toHaveBeenCalledTimes(2);
+});
+
 it('reconciles a payment while every mail worker waits for SMTP', async () => {
   const replica = await startReplica({ JOB_CONCURRENCY: '1' });
   const smtpResponse = new Promise<void>((resolve) => onTestFinished(() => resolve()));
