@@ -1,6 +1,16 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { createTicket } from '../factories/tickets';
 import { createNotification, createTransfer, TRANSFER_ID } from '../factories/transfers';
-import { adapters, api, pressButton, renderApp, setOnline, storeSession } from '../testPhone';
+import {
+  adapters,
+  api,
+  pressButton,
+  renderApp,
+  setOnline,
+  storeSession,
+  waitUntilCached,
+} from '../testPhone';
 
 const TOKEN_ROUTE = 'PUT /notifications/push-token';
 
@@ -19,6 +29,14 @@ describe('push', () => {
     expect(await screen.findByText('1 ticket from Morgan Ellis')).toBeOnTheScreen();
   });
 
+  it('opens the tab of the push that launched the app', async () => {
+    adapters.notifications.launchData = { path: '/tickets' };
+
+    await renderApp('/');
+
+    await waitFor(() => expect(screen).toHavePathname('/tickets'));
+  });
+
   it.each([
     ['/tickets', '/tickets'],
     ['https://example.com', '/inbox'],
@@ -29,6 +47,15 @@ describe('push', () => {
     act(() => adapters.notifications.listener?.onOpen({ notificationId: 'n-1', path }));
 
     await waitFor(() => expect(screen).toHavePathname(expectedPath));
+  });
+
+  it('switches to the tab of a push that is tapped on another tab', async () => {
+    await renderApp('/news');
+    await screen.findByRole('heading', { name: 'News' });
+
+    act(() => adapters.notifications.listener?.onOpen({ path: '/tickets' }));
+
+    await waitFor(() => expect(screen).toHavePathname('/tickets'));
   });
 
   it('registers the token after the permission is granted', async () => {
@@ -76,6 +103,29 @@ describe('Inbox', () => {
     await renderApp('/inbox');
 
     expect(await screen.findByText('1 ticket from Morgan Ellis')).toBeOnTheScreen();
+  });
+
+  it('returns to the existing tabs for a notification that opens one', async () => {
+    api.respond('GET /notifications', { items: [createNotification({ path: '/tickets' })] });
+    await renderApp('/inbox');
+
+    fireEvent.press(await screen.findByText('Transfer accepted'));
+
+    await waitFor(() => expect(screen).toHavePathname('/tickets'));
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  it('refetches the tickets when a notification is opened', async () => {
+    api.respond('GET /notifications', { items: [createNotification({ path: '/tickets' })] });
+    api.respond('GET /tickets', { items: [createTicket()] });
+    await renderApp('/inbox');
+    await waitUntilCached('ticket-1');
+    api.respond('GET /tickets', { items: [createTicket({ state: 'void', entrySecret: null })] });
+
+    fireEvent.press(await screen.findByText('Transfer accepted'));
+
+    // The timeout is below the poll interval of My tickets.
+    expect(await screen.findByText('Refunded', {}, { timeout: 10_000 })).toBeVisible();
   });
 
   it('marks the unread notifications as read on leaving', async () => {

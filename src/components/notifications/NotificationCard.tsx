@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import Flag from 'lucide-react-native/icons/flag';
@@ -11,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { colors, type Tone, tones } from '@/constants/tokens';
 import { formatElapsedTime } from '@/domain/venueTime';
+import { useOpenNotificationPath } from '@/hooks/notifications/useOpenNotificationPath';
 import { useNow } from '@/hooks/useNow';
 import type { InboxNotification } from '@/types/notifications';
 
@@ -27,7 +27,7 @@ export function NotificationCard({
   notification: InboxNotification;
 }): ReactElement {
   const { title, body, path, createdAt, isRead } = notification;
-  const router = useRouter();
+  const openPath = useOpenNotificationPath();
   const age = formatElapsedTime(Date.parse(createdAt), useNow());
   const { icon: Icon = Bell, tone = 'brand' } =
     CATEGORIES.find(({ pathPattern }) => pathPattern.test(path)) ?? {};
@@ -36,7 +36,7 @@ export function NotificationCard({
     <Card
       label={`${isRead ? '' : 'Unread. '}${title}. ${body} ${age}`}
       className="flex-row gap-3 p-4"
-      onPress={() => router.navigate(path)}
+      onPress={() => openPath(path)}
     >
       <View
         style={{ backgroundColor: colors[tones[tone].fill] }}

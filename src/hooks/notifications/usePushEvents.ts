@@ -1,9 +1,9 @@
-import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod/v3';
 import { useRefreshAccountQuery } from '@/hooks/account/useAccountQuery';
 import { useAdapters } from '@/hooks/useDependencies';
 import { useMarkRead } from './useInbox';
+import { useOpenNotificationPath } from './useOpenNotificationPath';
 
 const pushDataSchema = z.object({
   // A race reminder has no inbox row.
@@ -15,7 +15,7 @@ const pushDataSchema = z.object({
 /** A push refreshes the account's data, and a tap on one opens its screen. */
 export function usePushEvents(): void {
   const { notifications } = useAdapters();
-  const router = useRouter();
+  const openPath = useOpenNotificationPath();
   const refreshAccountData = useRefreshAccountQuery([]);
   const markRead = useMarkRead();
 
@@ -23,9 +23,8 @@ export function usePushEvents(): void {
   const handleOpen = useEffectEvent((data: unknown) => {
     const push = pushDataSchema.safeParse(data).data;
     if (!push) return;
-    router.navigate(push.path);
+    openPath(push.path);
     if (push.notificationId) markRead([push.notificationId]);
-    void refreshAccountData();
   });
 
   useEffect(
