@@ -6,6 +6,7 @@ const MIN_CORRECTION_MS = 250;
 interface ClockState {
   /** Server time minus phone time. */
   offsetMs: number;
+  getServerTimeMs: () => number;
   recordServerTime: (serverTimeMs: number, sentAtMs: number, receivedAtMs: number) => void;
 }
 
@@ -15,6 +16,7 @@ export function createClockStore(storage: KeyValueStorage): PersistedStore<Clock
     { name: 'clock', migrations: [] },
     (set, get) => ({
       offsetMs: 0,
+      getServerTimeMs: () => Date.now() + get().offsetMs,
       recordServerTime: (serverTimeMs, sentAtMs, receivedAtMs) => {
         // A sample is uncertain by half its round trip, so a slow response cannot spoil a good offset.
         const uncertaintyMs = (receivedAtMs - sentAtMs) / 2;

@@ -3,7 +3,15 @@ import { Linking } from 'react-native';
 import { createAppDependencies } from '@/createAppDependencies';
 import { createUser } from '../factories/account';
 import { createPurchase } from '../factories/events';
-import { adapters, api, pressButton, renderApp, setOnline, storeSession } from '../testPhone';
+import {
+  adapters,
+  api,
+  pressButton,
+  renderApp,
+  restartApp,
+  setOnline,
+  storeSession,
+} from '../testPhone';
 
 async function openSignedIn(url: string) {
   await storeSession();
@@ -109,6 +117,18 @@ describe('sign-out', () => {
 
     await screen.findByText('You’re a guest');
     await waitFor(() => expect(getStoredText()).not.toContain('token-1'));
+  });
+
+  it('names unsent tour progress', async () => {
+    api.availability = 'down';
+    await storeSession();
+    await renderApp('/map/tour');
+    fireEvent.press((await screen.findAllByRole('button', { name: 'Mark visited' }))[0]);
+    await restartApp('/profile');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/hasn’t been sent yet: your tour progress\./)).toBeOnTheScreen();
   });
 
   it('names unsent requests before discarding them', async () => {

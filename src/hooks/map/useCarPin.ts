@@ -24,10 +24,10 @@ export function useCarPin(): CarPinControls {
     accountId ? state.pinByAccountId[accountId] : undefined,
   );
   const pin = stored?.value ?? null;
-  const getNowMs = (): number => Date.now() + clockStore.getState().offsetMs;
+  const { getServerTimeMs } = clockStore.getState();
 
   function changePin(newPin: CarPin | null): void {
-    if (accountId) carPinStore.getState().changePin(accountId, newPin, getNowMs());
+    if (accountId) carPinStore.getState().changePin(accountId, newPin, getServerTimeMs());
   }
 
   return {
@@ -38,7 +38,7 @@ export function useCarPin(): CarPinControls {
         lat,
         lng,
         ...toPinDetails(details),
-        pinnedAt: new Date(getNowMs()).toISOString(),
+        pinnedAt: new Date(getServerTimeMs()).toISOString(),
       });
       showToast('Car pinned');
     },

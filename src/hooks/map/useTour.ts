@@ -18,6 +18,8 @@ interface Tour {
   visitedCount: number;
   /** The first unvisited stop that is open. */
   nextStop: TourStop | undefined;
+  /** False while a change has not reached the server. */
+  isSynced: boolean;
   setVisited: (poiId: string, isVisited: boolean) => void;
 }
 
@@ -37,8 +39,9 @@ export function useTour(): Tour {
     stops,
     visitedCount: stops.filter((stop) => stop.isVisited).length,
     nextStop: stops.find((stop) => stop.isOpen && !stop.isVisited),
+    isSynced: Object.values(visits ?? {}).every((visit) => visit.isSynced),
     setVisited: (poiId, isVisited) => {
-      const nowMs = Date.now() + clockStore.getState().offsetMs;
+      const nowMs = clockStore.getState().getServerTimeMs();
       tourStore
         .getState()
         .updateVisit(accountId, poiId, (visit) => changeValue(visit, isVisited, nowMs));
