@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { HOUR_MS } from '@/constants/time';
 import { advancePhoneClock } from '../appState';
 import { createEvent } from '../factories/events';
+import { createHorse } from '../factories/racing';
 import {
   adapters,
   api,
@@ -90,6 +91,27 @@ describe('query states', () => {
     await pressButton('Go to Home');
 
     expect(screen).toHavePathname('/');
+  });
+
+  it.each(['/purchases/purchase-1', '/food/payments/purchase-1'])(
+    'asks a guest at %s to sign in',
+    async (url) => {
+      await renderApp(url);
+
+      expect(await screen.findByText('Sign in to see this order')).toBeVisible();
+    },
+  );
+
+  it('shows the not-found state for a cached horse that has been removed', async () => {
+    api.respond('GET /horses/{id}', createHorse({ trainer: 'Clara Brandt' }));
+    await renderApp('/horses/horse-1');
+    await waitUntilCached('Clara Brandt');
+    api.refuse('GET /horses/{id}', 404, 'not_found');
+    advancePhoneClock(HOUR_MS);
+
+    await restartApp('/horses/horse-1');
+
+    expect(await screen.findByText('We can’t find that')).toBeVisible();
   });
 
   it('shows the not-found state for a listed event that has been removed', async () => {

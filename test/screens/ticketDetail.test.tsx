@@ -1,4 +1,5 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { advancePhoneClock, setAppState } from '../appState';
@@ -41,6 +42,34 @@ describe('Ticket detail', () => {
     await restartApp('/tickets/ticket-1');
 
     expect(await screen.findByLabelText('Entry code')).toBeVisible();
+  });
+
+  it('keeps the cached ticket when the list answers 404', async () => {
+    await startWithTicket('/');
+    api.refuse('GET /tickets', 404, 'not_found');
+    advancePhoneClock(DAY_MS);
+
+    await restartApp('/tickets/ticket-1');
+    await waitUntilCached('"errorUpdateCount":1');
+
+    expect(await screen.findByLabelText('Entry code')).toBeVisible();
+  });
+
+  it.each([
+    ['scrolls to a code that ends below the viewport', 400, [[{ y: 120, animated: false }]]],
+    ['does not scroll when the code fits', 600, []],
+  ])('%s', async (_name, viewportHeight, expectedCalls) => {
+    await startWithTicket('/tickets/ticket-1');
+    const entryCode = await screen.findByLabelText('Entry code');
+    const scrollView = screen
+      .UNSAFE_getAllByType(ScrollView)
+      .findLast(({ props }) => !props.horizontal);
+    scrollView.instance.scrollTo.mockClear();
+
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: viewportHeight } } });
+    fireEvent(entryCode, 'layout', { nativeEvent: { layout: { y: 300, height: 200 } } });
+
+    expect(scrollView.instance.scrollTo.mock.calls).toEqual(expectedCalls);
   });
 
   it('changes the code on the window boundary', async () => {

@@ -10,12 +10,14 @@ import { QueryPlaceholder } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { useHorseQuery } from '@/hooks/racing/useHorseQueries';
+import { isNotFoundError } from '@/services/apiError';
 
 export default function HorseScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const horseQuery = useHorseQuery(id);
   const horse = horseQuery.data;
-  if (!horse) {
+  // The cache can hold a horse that staff have removed since.
+  if (!horse || isNotFoundError(horseQuery.error)) {
     return (
       <Screen title="Horse">
         <QueryPlaceholder query={horseQuery} skeleton={<RaceListSkeleton />} />

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import type { ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { SignedOutState } from '@/components/ui/SignedOutState';
 import { formatMoney } from '@/domain/money';
+import { useUser } from '@/hooks/account/useSession';
 import { getErrorKind } from '@/services/apiError';
 import type { Purchase } from '@/types/api';
 
@@ -15,7 +17,17 @@ interface UnpaidPurchaseStateProps {
 
 /** Every state of a purchase confirmation except `paid`, for any kind of purchase. */
 export function UnpaidPurchaseState({ query, action }: UnpaidPurchaseStateProps): ReactElement {
+  const user = useUser();
   const purchase = query.data;
+  if (!user) {
+    return (
+      <SignedOutState
+        illustration="receipt"
+        title="Sign in to see this order"
+        message="Don’t pay again. If you paid, it’s in the account that you ordered with."
+      />
+    );
+  }
   if (purchase?.state === 'refunded') {
     return (
       <EmptyState
