@@ -73,6 +73,16 @@ describe('Report an issue', () => {
     expect(adapters.storage.dumpEntries()).not.toContain('Wet');
   });
 
+  it('repeats a field error above Submit until the field is corrected', async () => {
+    await openFilledForm('Wet');
+    await pressButton('Submit');
+    expect(await screen.findAllByText(/at least 10 characters/)).toHaveLength(2);
+
+    fireEvent.changeText(screen.getByLabelText('Description'), DESCRIPTION);
+
+    await waitFor(() => expect(screen.queryAllByText(/at least 10 characters/)).toHaveLength(0));
+  });
+
   it('queues one request for a double tap', async () => {
     api.delay('POST /requests');
     await openFilledForm();

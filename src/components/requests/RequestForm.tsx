@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useEffect, useState } from 'react';
-import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -23,7 +23,6 @@ import { useQueueRequestMutation } from '@/hooks/requests/useQueueRequestMutatio
 import { useIsOnline } from '@/hooks/useAppStatus';
 import { useAdapters } from '@/hooks/useDependencies';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { useToast } from '@/hooks/useToast';
 import type { QueuedRequest } from '@/types/requests';
 import { CategoryPicker } from './CategoryPicker';
 import { EmergencyCard } from './EmergencyCard';
@@ -34,7 +33,6 @@ import { PhotoField } from './PhotoField';
 export function RequestForm({ editedRequest }: { editedRequest?: QueuedRequest }): ReactElement {
   const router = useRouter();
   const isSignedIn = useUser() !== null;
-  const showToast = useToast();
   const { haptics, photoFiles } = useAdapters();
   const [defaultValues] = useState(() => ({
     locationText: '',
@@ -47,6 +45,7 @@ export function RequestForm({ editedRequest }: { editedRequest?: QueuedRequest }
     defaultValues,
   });
   const { control, handleSubmit, setValue } = form;
+  const { errors } = useFormState({ control });
   const { category, description = '', photoUri = null } = useWatch({ control });
   const [isLocationTyped, setIsLocationTyped] = useState(false);
   const pickPhoto = usePickPhotoMutation((uri) => setValue('photoUri', uri));
@@ -66,13 +65,12 @@ export function RequestForm({ editedRequest }: { editedRequest?: QueuedRequest }
     router.dismissTo('/requests');
   }, [haptics, isSuccess, router]);
 
-  /** The invalid field can be scrolled out of view, or behind the keyboard. */
-  function showFirstError(errors: FieldErrors<RequestFormValues>): void {
-    showToast(Object.values(errors)[0]?.message ?? 'Check the form.', 'danger');
-  }
+  // Repeated above Submit, because the invalid field can be scrolled out of view.
+  const firstErrorMessage = (errors.category ?? errors.locationText ?? errors.description)?.message;
 
   const actions = isSignedIn ? (
     <>
+      {firstErrorMessage ? <Notice tone="danger" message={firstErrorMessage} /> : null}
       {isError && (
         <Notice
           tone="danger"
@@ -81,7 +79,7 @@ export function RequestForm({ editedRequest }: { editedRequest?: QueuedRequest }
       )}
       <Button
         label="Submit"
-        onPress={handleSubmit(queueRequest, showFirstError)}
+        onPress={handleSubmit(queueRequest)}
         isLoading={isPending || isSuccess}
         disabledReason={pickPhoto.isPending ? 'Preparing your photo' : undefined}
       />
