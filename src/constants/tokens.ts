@@ -73,8 +73,8 @@ export const textStyles = {
 
 /** The text colour and the fill of each status. */
 export const tones = {
-  brand: { text: 'brandPressed', fill: 'tint' },
-  neutral: { text: 'secondary', fill: 'muted' },
+  brand: { text: 'brandPressed', fill: 'tintBorder' },
+  neutral: { text: 'secondary', fill: 'divider' },
   success: { text: 'success', fill: 'successTint' },
   warning: { text: 'warning', fill: 'warningTint' },
   danger: { text: 'danger', fill: 'dangerTint' },

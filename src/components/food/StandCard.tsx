@@ -31,20 +31,24 @@ export function StandCard({ stand, walk, estimate }: StandCardProps): ReactEleme
       <View className="flex-row items-center gap-3 px-4 py-3">
         <FoodPicture path={stand.imageUrl} isDimmed={!stand.open} />
         <View className="flex-1">
-          <AppText variant="headline" color={stand.open ? 'primary' : 'secondary'}>
-            {stand.name}
-          </AppText>
+          <WrappingRow className="mb-0.5 gap-y-0.5">
+            <AppText
+              variant="headline"
+              color={stand.open ? 'primary' : 'secondary'}
+              className="max-w-full"
+            >
+              {stand.name}
+            </AppText>
+            <StandBadge stand={stand} />
+          </WrappingRow>
           {times ? (
             <AppText variant="label" color="secondary" isTabular>
               {times}
             </AppText>
           ) : null}
-          <WrappingRow className="gap-y-1">
-            <AppText variant="caption" color="tertiary" isTabular>
-              {joinFacts(`Level ${stand.level}`, walk && formatDistance(walk.meters))}
-            </AppText>
-            <StandBadge stand={stand} />
-          </WrappingRow>
+          <AppText variant="caption" color="tertiary" isTabular>
+            {joinFacts(`Level ${stand.level}`, walk && formatDistance(walk.meters))}
+          </AppText>
         </View>
       </View>
       {estimate && <ReturnEstimateStrip estimate={estimate} isInList />}

@@ -85,7 +85,7 @@ export function PoiSearchModal({ onSelect, onClose }: PoiSearchModalProps): Reac
                 message="Try a section number, or a word like restroom or ATM."
                 action={{
                   label: 'Clear search',
-                  variant: 'tint',
+                  variant: 'outline',
                   onPress: () => setSearchText(''),
                 }}
               />

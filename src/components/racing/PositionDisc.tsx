@@ -10,7 +10,11 @@ export function PositionDisc({ position }: { position: number | null }): ReactEl
     <View
       className={`min-h-10 min-w-10 items-center justify-center rounded-full px-1 ${isFirst ? 'bg-warningTint' : 'bg-muted'}`}
     >
-      <AppText variant="labelStrong" color={isFirst ? 'accentText' : 'secondary'}>
+      <AppText
+        variant="labelStrong"
+        color={isFirst ? 'accentText' : 'secondary'}
+        maxFontSizeMultiplier={1.4}
+      >
         {position === null ? 'Ran' : formatOrdinal(position)}
       </AppText>
     </View>

@@ -32,6 +32,7 @@ export function SaddleCloth({
     >
       <AppText
         variant={size >= 32 ? 'bodyStrong' : 'labelStrong'}
+        maxFontSizeMultiplier={1.4}
         style={{ color: numeral, fontFamily: fonts.bold }}
       >
         {programNumber}

@@ -26,7 +26,7 @@ export function Notice({ message, tone, icon: Icon = Info, action }: NoticeProps
     >
       <Icon size={16} color={colors[text]} />
       <WrappingRow className="flex-1 gap-y-1 py-[13px]">
-        <AppText variant="label" color={text} className="grow basis-3/4">
+        <AppText variant="label" color={text} className="grow basis-2/3">
           {message}
         </AppText>
         {action && (

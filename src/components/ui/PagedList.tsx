@@ -47,12 +47,13 @@ export function PagedList<Item extends { id: string }>({
           renderItem={({ item, index }) => (
             <View className="pb-2.5">{renderItem(item, index)}</View>
           )}
-          ListEmptyComponent={<View className="pt-16">{empty}</View>}
+          ListEmptyComponent={empty}
           ListFooterComponent={<PageFooter query={query} onLoad={loadNextPage} />}
           onEndReached={loadNextPage}
           // The default keeps the old first item in view, which hides what a refresh has added.
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{
+            flexGrow: 1,
             paddingHorizontal: GUTTER,
             paddingBottom: SCROLL_BOTTOM_PADDING + bottom,
           }}

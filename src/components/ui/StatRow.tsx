@@ -11,7 +11,7 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-y-2 py-3.5">
       {stats.map(({ label, value }) => (
-        <View key={label} accessible className="min-w-[30%] grow items-center gap-0.5 px-2">
+        <View key={label} accessible className="min-w-[30%] grow items-center gap-0.5 px-3">
           <AppText variant="overline" color="tertiary">
             {label}
           </AppText>

@@ -38,10 +38,10 @@ export function ToastHost(): ReactElement | null {
         <View
           role="alert"
           style={shadows.floating}
-          className="flex-row items-center gap-3 rounded-card border border-borderStrong bg-card px-4 py-3.5"
+          className="flex-row items-center gap-3 rounded-card bg-primary px-4 py-3.5"
         >
-          <Icon size={20} color={colors[tones[toast.tone].text]} />
-          <AppText variant="bodyStrong" className="flex-1">
+          <Icon size={20} color={colors[tones[toast.tone].fill]} />
+          <AppText variant="bodyStrong" color="inverse" className="flex-1">
             {toast.message}
           </AppText>
         </View>
