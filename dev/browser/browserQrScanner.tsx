@@ -1,10 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { TextInput } from 'react-native';
 import type { QrScanner, ViewfinderProps } from '@/adapters/qrScanner';
 import { colors, fonts } from '@/constants/tokens';
 import { createBrowserPermission } from './createBrowserPermission';
 
-function TextViewfinder({ onScan }: ViewfinderProps): ReactElement {
+/** Setting `dev.cameraError` in localStorage simulates a camera that fails to start. */
+function TextViewfinder({ onScan, onError }: ViewfinderProps): ReactElement {
+  useEffect(() => {
+    if (localStorage.getItem('dev.cameraError')) onError();
+  }, [onError]);
+
   return (
     <TextInput
       aria-label="Text of the QR code"

@@ -28,7 +28,7 @@ export function PositionControls({
 }: {
   hasDeviceLocation: boolean;
 }): ReactElement | null {
-  const { isEnabled, hasControls, permission, fix } = useStore(simulationStore);
+  const { isEnabled, hasControls, permission, hasSignal, fix } = useStore(simulationStore);
   const [isOpen, setIsOpen] = useState(false);
   const [isWalking, setIsWalking] = useState(false);
   useRouteWalker(isWalking);
@@ -97,6 +97,11 @@ export function PositionControls({
                 onPress={() => simulationStore.setState({ fix: { ...fix, accuracyMeters } })}
               />
             ))}
+            <Option
+              label="No signal"
+              isOn={!hasSignal}
+              onPress={() => simulationStore.setState({ hasSignal: !hasSignal })}
+            />
           </OptionRow>
         </View>
       )}

@@ -10,6 +10,8 @@ interface Simulation {
   isEnabled: boolean;
   hasControls: boolean;
   permission: LocationPermission;
+  /** False withholds `fix` from every listener. */
+  hasSignal: boolean;
   fix: LocationFix;
 }
 
@@ -17,6 +19,7 @@ export const simulationStore = createStore<Simulation>(() => ({
   isEnabled: true,
   hasControls: true,
   permission: 'undetermined',
+  hasSignal: true,
   // On the Main Walk, just inside the Main Gate of the sample venue.
   fix: { lat: 38.16318, lng: -84.62, accuracyMeters: 8 },
 }));
@@ -41,7 +44,10 @@ export const simulatedLocation: LocationProvider = {
     return simulationStore.getState().permission;
   },
   watchPosition(listener) {
-    const reportFix = (): void => listener({ ...simulationStore.getState().fix });
+    function reportFix(): void {
+      const { hasSignal, fix } = simulationStore.getState();
+      if (hasSignal) listener({ ...fix });
+    }
     reportFix();
     const timer = setInterval(reportFix, FIX_INTERVAL_MS);
     return () => clearInterval(timer);

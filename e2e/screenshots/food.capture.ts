@@ -154,6 +154,22 @@ test('food orders', async ({ backend, phone }) => {
   await captureScreen(phone, 'food-order-missing');
 });
 
+test('food payment declined and pending', async ({ phone }) => {
+  await phone.signIn(createEmailAddress());
+  await phone.open(`/food/stands/${GRILL_ID}`);
+  await phone.getButton('Add one Chili dog').click();
+  await phone.getButton(/^View cart/).click();
+  await phone.getButton(/^Check out/).click();
+  await phone.getButton('Simulate a declined card').click();
+  await phone.getText(/didn’t go through/).waitFor();
+  await captureScreen(phone, 'food-payment-declined');
+
+  await phone.overrideResponse(`/purchases/${UNKNOWN_ID}/confirm`, { state: 'pending' });
+  await phone.open(`/food/payments/${UNKNOWN_ID}`);
+  await phone.getButton('I didn’t pay').waitFor();
+  await captureScreen(phone, 'food-payment-pending');
+});
+
 test('food payment refunded', async ({ backend, phone }) => {
   const kitchenApi = await backend.signIn(KITCHEN_EMAIL);
   await phone.signIn(createEmailAddress());

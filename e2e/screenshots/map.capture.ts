@@ -136,6 +136,46 @@ test('route', async ({ phone, backend }) => {
   await captureScreen(phone, 'route-no-step-free');
 });
 
+test('no seat, position or route', async ({ phone, backend }) => {
+  await phone.open('/map');
+  await phone.page.getByRole('checkbox', { name: 'My seat' }).click();
+  await phone.getText('No seat yet').waitFor();
+  await captureScreen(phone, 'map-no-seat');
+
+  await setSimulation(phone, { permission: 'granted', hasSignal: false });
+  await phone.open('/map/route?poiId=section-112');
+  await phone.getText('Finding you…').waitFor();
+  await captureScreen(phone, 'route-locating');
+
+  const { data: venue } = await backend.guestApi.get('/venue');
+  const paths: { id: string }[] = venue.paths;
+  const closedPathIds = paths.map(({ id }) => id).filter((id) => /elevator|stairs/.test(id));
+  await overrideVenue(phone, backend, {}, { closedPathIds });
+  await setPosition(phone, MAIN_WALK);
+  await phone.open('/map/route?poiId=section-301');
+  await phone.getText('No route right now').waitFor();
+  await captureScreen(phone, 'route-closed');
+});
+
+test('car pinned on the map', async ({ phone }) => {
+  await phone.signIn(createEmailAddress());
+  await phone.open('/map/car');
+  await phone.getButton('Pick on the map').click();
+  await phone.getText('Where did you park?').waitFor();
+  await captureScreen(phone, 'car-pick');
+
+  await phone.getButton('Choose from a list').click();
+  await phone.page.getByRole('textbox', { name: 'Search' }).fill('lot a');
+  await phone.getButton(/^Lot A/).click();
+  await phone.getButton('Pin my car here').waitFor();
+  await captureScreen(phone, 'car-picked');
+
+  await phone.getButton('Pin my car here').click();
+  await phone.getButton('Clear').click();
+  await phone.getButton('Clear pin').waitFor();
+  await captureScreen(phone, 'car-clear');
+});
+
 test('parking and my car', async ({ phone, backend }) => {
   await phone.open('/map/car');
   await phone.getButton('Sign in').waitFor();

@@ -119,6 +119,11 @@ test('inbox and scanner', async ({ phone }) => {
   await phone.page.getByLabel('Text of the QR code').press('Enter');
   await captureScreen(phone, 'scan-unknown-code');
 
+  await phone.page.evaluate(() => localStorage.setItem('dev.cameraError', 'true'));
+  await phone.open('/transfers/scan');
+  await phone.getText('The camera didn’t start').waitFor();
+  await captureScreen(phone, 'scan-camera-failed');
+
   await phone.page.evaluate(() => {
     localStorage.setItem('dev.cameraPermission', 'denied');
     localStorage.setItem('dev.notificationPermission', 'denied');

@@ -15,7 +15,11 @@ export async function setSimulation({ page }: Phone, simulation: object): Promis
 }
 
 export function setPosition(phone: Phone, { lat, lng }: LatLng, accuracyMeters = 8): Promise<void> {
-  return setSimulation(phone, { permission: 'granted', fix: { lat, lng, accuracyMeters } });
+  return setSimulation(phone, {
+    permission: 'granted',
+    hasSignal: true,
+    fix: { lat, lng, accuracyMeters },
+  });
 }
 
 export async function findPoi(backend: Backend, poiId: string): Promise<LatLng> {
