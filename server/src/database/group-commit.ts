@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Database, Transaction } from './database.js';
-import { isTransientError } from './is-transient-error.js';
+import { isDeadlockError, isTransientError } from './is-transient-error.js';
 
 const GROUP_WINDOW_MS = 10;
 const MAX_GROUP_SIZE = 16;
@@ -34,7 +34,9 @@ export class GroupCommit<Item, Result> {
       return (await group.results)[index] as Result;
     } catch (error) {
       // Repeating every item would add to the load of a database that is already failing.
-      if (group.items.length === 1 || isTransientError(error)) throw error;
+      // A deadlock involves the rows of some items only.
+      const isDatabaseFailing = isTransientError(error) && !isDeadlockError(error);
+      if (group.items.length === 1 || isDatabaseFailing) throw error;
       return (await this.commitItems([item]))[0] as Result;
     }
   }

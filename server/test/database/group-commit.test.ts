@@ -11,6 +11,14 @@ function createGroupCommit() {
   });
 }
 
+/** A transaction of several items fails with the named PostgreSQL error condition. */
+function createFailingGroupCommit(conditionName) {
+  return new GroupCommit(database, async (transaction, items) => {
+    if (items.length === 1) return items;
+    await transaction.execute(sql.raw(`do $$ begin raise ${conditionName}; end $$`));
+  });
+}
+
 function countTransactions(results) {
   return new Set(results.map(({ transactionId }) => transactionId)).size;
 }
@@ -45,5 +53,23 @@ describe('GroupCommit', () => {
     const outcomes = await Promise.allSettled(commitItems('key', ['first', 'invalid', 'last']));
 
     expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  });
+
+  it('processes each item again after a deadlock', async () => {
+    const groupCommit = createFailingGroupCommit('deadlock_detected');
+
+    const results = ['first', 'second'].map((item) => groupCommit.commitItem('key', item));
+
+    expect(await Promise.all(results)).toEqual(['first', 'second']);
+  });
+
+  it('rejects every item when the database is overloaded', async () => {
+    const groupCommit = createFailingGroupCommit('too_many_connections');
+
+    const outcomes = await Promise.allSettled(
+      ['first', 'second'].map((item) => groupCommit.commitItem('key', item)),
+    );
+
+    expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
   });
 });
