@@ -30,7 +30,9 @@ export interface CheckoutRequest<Goods = unknown> {
   reserveGoods(transaction: Transaction, purchase: CheckoutValues): Promise<void>;
 }
 
-type CheckoutPlan = { existing: Purchase } | { request: CheckoutRequest; values: CheckoutValues };
+type CheckoutPlan =
+  | { existing: Purchase }
+  | { request: CheckoutRequest; values: CheckoutValues; isReplacement: boolean };
 
 /** Creates a pending purchase with its reservation, and releases that reservation. */
 @Injectable()
@@ -74,7 +76,13 @@ export class PendingPurchasesService {
     const plans = await settleAll(
       requests.map((request) => this.planCheckout(transaction, request)),
     );
-    return settleAll(plans.map((plan) => this.applyPlan(transaction, plan)));
+    // Replacements reserve first, or a new checkout could take the seats that they just released.
+    const replacements = plans.map((plan) =>
+      'isReplacement' in plan && plan.isReplacement ? this.applyPlan(transaction, plan) : undefined,
+    );
+    return settleAll(
+      plans.map((plan, index) => replacements[index] ?? this.applyPlan(transaction, plan)),
+    );
   }
 
   private async planCheckout(
@@ -99,14 +107,16 @@ export class PendingPurchasesService {
     assertWithinRateLimit(history.filter(({ state }) => state === 'failed').length);
     const quote = request.createQuote(goods);
     // An account has one open checkout per kind, so it cannot hold more than one order's goods.
-    if (history.some(({ state }) => state === 'pending')) {
-      await this.cancelPendingPurchases(transaction, userId, kind);
-    }
+    const isReplacement = history.some(
+      (purchase) => purchase.state === 'pending' && purchase.kind === kind,
+    );
+    if (isReplacement) await this.cancelPendingPurchases(transaction, userId, kind);
     const createdAt = this.clock.getTime();
     const expiresAt = addMilliseconds(createdAt, CHECKOUT_DURATION_MS);
     const id = randomUUID();
     return {
       request,
+      isReplacement,
       values: { ...quote, id, userId, idempotencyKey, kind, createdAt, expiresAt },
     };
   }

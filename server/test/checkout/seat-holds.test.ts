@@ -33,6 +33,21 @@ describe('seat holds', () => {
     expect(await getRemainingCount(ticketType)).toBe(1);
   });
 
+  it('keeps a party together that replaces its checkout beside a concurrent buyer', async () => {
+    const ticketType = await createTicketType({ rowSeatCounts: [2, 1, 1] });
+    const [party, otherBuyer] = [await createVisitor(), await createVisitor()];
+    await startCheckout(party, ticketType, 2);
+    // A session's first request is slower, which would put otherBuyer second in the group.
+    await otherBuyer.api.get('/tickets');
+
+    const [, response] = await Promise.all([
+      startCheckout(otherBuyer, ticketType, 2),
+      startCheckout(party, ticketType, 2),
+    ]);
+
+    expect(getSeatNames(response)).toEqual(['A1', 'A2']);
+  });
+
   it('seats a party in the first row that has an adjacent block', async () => {
     const ticketType = await createTicketType({ rowSeatCounts: [4, 4] });
     await createTickets(2, { ticketType });
