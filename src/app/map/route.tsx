@@ -34,7 +34,7 @@ export default function RouteScreen(): ReactElement {
   const goBack = useGoBack('/map');
   if (target) return <RouteGuide target={target} />;
   return (
-    <Screen title="Route">
+    <Screen title={params.to === 'tour' ? 'Tour' : 'Route'}>
       <EmptyState
         {...getMissingTargetState(params.to)}
         action={{ label: 'Done', onPress: goBack }}
