@@ -1,10 +1,8 @@
-import { type Backend, createEmailAddress } from '../support/Backend';
 import { test } from '../support/fixtures';
 import { findPoi, getMapPoint, setPosition, setSimulation } from '../support/location';
-import type { Phone } from '../support/Phone';
 import { captureScreen, SERVER_ERROR } from './capture';
+import { captureEnd, MAIN_WALK, overrideVenue } from './mapCapture';
 
-const MAIN_WALK = { lat: 38.16318, lng: -84.62 };
 const FAR_AWAY = { lat: 38.04, lng: -84.5 };
 
 const LONG_NAMES: Record<string, string> = {
@@ -12,36 +10,6 @@ const LONG_NAMES: Record<string, string> = {
   'lot-a': 'Northwest Backstretch Overflow and Motorcoach Lot',
   'landmark-founders-statue': 'The Eleanor Whitcomb Centennial Commemorative Bronze',
 };
-
-/** Takes effect at the next start of the app. */
-async function overrideVenue(phone: Phone, backend: Backend, changes: object, status: object = {}) {
-  const { data: venue } = await backend.guestApi.get('/venue');
-  const version = JSON.stringify(Object.keys(changes));
-  await phone.overrideResponse('/venue', { ...venue, ...changes, version });
-  await phone.overrideResponse('/venue/status', {
-    venueVersion: version,
-    closedPoiIds: [],
-    fullPoiIds: [],
-    closedPathIds: [],
-    ...status,
-  });
-  await phone.page.addInitScript(() => localStorage.removeItem('queryCache'));
-}
-
-/** Pulls the sheet up, if there is one, and captures the end of whatever scrolls. */
-async function captureEnd(phone: Phone, name: string) {
-  const handle = phone.getButton('Show more or less');
-  const hasHandle = await handle.isVisible();
-  if (hasHandle) await handle.click();
-  await phone.page.waitForTimeout(400);
-  await phone.page.evaluate(() => {
-    for (const element of document.querySelectorAll('div')) {
-      if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
-    }
-  });
-  await captureScreen(phone, name);
-  if (hasHandle) await handle.click();
-}
 
 test('map', async ({ phone }) => {
   await phone.open('/map');
@@ -157,80 +125,6 @@ test('no seat, position or route', async ({ phone, backend }) => {
   await captureScreen(phone, 'route-closed');
 });
 
-test('car pinned on the map', async ({ phone }) => {
-  await phone.signIn(createEmailAddress());
-  await phone.open('/map/car');
-  await phone.getButton('Pick on the map').click();
-  await phone.getText('Where did you park?').waitFor();
-  await captureScreen(phone, 'car-pick');
-
-  await phone.getButton('Choose from a list').click();
-  await phone.page.getByRole('textbox', { name: 'Search' }).fill('lot a');
-  await phone.getButton(/^Lot A/).click();
-  await phone.getButton('Pin my car here').waitFor();
-  await captureScreen(phone, 'car-picked');
-
-  await phone.getButton('Pin my car here').click();
-  await phone.getButton('Clear').click();
-  await phone.getButton('Clear pin').waitFor();
-  await captureScreen(phone, 'car-clear');
-});
-
-test('parking and my car', async ({ phone, backend }) => {
-  await phone.open('/map/car');
-  await phone.getButton('Sign in').waitFor();
-  await captureScreen(phone, 'car-signed-out');
-
-  await phone.signIn(createEmailAddress());
-  await phone.open('/map/car');
-  await phone.getButton('Pin here').click();
-  await captureScreen(phone, 'car-primer');
-
-  await setPosition(phone, await findPoi(backend, 'lot-a'));
-  await phone.open('/map/car');
-  await phone.page.getByRole('textbox', { name: 'Note' }).fill('Row 14, by the light pole');
-  await captureScreen(phone, 'car-empty');
-  await phone.getButton('Pin here').click();
-  await phone.getButton('Find my car').waitFor();
-  await setPosition(phone, await findPoi(backend, 'section-114'));
-  await phone.open('/map/car');
-  await phone.getButton('Find my car').waitFor();
-  await captureScreen(phone, 'car');
-  await captureEnd(phone, 'car-end');
-  await phone.getButton('Pin here').click();
-  await captureScreen(phone, 'car-replace');
-  await phone.getButton('Cancel').click();
-  await phone.getButton('Find my car').click();
-  await phone.getButton('End').waitFor();
-  await captureScreen(phone, 'route-car');
-
-  await phone.open('/map/parking');
-  await phone.getText('Full').waitFor();
-  await captureScreen(phone, 'parking');
-  await phone.goOffline();
-  await captureScreen(phone, 'parking-offline');
-  await captureEnd(phone, 'parking-end');
-});
-
-test('tour on a first start offline', async ({ phone, backend }) => {
-  await phone.goOffline();
-  await phone.open('/map/tour');
-  await phone.getButton('Start tour').waitFor();
-  await captureScreen(phone, 'tour');
-  await phone.getButton('Mark visited').first().scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'tour-stop');
-
-  await setPosition(phone, await findPoi(backend, 'landmark-founders-statue'));
-  await phone.getButton('Start tour').click();
-  await phone.getText('You’ve arrived').waitFor();
-  await captureScreen(phone, 'tour-arrived');
-  await captureEnd(phone, 'tour-story');
-  await phone.getButton('Mark visited').click();
-  await captureScreen(phone, 'tour-next-stop');
-  await phone.getButton('End').click();
-  await captureScreen(phone, 'tour-in-progress');
-});
-
 test('long names', async ({ phone, backend }) => {
   const { data: venue } = await backend.guestApi.get('/venue');
   const pois = venue.pois.map((poi: { id: string; name: string }) => ({
@@ -295,16 +189,4 @@ test('empty and failed states', async ({ phone, backend }) => {
   await phone.open('/map/parking');
   await phone.getText(/Couldn’t refresh/).waitFor();
   await captureScreen(phone, 'parking-error');
-});
-
-test('tour complete', async ({ phone }) => {
-  await phone.open('/map');
-  await setPosition(phone, MAIN_WALK);
-  await phone.open('/map/route?to=tour');
-  for (let stopNumber = 1; stopNumber <= 8; stopNumber++) {
-    await phone.getText(`Stop ${stopNumber} of 8`).waitFor();
-    await phone.getButton('Mark visited').click();
-  }
-  await phone.getText('Tour complete').waitFor();
-  await captureScreen(phone, 'tour-complete');
 });
