@@ -62,7 +62,7 @@ export class PendingPurchasesService {
     await this.settlement.scheduleReconciliation(transaction, purchase.id, 0);
   }
 
-  /** Locks users, then their purchases, then the goods, as every other transaction does. */
+  /** Locks users, then their purchases, then the goods: the order that settlement also follows. */
   private async findOrCreatePurchases(
     transaction: Transaction,
     requests: CheckoutRequest[],
