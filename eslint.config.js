@@ -43,7 +43,7 @@ const ZOD_V4 = { name: 'zod', message: 'Import zod/v3: version 4 adds 0.6 MB of 
 const TEXT_OUTSIDE_TEXT_COMPONENT = {
   selector:
     'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], ' +
-    'JSXExpressionContainer[expression.type=/Literal$/])',
+    'JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])',
   message: 'React Native draws text, even one space, only inside a Text component.',
 };
 
